@@ -1,0 +1,1 @@
+"""Roundwell's API, worker and administration commands."""

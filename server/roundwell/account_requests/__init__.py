@@ -1,0 +1,1 @@
+"""Requests for an account, mailed to the employer administrator."""

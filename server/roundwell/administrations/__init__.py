@@ -1,0 +1,1 @@
+"""Generated doses and the events that sign them."""

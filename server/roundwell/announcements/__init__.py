@@ -1,0 +1,1 @@
+"""Announcements about a patient and their read marks."""

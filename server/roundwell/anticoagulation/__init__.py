@@ -1,0 +1,1 @@
+"""INR measurements and dosing advice."""

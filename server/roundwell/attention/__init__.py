@@ -1,0 +1,1 @@
+"""Acknowledgements and alerts for items that need the team's attention."""

@@ -1,0 +1,1 @@
+"""Messages from pharmacies: the order feed and its FHIR mapping."""

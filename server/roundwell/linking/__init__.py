@@ -1,0 +1,1 @@
+"""Linking a patient to a team, and the absences that suspend the round."""

@@ -1,0 +1,1 @@
+"""Medication orders and their schedules."""

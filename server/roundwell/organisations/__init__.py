@@ -1,0 +1,1 @@
+"""Organisations with their teams, users and providers."""

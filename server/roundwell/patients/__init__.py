@@ -1,0 +1,1 @@
+"""Patients, their team scope and the lock that orders all writes."""

@@ -1,0 +1,1 @@
+"""Everything that a visit needs without a connection, per patient."""
