@@ -1,0 +1,163 @@
+"""The body reader, base model and field types that the order, FHIR and advice feeds share."""
+
+import json
+from collections import Counter
+from collections.abc import Mapping
+from datetime import date, time
+from decimal import Decimal
+from functools import cache
+from typing import Annotated, Any, TypeVar
+from uuid import UUID
+
+from fastapi import Depends, Request
+from fastapi.exceptions import RequestValidationError
+from pydantic import (
+    BaseModel,
+    BeforeValidator,
+    Field,
+    StringConstraints,
+    ValidationError,
+    model_validator,
+)
+from pydantic_core import InitErrorDetails
+
+from roundwell.feed_spellings import (
+    collapse_white_space,
+    parse_date,
+    parse_instant,
+    parse_number,
+    parse_time,
+)
+from roundwell.schemas import ApiRequest, Instant, NormalizedText, Number, Quantity
+
+Model = TypeVar("Model", bound=BaseModel)
+
+
+def normalize_line(value: object) -> object:
+    return collapse_white_space(value) if isinstance(value, str) else value
+
+
+def normalize_code(value: object) -> object:
+    return collapse_white_space(value).lower() if isinstance(value, str) else value
+
+
+SingleLine = BeforeValidator(normalize_line)
+CaseInsensitive = BeforeValidator(normalize_code)
+LenientNumber = BeforeValidator(parse_number)
+
+FeedText = Annotated[
+    str, StringConstraints(min_length=1, max_length=200), NormalizedText, SingleLine
+]
+FeedBoolean = Annotated[bool, CaseInsensitive]
+FeedUuid = Annotated[UUID, CaseInsensitive]
+FeedNumber = Annotated[Number, LenientNumber]
+FeedQuantity = Annotated[Quantity, LenientNumber]
+FeedDate = Annotated[
+    date, Field(ge=date(1880, 1, 1), lt=date(2200, 1, 1)), BeforeValidator(parse_date)
+]
+FeedTime = Annotated[time, BeforeValidator(parse_time)]
+FeedInstant = Annotated[Instant, BeforeValidator(parse_instant)]
+
+
+def fold_field_name(name: str) -> str:
+    return name.strip().replace("_", "").lower()
+
+
+@cache
+def index_fields(model: type[BaseModel]) -> dict[str, tuple[str, bool]]:
+    """Map each folded field name to the field's alias and whether it is required."""
+    return {
+        fold_field_name(field.alias or name): (field.alias or name, field.is_required())
+        for name, field in model.model_fields.items()
+    }
+
+
+def is_blank(value: object) -> bool:
+    return value is None or (isinstance(value, str) and not value.strip())
+
+
+class FeedModel(ApiRequest):
+    """A feed object. Field names match in any letter case, and a blank optional field is absent."""
+
+    @model_validator(mode="before")
+    @classmethod
+    def normalize_fields(cls, document: object) -> object:
+        if not isinstance(document, dict):
+            return document
+        fields = index_fields(cls)
+        normalized = {}
+        for name, value in document.items():
+            # An unknown field counts as required, so that it is kept and then refused.
+            alias, is_required = fields.get(fold_field_name(name), (name, True))
+            if not is_required and is_blank(value):
+                continue
+            if alias in normalized:
+                raise_field_errors({alias: "occurs twice, in different spellings"})
+            normalized[alias] = value
+        return normalized
+
+
+def raise_field_errors(messages: Mapping[str, str]) -> None:
+    """Fail a model validator with an error on each field alias in `messages`, if there is any."""
+    errors = [
+        InitErrorDetails(
+            type="value_error", loc=(alias,), input=None, ctx={"error": ValueError(message)}
+        )
+        for alias, message in messages.items()
+    ]
+    if errors:
+        raise ValidationError.from_exception_data("FeedModel", errors)
+
+
+def build_unique_object(pairs: list[tuple[str, object]]) -> dict[str, object]:
+    document = dict(pairs)
+    if len(document) < len(pairs):
+        name, _ = Counter(name for name, _ in pairs).most_common(1)[0]
+        raise ValueError(f"the key {name!r} occurs twice in one object")
+    return document
+
+
+def parse_feed_body(body: bytes) -> object:
+    """Parse JSON in UTF-8, UTF-16 or UTF-32, with or without a byte-order mark."""
+    try:
+        return json.loads(body, parse_float=Decimal, object_pairs_hook=build_unique_object)
+    except (ValueError, ArithmeticError, RecursionError) as error:
+        message = f"must be valid JSON in UTF-8: {error}"
+        raise RequestValidationError(
+            [{"type": "value_error", "loc": ("body",), "msg": message}]
+        ) from error
+
+
+async def read_feed_document(request: Request) -> object:
+    return parse_feed_body(await request.body())
+
+
+FeedDocument = Annotated[object, Depends(read_feed_document)]
+
+
+def validate_feed_document(model: type[Model], document: object) -> Model:
+    """Validate `document`, failing as FastAPI does for a declared request body."""
+    try:
+        return model.model_validate(document)
+    except ValidationError as error:
+        raise RequestValidationError(
+            [{**details, "loc": ("body", *details["loc"])} for details in error.errors()]
+        ) from error
+
+
+def describe_request_body(model: type[BaseModel]) -> dict[str, Any]:
+    """Return the `openapi_extra` of a route that reads `model` from a FeedDocument."""
+    schema = model.model_json_schema()
+    definitions = schema.pop("$defs", {})
+    content = {"application/json": {"schema": inline_references(schema, definitions)}}
+    return {"requestBody": {"required": True, "content": content}}
+
+
+def inline_references(node: object, definitions: Mapping[str, object]) -> object:
+    if isinstance(node, list):
+        return [inline_references(item, definitions) for item in node]
+    if not isinstance(node, dict):
+        return node
+    if "$ref" in node:
+        return inline_references(definitions[node["$ref"].rpartition("/")[2]], definitions)
+    return {key: inline_references(value, definitions) for key, value in node.items()}
