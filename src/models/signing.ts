@@ -1,0 +1,70 @@
+import { getCurrentStatus, isAwaitingSignature, isOpenStatus } from './administration-status';
+import type { Administration } from './api';
+import { findLastGiven } from './last-given';
+import type { PatientView } from './patient-view';
+import { HOUR_MS, MINUTE_MS, toMilliseconds } from './time';
+
+// A previous dose this recent is a reason to read "Last given" before giving the next one.
+const RECENT_DOSE_MS = 3 * HOUR_MS;
+
+export type MinuteRange = { min: number; max: number };
+
+/** True if "Given" or "Not given" may be recorded now, a late entry included. */
+export function isSignable(administration: Administration, now: number): boolean {
+  const status = getCurrentStatus(administration, now);
+  const isUnsigned = isOpenStatus(status) || status === 'missed';
+  return isUnsigned && now >= toMilliseconds(administration.signableFrom);
+}
+
+export function isEarly(administration: Administration, now: number): boolean {
+  return now < toMilliseconds(administration.earlyBefore);
+}
+
+export function wasRecentlyGiven(
+  patient: PatientView,
+  administration: Administration,
+  now: number,
+): boolean {
+  const lastGiven = findLastGiven(patient, administration);
+  return lastGiven !== undefined && now - toMilliseconds(lastGiven.actedAt) < RECENT_DOSE_MS;
+}
+
+/** True for a normal dose that is due now and has nothing that the nurse must read first. */
+export function canSignOnRow(
+  patient: PatientView,
+  administration: Administration,
+  now: number,
+): boolean {
+  const isDueNow = isAwaitingSignature(administration, now) && !isEarly(administration, now);
+  if (!isDueNow) return false;
+
+  const hasDoseWarning =
+    administration.highRisk ||
+    administration.doseSource === 'advice' ||
+    administration.instructions !== null ||
+    administration.isChanged ||
+    administration.isScheduledBeforeLink ||
+    administration.reports.length > 0;
+  const hasPatientWarning =
+    patient.feedRefusals.length > 0 ||
+    patient.announcements.some(({ priority, isRead }) => priority === 'important' && !isRead);
+  return !hasDoseWarning && !hasPatientWarning && !wasRecentlyGiven(patient, administration, now);
+}
+
+/** The minutes by which all these doses can be postponed, or null if there are none. */
+export function getPostponeRange(
+  administrations: Administration[],
+  now: number,
+): MinuteRange | null {
+  let min = 1;
+  let max = Infinity;
+  for (const administration of administrations) {
+    const { postponeUntil } = administration;
+    const isDue = getCurrentStatus(administration, now) === 'due';
+    if (postponeUntil === null || !isDue || !isSignable(administration, now)) return null;
+    const dueAt = toMilliseconds(administration.dueAt);
+    min = Math.max(min, Math.floor((now - dueAt) / MINUTE_MS) + 1);
+    max = Math.min(max, Math.floor((toMilliseconds(postponeUntil) - dueAt) / MINUTE_MS));
+  }
+  return administrations.length > 0 && min <= max ? { min, max } : null;
+}
