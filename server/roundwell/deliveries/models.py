@@ -41,7 +41,7 @@ class Delivery(Table, table=True):
     topic: DeliveryTopic = Field(sa_type=build_enum_type(DeliveryTopic))
     organisation_id: UUID | None = Field(default=None, foreign_key="organisation.id")
     provider_id: UUID | None = Field(default=None, foreign_key="provider.id")
-    # The measurement, announcement or other record that the message is about.
+    # The measurement, announcement or account request that the message is about; a push's user.
     subject_id: UUID = Field(index=True)
     payload: dict[str, Any] = Field(sa_type=JSON_DOCUMENT)
     status: SendStatus = Field(default=SendStatus.QUEUED, sa_type=build_enum_type(SendStatus))
@@ -49,5 +49,7 @@ class Delivery(Table, table=True):
     created_at: datetime
     # Null once the message needs no further attempt.
     next_attempt_at: datetime | None
+    # While this is in the future, a worker is sending the message.
+    leased_until: datetime | None = None
     sent_at: datetime | None = None
     last_error: str | None = None

@@ -2,7 +2,7 @@ from datetime import datetime, time
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import Index, text
+from sqlalchemy import Index, UniqueConstraint, text
 from sqlmodel import Field
 
 from roundwell.tables import JSON_DOCUMENT, Table, build_enum_type
@@ -32,8 +32,10 @@ class Organisation(Table, table=True):
 
 
 class Team(Table, table=True):
+    __table_args__ = (UniqueConstraint("organisation_id", "name"),)
+
     id: UUID = Field(default_factory=uuid4, primary_key=True)
-    organisation_id: UUID = Field(foreign_key="organisation.id", index=True)
+    organisation_id: UUID = Field(foreign_key="organisation.id")
     name: str
     coordinator_phone: str | None = None
 
@@ -64,6 +66,7 @@ class Provider(Table, table=True):
     """A pharmacy, or the one anticoagulation service, of an organisation."""
 
     __table_args__ = (
+        UniqueConstraint("organisation_id", "name"),
         Index(
             "uq_provider_anticoagulation_service",
             "organisation_id",

@@ -1,0 +1,42 @@
+"""The connection pool and the transaction of a request."""
+
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from fastapi import Depends, Request
+from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from roundwell.settings import DatabaseSettings
+
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 10
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+    # asyncpg parses the URL itself, because SQLAlchemy refuses libpq options such as sslmode.
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        connect_args={"dsn": settings.database_url, "timeout": CONNECT_TIMEOUT_SECONDS},
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        hide_parameters=True,
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+
+
+async def open_transaction(request: Request) -> AsyncIterator[AsyncSession]:
+    """Commit when the route returns; roll back when it raises."""
+    session_factory: SessionFactory = request.app.state.session_factory
+    async with session_factory.begin() as session:
+        yield session
+
+
+# The function scope commits before the response is sent: the app deletes a write on success.
+Database = Annotated[AsyncSession, Depends(open_transaction, scope="function")]

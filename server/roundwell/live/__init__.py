@@ -1,0 +1,1 @@
+"""Live updates from PostgreSQL notifications to WebSockets."""

@@ -1,0 +1,1 @@
+"""Health and the retention of spent rows."""
