@@ -1,0 +1,46 @@
+import type { ComponentType } from 'react';
+import { Circle, G, Path, Rect } from 'react-native-svg';
+
+import type { ArtworkPalette } from './palette';
+import { DosageFormDisc, TextLines } from './scene-parts';
+
+/** The scenes that lead a screen, each drawn on a 280 by 240 grid. */
+export const featureScenes = {
+  signIn: ({ backdrop, lilac, paper, peach, mint }) => (
+    <>
+      <Circle cx={140} cy={120} r={104} fill={backdrop} stroke="none" />
+      <Circle cx={140} cy={120} r={114} stroke={lilac} strokeDasharray="0.5 10" strokeWidth={3} />
+      <Rect x={82} y={48} width={116} height={148} rx={18} fill={paper} />
+      <Rect x={116} y={37} width={48} height={22} rx={11} fill={peach} />
+      {[90, 126].map((y) => (
+        <G key={y}>
+          <Circle cx={110} cy={y} r={11} fill={mint} />
+          <Path d={`M105 ${y}l4 4 6-8`} />
+          <TextLines x={133} y={y - 5} width={46} />
+        </G>
+      ))}
+      <Circle cx={110} cy={162} r={11} strokeDasharray="0.5 6.4" />
+      <TextLines x={133} y={157} width={46} />
+      <DosageFormDisc x={34} y={82} form="capsule" />
+      <DosageFormDisc x={238} y={60} form="drops" />
+      <DosageFormDisc x={232} y={188} form="injection" />
+    </>
+  ),
+  meter: ({ backdrop, paper, lilac, peach, cream }) => (
+    <>
+      <Circle cx={140} cy={120} r={116} fill={backdrop} stroke="none" opacity={0.45} />
+      <Circle cx={140} cy={120} r={90} fill={backdrop} stroke="none" />
+      <Rect x={130} y={160} width={20} height={44} rx={5} fill={cream} />
+      <Circle cx={140} cy={191} r={4} fill={peach} stroke="none" />
+      <Rect x={100} y={48} width={80} height={122} rx={24} fill={paper} />
+      <Rect x={113} y={64} width={54} height={48} rx={10} fill={lilac} />
+      <Path d="M126 88h9M145 88h9" />
+      <Circle cx={140} cy={140} r={11} fill={peach} />
+      <Path
+        d="M194 76a22 22 0 0 1 0 26M205 67a37 37 0 0 1 0 44M86 76a22 22 0 0 0 0 26M75 67a37 37 0 0 0 0 44"
+        stroke={lilac}
+        strokeWidth={4}
+      />
+    </>
+  ),
+} satisfies Record<string, ComponentType<ArtworkPalette>>;

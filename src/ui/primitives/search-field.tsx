@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { useTheme } from '@/ui/tokens/theme';
+
+import { useFieldStyles } from './field-styles';
+import { Icon } from './icon';
+import { IconButton } from './icon-button';
+
+type Props = { value: string; onChangeText: (text: string) => void; placeholder: string };
+
+export function SearchField({ value, onChangeText, placeholder }: Props) {
+  const { colors } = useTheme();
+  const fieldStyles = useFieldStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[fieldStyles.box, styles.box, isFocused && fieldStyles.focused]}>
+      <Icon name="search" size={18} color="textSecondary" />
+      <TextInput
+        role="searchbox"
+        aria-label={placeholder}
+        placeholder={placeholder}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.accent}
+        value={value}
+        onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={fieldStyles.input}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close"
+          accessibilityLabel="Clear search"
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ box: { paddingRight: 0 } });

@@ -1,0 +1,43 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Illustration, type IllustrationName } from '@/ui/illustrations/illustration';
+import { radius, spacing } from '@/ui/tokens/metrics';
+
+import { AppText } from './app-text';
+import { Button, type ButtonAction } from './button';
+import { Card } from './card';
+import { Column } from './flex';
+
+type Props = PropsWithChildren<{
+  illustration: IllustrationName;
+  title: string;
+  message?: string;
+  action?: ButtonAction;
+  /** Omits the card. */
+  isPlain?: boolean;
+}>;
+
+/** An empty, error or completed state, with what to do next. */
+export function StateMessage({ illustration, title, message, action, isPlain, children }: Props) {
+  const content = (
+    <Column gap="lg">
+      <Illustration name={illustration} />
+      <Column gap="sm">
+        <AppText role="heading" variant="title" align="center">
+          {title}
+        </AppText>
+        {!!message && (
+          <AppText color="textSecondary" align="center">
+            {message}
+          </AppText>
+        )}
+      </Column>
+      {action && <Button {...action} />}
+      {children}
+    </Column>
+  );
+  return isPlain ? content : <Card style={styles.card}>{content}</Card>;
+}
+
+const styles = StyleSheet.create({ card: { padding: spacing.xxl, borderRadius: radius.panel } });

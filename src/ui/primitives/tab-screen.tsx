@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { screenPadding, spacing } from '@/ui/tokens/metrics';
+
+import { AppText } from './app-text';
+import { ScreenContent, type ScreenContentProps } from './screen-content';
+import { ScreenFrame } from './screen-frame';
+
+type Props = ScreenContentProps & {
+  title: string;
+  overline?: ReactNode;
+  subtitle?: string;
+  action?: ReactNode;
+};
+
+export function TabScreen({ title, overline, subtitle, action, ...content }: Props) {
+  return (
+    <ScreenFrame hasTabBar>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          {typeof overline === 'string' ? (
+            <AppText variant="captionStrong" color="accent">
+              {overline}
+            </AppText>
+          ) : (
+            overline
+          )}
+          <AppText role="heading" variant="display">
+            {title}
+          </AppText>
+          {!!subtitle && (
+            <AppText variant="caption" color="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {action}
+      </View>
+      <ScreenContent {...content} />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: screenPadding,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  titles: { flexShrink: 1 },
+});
