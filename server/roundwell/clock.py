@@ -1,12 +1,15 @@
 """The source of the current time, which tests and the development server replace."""
 
 from collections.abc import Callable
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from typing import Annotated
 
 from fastapi import Depends, Request
 
 Clock = Callable[[], datetime]
+
+# How far ahead of this clock an instant from a phone or a provider may be.
+CLOCK_TOLERANCE = timedelta(minutes=2)
 
 
 def read_system_clock() -> datetime:

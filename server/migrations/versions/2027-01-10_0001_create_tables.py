@@ -186,6 +186,8 @@ def upgrade() -> None:
         sa.Column("birth_date", sa.Date(), nullable=False),
         sa.Column("anticoagulant", sa.Boolean(), nullable=False),
         sa.Column("allergies", sa.ARRAY(sa.Text()), nullable=True),
+        sa.Column("details_issued_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("allergies_issued_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("team_id", sa.Uuid(), nullable=True),
         sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("generated_through", sa.Date(), nullable=True),
@@ -197,6 +199,12 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "organisation_id", "care_number", name=op.f("uq_patient_organisation_id_care_number")
         ),
+    )
+    op.create_index(
+        op.f("ix_patient_organisation_id_generated_through"),
+        "patient",
+        ["organisation_id", "generated_through"],
+        unique=False,
     )
     op.create_index(op.f("ix_patient_team_id"), "patient", ["team_id"], unique=False)
     op.create_table(
@@ -368,6 +376,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_inr_measurement")),
     )
     op.create_index(
+        "ix_inr_measurement_failed",
+        "inr_measurement",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("send_status = 'failed'"),
+    )
+    op.create_index(
         op.f("ix_inr_measurement_patient_id_measured_at"),
         "inr_measurement",
         ["patient_id", "measured_at"],
@@ -400,6 +415,7 @@ def upgrade() -> None:
         sa.Column("request_ref", sa.String(), nullable=True),
         sa.Column("status", sa.Enum("active", "stopped", name="orderstatus"), nullable=False),
         sa.Column("schedule", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("paired_schedule", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("weekdays", sa.ARRAY(sa.Text()), nullable=True),
         sa.Column("interval_days", sa.Integer(), nullable=True),
         sa.Column("start_date", sa.Date(), nullable=False),
@@ -463,6 +479,7 @@ def upgrade() -> None:
         sa.Column("patient_id", sa.Uuid(), nullable=False),
         sa.Column("scheduled_date", sa.Date(), nullable=False),
         sa.Column("scheduled_time", sa.Time(), nullable=True),
+        sa.Column("paired_time", sa.Time(), nullable=True),
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("missed_after", sa.DateTime(timezone=True), nullable=True),
         sa.Column("signable_from", sa.DateTime(timezone=True), nullable=False),
@@ -509,6 +526,7 @@ def upgrade() -> None:
         sa.Column("note", sa.String(), nullable=True),
         sa.Column("double_check_id", sa.Uuid(), nullable=True),
         sa.Column("is_corrected", sa.Boolean(), nullable=False),
+        sa.Column("is_dose_phoned", sa.Boolean(), nullable=False),
         sa.Column("has_reports", sa.Boolean(), nullable=False),
         sa.Column("indication", sa.String(), nullable=True),
         sa.Column("effect", sa.String(), nullable=True),
@@ -532,15 +550,47 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "order_id",
             "scheduled_date",
-            "scheduled_time",
-            name=op.f("uq_administration_order_id_scheduled_date_scheduled_time"),
+            "paired_time",
+            deferrable=True,
+            initially="DEFERRED",
+            name=op.f("uq_administration_order_id_scheduled_date_paired_time"),
         ),
     )
     op.create_index(
-        op.f("ix_administration_patient_id_due_at"),
+        "ix_administration_flagged",
         "administration",
-        ["patient_id", "due_at"],
+        ["patient_id"],
         unique=False,
+        postgresql_where=sa.text(
+            "(administration.has_reports OR administration.exceeds_limit OR administration.later_advised_dose IS NOT NULL)"
+        ),
+    )
+    op.create_index(
+        "ix_administration_given",
+        "administration",
+        ["order_id", "acted_at"],
+        unique=False,
+        postgresql_where=sa.text("administration.status = 'given'"),
+    )
+    op.create_index(
+        op.f("ix_administration_patient_id_scheduled_date"),
+        "administration",
+        ["patient_id", "scheduled_date"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_administration_unsigned",
+        "administration",
+        ["patient_id"],
+        unique=False,
+        postgresql_where=sa.text("administration.status IN ('due', 'postponed')"),
+    )
+    op.create_index(
+        "ix_administration_unsigned_high_risk",
+        "administration",
+        ["missed_after"],
+        unique=False,
+        postgresql_where=sa.text("high_risk AND status IN ('due', 'postponed')"),
     )
     op.create_table(
         "announcement_read",
@@ -756,20 +806,60 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_double_check_requested_by_created_at"),
+        "double_check",
+        ["requested_by", "created_at"],
+        unique=False,
+    )
+    op.create_index(
         "uq_double_check_pending",
         "double_check",
         ["administration_id"],
         unique=True,
         postgresql_where=sa.text("status = 'pending'"),
     )
+    op.create_table(
+        "missed_dose_alert",
+        sa.Column("administration_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["administration_id"],
+            ["administration.id"],
+            name=op.f("fk_missed_dose_alert_administration_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("administration_id", name=op.f("pk_missed_dose_alert")),
+    )
+    op.create_table(
+        "photo",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("administration_id", sa.Uuid(), nullable=False),
+        sa.Column("uploaded_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["administration_id"], ["administration.id"], name=op.f("fk_photo_administration_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploaded_by"], ["app_user.id"], name=op.f("fk_photo_uploaded_by")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photo")),
+    )
+    op.create_index(
+        op.f("ix_photo_administration_id"), "photo", ["administration_id"], unique=False
+    )
+    op.create_index(op.f("ix_photo_created_at"), "photo", ["created_at"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_photo_created_at"), table_name="photo")
+    op.drop_index(op.f("ix_photo_administration_id"), table_name="photo")
+    op.drop_table("photo")
+    op.drop_table("missed_dose_alert")
     op.drop_index(
         "uq_double_check_pending",
         table_name="double_check",
         postgresql_where=sa.text("status = 'pending'"),
     )
+    op.drop_index(op.f("ix_double_check_requested_by_created_at"), table_name="double_check")
     op.drop_index(op.f("ix_double_check_checker_id_created_at"), table_name="double_check")
     op.drop_index(op.f("ix_double_check_administration_id"), table_name="double_check")
     op.drop_table("double_check")
@@ -788,7 +878,29 @@ def downgrade() -> None:
     op.drop_table("dosing_advice")
     op.drop_table("announcement_share")
     op.drop_table("announcement_read")
-    op.drop_index(op.f("ix_administration_patient_id_due_at"), table_name="administration")
+    op.drop_index(
+        "ix_administration_unsigned_high_risk",
+        table_name="administration",
+        postgresql_where=sa.text("high_risk AND status IN ('due', 'postponed')"),
+    )
+    op.drop_index(
+        "ix_administration_unsigned",
+        table_name="administration",
+        postgresql_where=sa.text("administration.status IN ('due', 'postponed')"),
+    )
+    op.drop_index(op.f("ix_administration_patient_id_scheduled_date"), table_name="administration")
+    op.drop_index(
+        "ix_administration_given",
+        table_name="administration",
+        postgresql_where=sa.text("administration.status = 'given'"),
+    )
+    op.drop_index(
+        "ix_administration_flagged",
+        table_name="administration",
+        postgresql_where=sa.text(
+            "(administration.has_reports OR administration.exceeds_limit OR administration.later_advised_dose IS NOT NULL)"
+        ),
+    )
     op.drop_table("administration")
     op.drop_index(op.f("ix_patient_link_patient_id"), table_name="patient_link")
     op.drop_table("patient_link")
@@ -800,6 +912,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("retracted_at IS NULL"),
     )
     op.drop_index(op.f("ix_inr_measurement_patient_id_measured_at"), table_name="inr_measurement")
+    op.drop_index(
+        "ix_inr_measurement_failed",
+        table_name="inr_measurement",
+        postgresql_where=sa.text("send_status = 'failed'"),
+    )
     op.drop_table("inr_measurement")
     op.drop_index(op.f("ix_feed_refusal_patient_id"), table_name="feed_refusal")
     op.drop_table("feed_refusal")
@@ -817,6 +934,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sign_in_session_user_id"), table_name="sign_in_session")
     op.drop_table("sign_in_session")
     op.drop_index(op.f("ix_patient_team_id"), table_name="patient")
+    op.drop_index(op.f("ix_patient_organisation_id_generated_through"), table_name="patient")
     op.drop_table("patient")
     op.drop_table("feed_key")
     op.drop_index(

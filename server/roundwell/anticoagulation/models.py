@@ -26,6 +26,7 @@ class InrMeasurement(Table, table=True):
     __table_args__ = (
         CheckConstraint("value BETWEEN 0.8 AND 8.0", name="value_range"),
         Index(None, "patient_id", "measured_at"),
+        Index("ix_inr_measurement_failed", "id", postgresql_where=text("send_status = 'failed'")),
         Index(
             "uq_inr_measurement_meter_result",
             "meter_result_key",

@@ -2,9 +2,10 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index
-from sqlmodel import Field
+from sqlalchemy import Index, text
+from sqlmodel import Field, col
 
+from roundwell.administrations.models import Administration
 from roundwell.tables import Table, build_enum_type
 
 
@@ -31,3 +32,22 @@ class Acknowledgement(Table, table=True):
     note: str
     user_id: UUID = Field(foreign_key="app_user.id")
     acknowledged_at: datetime
+
+
+class MissedDoseAlert(Table, table=True):
+    """Marks a missed dose whose push is enqueued. The primary key makes that happen once."""
+
+    __tablename__ = "missed_dose_alert"
+
+    administration_id: UUID = Field(
+        foreign_key="administration.id", primary_key=True, ondelete="CASCADE"
+    )
+
+
+# Literal SQL, because PostgreSQL can't match a partial index to a condition with parameters.
+IS_UNSIGNED_HIGH_RISK = text("high_risk AND status IN ('due', 'postponed')")
+Index(
+    "ix_administration_unsigned_high_risk",
+    col(Administration.missed_after),
+    postgresql_where=IS_UNSIGNED_HIGH_RISK,
+)
