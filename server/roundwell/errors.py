@@ -109,9 +109,7 @@ def convert_request_error(error: Mapping[str, Any]) -> FieldError:
 
 
 def convert_http_exception(exception: HTTPException) -> ApiError:
-    # FastAPI wraps whatever is raised while it reads a body, such as an exceeded limit, in a 400.
-    if isinstance(exception.__cause__, ApiError):
-        return exception.__cause__
+    # FastAPI raises a 400 for a body that it can't decode.
     if exception.status_code == HTTPStatus.BAD_REQUEST:
         return InvalidFieldError("body", exception.detail)
     code = HTTPStatus(exception.status_code).name.lower()

@@ -5,16 +5,22 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
+from roundwell.auth.identity_provider import IdentityProvider
 from roundwell.clock import Clock, read_system_clock
 from roundwell.database import create_engine, create_session_factory
 from roundwell.errors import register_error_handler
+from roundwell.live.hub import LiveHub
+from roundwell.logs import configure_logging
+from roundwell.middleware.body_limits import BodyLimitMiddleware
+from roundwell.middleware.request_context import RequestContextMiddleware
 from roundwell.routes import create_api
 from roundwell.settings import Settings
 
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    yield
+    async with app.state.live_hub.run_in_background():
+        yield
     await app.state.engine.dispose()
 
 
@@ -24,9 +30,15 @@ def create_app(settings: Settings, clock: Clock = read_system_clock) -> FastAPI:
     app.state.clock = clock
     app.state.engine = create_engine(settings)
     app.state.session_factory = create_session_factory(app.state.engine)
+    app.state.identity_provider = IdentityProvider(settings)
+    app.state.live_hub = LiveHub(settings.database_url)
     register_error_handler(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestContextMiddleware, clock=clock)
     return app
 
 
 def create_production_app() -> FastAPI:
-    return create_app(Settings())
+    settings = Settings()
+    configure_logging(settings.log_level)
+    return create_app(settings)

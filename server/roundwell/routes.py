@@ -14,6 +14,8 @@ from roundwell.double_checks.router import router as double_checks_router
 from roundwell.errors import ERROR_RESPONSES
 from roundwell.feeds.router import router as feeds_router
 from roundwell.linking.router import router as linking_router
+from roundwell.live.router import router as live_router
+from roundwell.operations.router import router as operations_router
 from roundwell.patients.router import router as patients_router
 from roundwell.profiles.router import router as profiles_router
 from roundwell.reports.router import router as reports_router
@@ -35,6 +37,8 @@ ROUTERS = (
     feeds_router,
     reports_router,
     account_requests_router,
+    live_router,
+    operations_router,
 )
 
 

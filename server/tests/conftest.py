@@ -12,7 +12,9 @@ from tests.support.clock import START_TIME, FixedClock
 from tests.support.database import create_test_database, delete_all_rows
 
 pytest_plugins = [
+    "tests.support.deliveries",
     "tests.support.organisations",
+    "tests.support.servers",
 ]
 
 
@@ -50,11 +52,24 @@ def clock(shared_clock):
 
 
 @pytest.fixture
-async def app(shared_app, settings, clock):
-    shared_app.state.clock = clock
+async def app(shared_app, settings, clock):  # noqa: ARG001 (requesting the clock resets it)
     yield shared_app
     await delete_all_rows(shared_app.state.session_factory)
     shutil.rmtree(settings.photo_directory, ignore_errors=True)
+
+
+@pytest.fixture
+async def create_configured_app(app, clock):
+    """A further app on the same database, with some settings replaced."""
+    apps = []
+
+    def create(**overrides):
+        apps.append(create_app(app.state.settings.model_copy(update=overrides), clock))
+        return apps[-1]
+
+    yield create
+    for configured_app in apps:
+        await configured_app.state.engine.dispose()
 
 
 @pytest.fixture

@@ -79,7 +79,6 @@ async def enqueue_mail(
     *,
     subject_id: UUID,
     recipient: str,
-    reply_to: str,
     subject: str,
     body: str,
     now: datetime,
@@ -88,7 +87,7 @@ async def enqueue_mail(
         Delivery(
             topic=DeliveryTopic.MAIL,
             subject_id=subject_id,
-            payload={"recipient": recipient, "replyTo": reply_to, "subject": subject, "body": body},
+            payload={"recipient": recipient, "subject": subject, "body": body},
             created_at=now,
             next_attempt_at=now,
         )

@@ -1,0 +1,1 @@
+"""The employer administrator's command line: `python -m roundwell.cli`."""
