@@ -10,7 +10,6 @@ from typing import Annotated, Any, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Request
-from fastapi.exceptions import RequestValidationError
 from pydantic import (
     BaseModel,
     BeforeValidator,
@@ -21,6 +20,7 @@ from pydantic import (
 )
 from pydantic_core import InitErrorDetails
 
+from roundwell.errors import InvalidFieldError, InvalidFieldsError, build_field_error
 from roundwell.feed_spellings import (
     collapse_white_space,
     parse_date,
@@ -122,34 +122,39 @@ def parse_feed_body(body: bytes) -> object:
     try:
         return json.loads(body, parse_float=Decimal, object_pairs_hook=build_unique_object)
     except (ValueError, ArithmeticError, RecursionError) as error:
-        message = f"must be valid JSON in UTF-8: {error}"
-        raise RequestValidationError(
-            [{"type": "value_error", "loc": ("body",), "msg": message}]
-        ) from error
+        raise InvalidFieldError("body", f"must be valid JSON in UTF-8: {error}") from error
 
 
-async def read_feed_document(request: Request) -> object:
-    return parse_feed_body(await request.body())
+async def read_feed_body(request: Request) -> bytes:
+    return await request.body()
+
+
+FeedBody = Annotated[bytes, Depends(read_feed_body)]
+
+
+async def read_feed_document(body: FeedBody) -> object:
+    return parse_feed_body(body)
 
 
 FeedDocument = Annotated[object, Depends(read_feed_document)]
 
 
 def validate_feed_document(model: type[Model], document: object) -> Model:
-    """Validate `document`, failing as FastAPI does for a declared request body."""
     try:
         return model.model_validate(document)
     except ValidationError as error:
-        raise RequestValidationError(
-            [{**details, "loc": ("body", *details["loc"])} for details in error.errors()]
+        raise InvalidFieldsError(
+            [build_field_error(details["loc"], details["msg"]) for details in error.errors()]
         ) from error
 
 
-def describe_request_body(model: type[BaseModel]) -> dict[str, Any]:
-    """Return the `openapi_extra` of a route that reads `model` from a FeedDocument."""
+def describe_request_body(
+    model: type[BaseModel], media_type: str = "application/json"
+) -> dict[str, Any]:
+    """Return the `openapi_extra` of a route that reads `model` from its raw body."""
     schema = model.model_json_schema()
     definitions = schema.pop("$defs", {})
-    content = {"application/json": {"schema": inline_references(schema, definitions)}}
+    content = {media_type: {"schema": inline_references(schema, definitions)}}
     return {"requestBody": {"required": True, "content": content}}
 
 

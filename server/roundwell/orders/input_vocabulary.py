@@ -18,7 +18,7 @@ UNIT_SPELLINGS = {
     "mEq": ("milliequivalent",),
     "tablet": ("tab", "tabl", "tbl", "tabletten", "tablette", "comprimé"),
     "capsule": ("cap", "kapsel", "gélule"),
-    "drop": ("drp", "[drp]", "gtt", "druppel", "goutte"),
+    "drop": ("drp", "[drp]", "gtt", "opdrop", "druppel", "goutte"),
     "patch": ("patches", "patch(es)", "pleister"),
     "suppository": ("suppositories", "supp", "zetpil"),
     "pessary": ("pessaries",),
@@ -50,8 +50,11 @@ ROUTE_SPELLINGS = {
 
 WEEKDAY_SPELLINGS = {weekday.value: (weekday.name,) for weekday in Weekday}
 
-DOSE_PER_PATTERN = re.compile(r"/|\bper\b|\bkg\b|\bm[2²]\b|-1\b", re.IGNORECASE)
-ROUTE_SUFFIX_PATTERN = re.compile(r" (route|use)\b.*\(qualifier value\)$| (route|use)$")
+# "7 kg" is exempt: it names a mark on a dosing syringe.
+DOSE_PER_PATTERN = re.compile(
+    r"/|\b(per|par|pro)\b|(?<![a-z])(?<!\d )(kg|kilo|m2|m²)|[a-z]-[12]\b", re.IGNORECASE
+)
+ROUTE_SUFFIX_PATTERN = re.compile(r"( route| use)?( \(qualifier value\))?$")
 
 
 def fold_spelling(spelling: str) -> str:

@@ -1,0 +1,47 @@
+"""Telling a patient's team that a pharmacy message was refused."""
+
+from datetime import datetime
+
+from sqlmodel import col, or_, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from roundwell.auth.dependencies import FeedProvider
+from roundwell.feeds.mentions import Mentions
+from roundwell.orders.models import MedicationOrder
+from roundwell.orders.refusals import record_feed_refusal
+from roundwell.patients.models import Patient
+
+
+async def list_order_owners(
+    session: AsyncSession, *, pharmacy: FeedProvider, refs: list[str]
+) -> list[str]:
+    """Return the care numbers of the patients who have one of these orders or requests."""
+    care_numbers = await session.exec(
+        select(Patient.care_number)
+        .join_from(Patient, MedicationOrder)
+        .where(
+            MedicationOrder.pharmacy_id == pharmacy.id,
+            or_(
+                col(MedicationOrder.pharmacy_ref).in_(refs),
+                col(MedicationOrder.request_ref).in_(refs),
+            ),
+        )
+    )
+    return sorted(set(care_numbers))
+
+
+async def record_refusals(
+    session: AsyncSession, *, pharmacy: FeedProvider, mentions: Mentions, now: datetime
+) -> None:
+    care_numbers = mentions.care_numbers or await list_order_owners(
+        session, pharmacy=pharmacy, refs=mentions.refs
+    )
+    for care_number in care_numbers:
+        await record_feed_refusal(
+            session,
+            pharmacy_id=pharmacy.id,
+            organisation_id=pharmacy.organisation_id,
+            care_number=care_number,
+            pharmacy_refs=mentions.refs,
+            now=now,
+        )
