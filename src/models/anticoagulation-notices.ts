@@ -6,61 +6,71 @@ import {
   isMeasurementOverdue,
   type PendingAdvice,
 } from './anticoagulation';
+import type { Badge } from './badge';
 import { formatInr } from './dose-format';
+import { formatDay } from './inr-format';
 import type { PatientView } from './patient-view';
-import { formatDateAndTime, formatLocalDate, getLocalDate, type ZonedNow } from './time';
+import { formatDateAndTime, getLocalDate, type ZonedNow } from './time';
 
 type Anticoagulation = PatientView['anticoagulation'];
 
 export const NO_ADVICE_TEXT = 'No dosing advice for today. Call the anticoagulation service.';
 
-export type InrNotice = {
-  kind:
-    | 'sendFailed'
-    | 'advicePending'
-    | 'adviceLate'
-    | 'measurementOverdue'
-    | 'measurementDue'
-    | 'newAdvice';
+/** A badge in lists; a banner with its `detail` on the INR screens. */
+export type InrNotice = Badge & {
+  kind: 'sendFailed' | 'advicePending' | 'measurementOverdue' | 'measurementDue' | 'newAdvice';
   tone: 'danger' | 'warning' | 'info' | 'accent';
-  /** Short enough for a badge. */
-  label: string;
   detail: string;
+  /** True if the user should call the anticoagulation service. */
+  needsCall?: boolean;
 };
 
 function getSendNotice(anticoagulation: Anticoagulation): InrNotice | null {
   const measurement = findFailedMeasurement(anticoagulation);
   if (!measurement) return null;
-  const detail = `INR ${formatInr(measurement.value)} has not reached the anticoagulation service.`;
-  return { kind: 'sendFailed', tone: 'danger', label: 'INR not sent', detail };
+  return {
+    kind: 'sendFailed',
+    tone: 'danger',
+    icon: 'alert',
+    label: 'INR not sent',
+    detail: `INR ${formatInr(measurement.value)} has not reached the anticoagulation service. If it keeps failing, call them.`,
+    needsCall: true,
+  };
 }
 
 function getPendingNotice(pending: PendingAdvice | null): InrNotice | null {
   if (!pending) return null;
+  const notice = { kind: 'advicePending', icon: 'pending' } as const;
   if (pending.expected === 'late') {
     const detail = 'It should have arrived by now. Call the anticoagulation service.';
-    return { kind: 'adviceLate', tone: 'warning', label: 'Advice pending, late', detail };
+    return { ...notice, tone: 'warning', label: 'Advice pending, late', detail, needsCall: true };
   }
   const detail = `Expected ${pending.expected}.`;
-  return { kind: 'advicePending', tone: 'info', label: 'Advice pending', detail };
+  return { ...notice, tone: 'info', label: 'Advice pending', detail };
 }
 
 function getMeasurementNotice(anticoagulation: Anticoagulation, clock: ZonedNow): InrNotice | null {
   const date = getNextMeasurementDate(anticoagulation);
   if (date === null) return null;
   if (isMeasurementOverdue(anticoagulation, clock)) {
-    const detail = `The measurement was due on ${formatLocalDate(date, 'ddd D MMM')}.`;
-    return { kind: 'measurementOverdue', tone: 'warning', label: 'INR overdue', detail };
+    const detail = `The measurement was due on ${formatDay(date)}.`;
+    return {
+      kind: 'measurementOverdue',
+      tone: 'warning',
+      icon: 'inr',
+      label: 'INR overdue',
+      detail,
+    };
   }
   if (date !== getLocalDate(clock.now, clock.timeZone)) return null;
   const detail = 'The anticoagulation service expects a new value.';
-  return { kind: 'measurementDue', tone: 'accent', label: 'INR due today', detail };
+  return { kind: 'measurementDue', tone: 'accent', icon: 'inr', label: 'INR due today', detail };
 }
 
 function getNewAdviceNotice({ currentAdvice }: Anticoagulation): InrNotice | null {
   if (!currentAdvice?.isNew) return null;
   const detail = `Based on INR ${formatInr(currentAdvice.inrValue)}.`;
-  return { kind: 'newAdvice', tone: 'accent', label: 'New advice', detail };
+  return { kind: 'newAdvice', tone: 'accent', icon: 'instructions', label: 'New advice', detail };
 }
 
 /** What the team must know about a patient's anticoagulation, most urgent first. */

@@ -1,5 +1,5 @@
-import type { Advice, Order, Schemas } from './api';
-import type { MeasurementView, PatientView } from './patient-view';
+import type { Advice, Order, Profile, Schemas } from './api';
+import type { AdministrationView, MeasurementView, PatientView } from './patient-view';
 import { getLocalDate, toMilliseconds, type LocalDate, type ZonedNow } from './time';
 
 type Anticoagulation = PatientView['anticoagulation'];
@@ -95,4 +95,26 @@ export function getAdvisedDose(advice: Advice | null, date: LocalDate): number |
 export function getRangePosition(value: number, range: TargetRange): RangePosition {
   if (value < range.min) return 'below';
   return value > range.max ? 'above' : 'within';
+}
+
+/** The service's target range. There is no default. */
+export function getTargetRange({ currentAdvice }: Anticoagulation): TargetRange | null {
+  return currentAdvice?.targetRange ?? null;
+}
+
+export function canRetractMeasurement(measurement: MeasurementView, user: Profile): boolean {
+  return (
+    measurement.retractedAt === null && (user.isCoordinator || measurement.enteredBy === user.id)
+  );
+}
+
+/** Today's advised dose, if it was given already. */
+export function findGivenAdvisedDose(
+  patient: PatientView,
+  today: LocalDate,
+): AdministrationView | undefined {
+  return patient.administrations.find(
+    ({ doseSource, scheduledDate, status }) =>
+      doseSource === 'advice' && scheduledDate === today && status === 'given',
+  );
 }

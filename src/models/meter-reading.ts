@@ -47,8 +47,9 @@ export function findResultOwner(
   if (result.recordId === null) return undefined;
   return patients.find((patient) =>
     patient.anticoagulation.measurements.some(
-      ({ retractedAt, meterSerial, meterRecordId }) =>
+      ({ retractedAt, value, meterSerial, meterRecordId }) =>
         retractedAt === null &&
+        value === roundInr(result.value) &&
         meterSerial === result.serialNumber &&
         meterRecordId === result.recordId,
     ),

@@ -1,0 +1,21 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ComponentType } from 'react';
+
+import { useGoBack } from '@/hooks/use-go-back';
+import { usePatient } from '@/hooks/use-patient';
+import { useSync } from '@/hooks/use-sync';
+import type { PatientView } from '@/models/patient-view';
+import { PatientUnavailable } from '@/ui/patient/patient-unavailable';
+
+type Props = { component: ComponentType<{ patient: PatientView }> };
+
+/** Renders `component` for the route's patient. The key keeps one patient's draft from the next. */
+export function RoutePatient({ component: Component }: Props) {
+  const { patientId } = useLocalSearchParams<{ patientId: string }>();
+  const patient = usePatient(patientId);
+  const { isLoaded, hasFailed } = useSync();
+  const goBack = useGoBack();
+
+  if (!patient) return <PatientUnavailable onBack={goBack} isLoading={!isLoaded && !hasFailed} />;
+  return <Component key={patient.id} patient={patient} />;
+}

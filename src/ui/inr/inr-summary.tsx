@@ -1,0 +1,59 @@
+import { getTargetRange, getValidMeasurements } from '@/models/anticoagulation';
+import { formatInr } from '@/models/dose-format';
+import { buildInrChart } from '@/models/inr-chart';
+import { formatMeasurementSummary, getRangeBadge } from '@/models/inr-format';
+import type { PatientView } from '@/models/patient-view';
+import type { ZonedNow } from '@/models/time';
+import { AppText } from '@/ui/primitives/app-text';
+import { Card } from '@/ui/primitives/card';
+import { Chip } from '@/ui/primitives/chip';
+import { Column, Row } from '@/ui/primitives/flex';
+import { KeyFigure } from '@/ui/primitives/key-figure';
+import { StateMessage } from '@/ui/primitives/state-message';
+
+import { InrLineChart } from './inr-line-chart';
+
+type Props = {
+  anticoagulation: PatientView['anticoagulation'];
+  /** True if there are measurements that the summary leaves out: retracted or older ones. */
+  hasOtherMeasurements: boolean;
+  clock: ZonedNow;
+};
+
+export function InrSummary({ anticoagulation, hasOtherMeasurements, clock }: Props) {
+  const measurements = getValidMeasurements(anticoagulation);
+  const [latest] = measurements;
+  if (!latest) {
+    return (
+      <StateMessage
+        illustration="inr"
+        title={hasOtherMeasurements ? 'No recent INR values.' : 'No INR values yet.'}
+        message="Read a value from the meter or enter it yourself. It goes straight to the anticoagulation service."
+      />
+    );
+  }
+
+  const range = getTargetRange(anticoagulation);
+  const { timeInRangePercent } = anticoagulation;
+  return (
+    <Card>
+      <Column gap="none">
+        <Row justify="space-between" isWrapping>
+          <KeyFigure value={formatInr(latest.value)} />
+          <Column gap="xs" align="flex-end">
+            {range && <Chip {...getRangeBadge(latest.value, range)} />}
+            {timeInRangePercent !== null && (
+              <AppText variant="caption" color="textSecondary">
+                {timeInRangePercent}% of time in range
+              </AppText>
+            )}
+          </Column>
+        </Row>
+        <AppText variant="caption" color="textSecondary">
+          {formatMeasurementSummary(latest, range, clock)}
+        </AppText>
+      </Column>
+      <InrLineChart chart={buildInrChart(measurements, range, clock)} range={range} />
+    </Card>
+  );
+}

@@ -1,0 +1,116 @@
+import { useState } from 'react';
+
+import { formatInr } from '@/models/dose-format';
+import { REMARK_LABELS, getMeasurementBadge } from '@/models/inr-format';
+import type { MeasurementView } from '@/models/patient-view';
+import { formatDateAndTime, type ZonedNow } from '@/models/time';
+import { AppText } from '@/ui/primitives/app-text';
+import { Banner } from '@/ui/primitives/banner';
+import { BottomSheet } from '@/ui/primitives/bottom-sheet';
+import { Button } from '@/ui/primitives/button';
+import { Chip } from '@/ui/primitives/chip';
+import { ConfirmationDialog } from '@/ui/primitives/confirmation-dialog';
+import { KeyValueRow } from '@/ui/primitives/key-value-row';
+
+import { SheetRows } from './sheet-rows';
+
+type Retraction = {
+  isAllowed: boolean;
+  /** False offline and until the server has the measurement. */
+  isAvailable: boolean;
+  isLoading: boolean;
+  errorText: string | null;
+  retract: () => void;
+};
+
+type Props = {
+  isVisible: boolean;
+  measurement: MeasurementView;
+  /** The patient's name and birth date. */
+  patientLabel: string;
+  clock: ZonedNow;
+  retraction: Retraction;
+  onClose: () => void;
+};
+
+export function MeasurementSheet(props: Props) {
+  const { isVisible, measurement, patientLabel, clock, retraction, onClose } = props;
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { measuredAt, sentAt, meterSerial, remarks, note } = measurement;
+  const title = `INR ${formatInr(measurement.value)}`;
+
+  const footer = retraction.isAllowed && (
+    <>
+      {!retraction.isAvailable && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          Retracting needs a connection.
+        </AppText>
+      )}
+      <Button
+        label="Wrong patient? Retract"
+        variant="danger"
+        isDisabled={!retraction.isAvailable}
+        isLoading={retraction.isLoading}
+        onPress={() => setIsConfirming(true)}
+      />
+    </>
+  );
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={title}
+      subtitle={patientLabel}
+      footer={footer}
+      onClose={onClose}
+    >
+      {retraction.errorText && (
+        <Banner tone="danger" title="The value was not retracted" message={retraction.errorText} />
+      )}
+      {measurement.retractedAt !== null && (
+        <Banner
+          tone="neutral"
+          title={`Retracted ${formatDateAndTime(measurement.retractedAt, clock)}`}
+          message="This value and any advice based on it no longer count."
+        />
+      )}
+      <SheetRows>
+        <KeyValueRow label="Status" value={<Chip {...getMeasurementBadge(measurement)} />} />
+        <KeyValueRow label="Measured" value={formatDateAndTime(measuredAt, clock)} />
+        {sentAt && (
+          <KeyValueRow label="Received by service" value={formatDateAndTime(sentAt, clock)} />
+        )}
+        <KeyValueRow
+          label="Source"
+          value={measurement.source === 'meter' ? 'Meter' : 'Manual entry'}
+        />
+        {meterSerial && <KeyValueRow label="Serial number" value={meterSerial} />}
+        <KeyValueRow label="Entered by" value={measurement.enteredByName} />
+        {remarks.length > 0 && (
+          <KeyValueRow
+            label="Remarks"
+            value={remarks.map((remark) => REMARK_LABELS[remark]).join(', ')}
+          />
+        )}
+        {note && <KeyValueRow label="Note" value={note} />}
+        <KeyValueRow
+          label="Pharmacy"
+          value={measurement.isSharedWithPharmacy ? 'Shared' : 'Not shared'}
+        />
+      </SheetRows>
+      <ConfirmationDialog
+        isVisible={isConfirming}
+        title={`Retract ${title}?`}
+        message={`Do this only if the value does not belong to ${patientLabel}. The anticoagulation service is told, and advice based on it stops supplying doses. This cannot be undone.`}
+        icon="warning"
+        confirmLabel="Retract"
+        isDestructive
+        onConfirm={() => {
+          setIsConfirming(false);
+          retraction.retract();
+        }}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </BottomSheet>
+  );
+}
