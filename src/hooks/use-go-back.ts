@@ -1,10 +1,8 @@
-import { router } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
-/** A screen that was opened from a notification or a link has no history, and returns to the start. */
+/** Goes back, or to the start if a link opened this screen directly. */
 export function useGoBack(): () => void {
-  return useCallback(() => {
-    if (router.canGoBack()) router.back();
-    else router.replace('/');
-  }, []);
+  const router = useRouter();
+  return useCallback(() => (router.canGoBack() ? router.back() : router.replace('/')), [router]);
 }

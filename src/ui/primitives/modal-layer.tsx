@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, use } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -6,6 +6,8 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { durationMs } from '@/ui/tokens/metrics';
 import { useTheme } from '@/ui/tokens/theme';
+
+import { IdleWarningContext } from './input-activity';
 
 type Props = PropsWithChildren<{
   isVisible: boolean;
@@ -30,6 +32,7 @@ export function ModalLayer({
   const { colors } = useTheme();
   const window = useWindowDimensions();
   const frame = useSafeAreaFrame();
+  const idleWarning = use(IdleWarningContext);
   const isSliding = !useReducedMotion() && position === 'bottom';
   return (
     <Modal
@@ -58,6 +61,7 @@ export function ModalLayer({
       <KeyboardAvoidingView behavior="padding" style={[styles.content, styles[position]]}>
         {children}
       </KeyboardAvoidingView>
+      {idleWarning}
     </Modal>
   );
 }

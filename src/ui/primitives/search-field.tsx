@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useTheme } from '@/ui/tokens/theme';
@@ -6,12 +6,14 @@ import { useTheme } from '@/ui/tokens/theme';
 import { useFieldStyles } from './field-styles';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
+import { InputActivityContext } from './input-activity';
 
 type Props = { value: string; onChangeText: (text: string) => void; placeholder: string };
 
 export function SearchField({ value, onChangeText, placeholder }: Props) {
   const { colors } = useTheme();
   const fieldStyles = useFieldStyles();
+  const reportInput = use(InputActivityContext);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[fieldStyles.box, styles.box, isFocused && fieldStyles.focused]}>
@@ -23,6 +25,7 @@ export function SearchField({ value, onChangeText, placeholder }: Props) {
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         value={value}
+        onChange={reportInput}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

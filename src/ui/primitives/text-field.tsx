@@ -1,4 +1,4 @@
-import { type Ref, useState } from 'react';
+import { type Ref, use, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useTheme } from '@/ui/tokens/theme';
@@ -7,6 +7,7 @@ import { textStyles } from '@/ui/tokens/typography';
 import { AppText } from './app-text';
 import { FieldFrame, type FieldProps } from './field-frame';
 import { useFieldStyles } from './field-styles';
+import { InputActivityContext } from './input-activity';
 
 type Props = FieldProps &
   Omit<TextInputProps, 'style' | 'value'> & {
@@ -32,6 +33,7 @@ export function TextField({
 }: Props) {
   const { colors } = useTheme();
   const fieldStyles = useFieldStyles();
+  const reportInput = use(InputActivityContext);
   const [isFocused, setIsFocused] = useState(false);
   const counter = maxCharacters ? `${[...inputProps.value].length}/${maxCharacters}` : undefined;
 
@@ -45,6 +47,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
+          onChange={reportInput}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -1,3 +1,4 @@
+import { use } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -6,13 +7,20 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { InputActivityContext } from './input-activity';
+
 type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
-export function Touchable({ style, ...pressableProps }: Props) {
+export function Touchable({ style, onPress, ...pressableProps }: Props) {
+  const reportInput = use(InputActivityContext);
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [style, pressed && styles.pressed]}
+      onPress={(event) => {
+        reportInput();
+        onPress?.(event);
+      }}
       {...pressableProps}
     />
   );

@@ -1,0 +1,59 @@
+const esmPackages = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'immer',
+  'react-redux',
+];
+
+function createProject(platform, options) {
+  return {
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'],
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+      ],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${esmPackages.join('|')})`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // jest-expo's mock of the native module returns undefined from every function.
+      '^expo-crypto$': '<rootDir>/tests/support/expo-crypto.ts',
+      // The React Native build of axios resolves without data under Jest.
+      '^axios$': require.resolve('axios'),
+    },
+    ...options,
+  };
+}
+
+function createPhoneProject(platform) {
+  return createProject(platform, {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    testMatch: ['<rootDir>/tests/**/*.test.tsx', '<rootDir>/tests/device/**/*.test.ts'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup-phone.ts'],
+  });
+}
+
+module.exports = {
+  // The first screen test of a file loads every route.
+  testTimeout: 120_000,
+  projects: [
+    createProject('ios', {
+      displayName: 'unit',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/tests/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/tests/device/'],
+    }),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};

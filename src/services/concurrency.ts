@@ -1,0 +1,28 @@
+export type RunExclusive = <Result>(task: () => Promise<Result>) => Promise<Result>;
+export type RunCoalesced = (task: () => Promise<void>) => Promise<void>;
+
+/** Runs tasks one at a time, in call order. A task must not await another task of the same mutex. */
+export function createMutex(): RunExclusive {
+  let previousTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = previousTask.then(task);
+    previousTask = result.catch(() => undefined);
+    return result;
+  };
+}
+
+/**
+ * Runs one task at a time and merges the calls that arrive meanwhile into one further run.
+ * Each call resolves after a run that started later than the call.
+ */
+export function createCoalescer(): RunCoalesced {
+  const runExclusive = createMutex();
+  let nextRun: Promise<void> | null = null;
+  return (task) => {
+    nextRun ??= runExclusive(() => {
+      nextRun = null;
+      return task();
+    });
+    return nextRun;
+  };
+}

@@ -1,0 +1,103 @@
+import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
+
+import type { Services } from './services';
+
+/** Change this with the shape of any stored value, and keep reading queue entries of older versions. */
+const FORMAT_PREFIX = 'v1:';
+
+export type StorageServices = Pick<Services, 'secureStorage' | 'bulkStorage'>;
+
+export type EncryptedStorage = {
+  listNames(): Promise<string[]>;
+  /** Null if the entry is absent, damaged or in an unknown format. Rejects if storage fails. */
+  read<Value>(name: string): Promise<Value | null>;
+  write(name: string, value: unknown): Promise<void>;
+  remove(name: string): Promise<void>;
+  /** Deletes the key and every entry. */
+  destroy(): Promise<void>;
+};
+
+// On Android, AESSealedData.fromCombined accepts only bytes, although its type allows base64.
+function decodeBase64(encoded: string): Uint8Array {
+  const binary = atob(encoded);
+  const bytes = new Uint8Array(binary.length);
+  for (let index = 0; index < binary.length; index += 1) bytes[index] = binary.charCodeAt(index);
+  return bytes;
+}
+
+function encodeText(text: string): Uint8Array {
+  return new TextEncoder().encode(text);
+}
+
+/**
+ * JSON values in bulk storage, sealed with AES-256-GCM under a key in secure storage. The entry's
+ * name is authenticated too, so that ciphertext copied to another name does not decrypt.
+ */
+export function createEncryptedStorage(
+  { secureStorage, bulkStorage }: StorageServices,
+  namespace: string,
+): EncryptedStorage {
+  const keyName = `${namespace}.key`;
+  const entryPrefix = `${namespace}/`;
+  let cachedKey: Promise<AESEncryptionKey> | null = null;
+
+  async function loadOrCreateKey(): Promise<AESEncryptionKey> {
+    const encodedKey = await secureStorage.getItem(keyName);
+    if (encodedKey) return AESEncryptionKey.import(encodedKey, 'hex');
+    const key = await AESEncryptionKey.generate();
+    await secureStorage.setItem(keyName, await key.encoded('hex'));
+    return key;
+  }
+
+  function getKey(): Promise<AESEncryptionKey> {
+    cachedKey ??= loadOrCreateKey().catch((error: unknown) => {
+      cachedKey = null;
+      throw error;
+    });
+    return cachedKey;
+  }
+
+  async function listNames(): Promise<string[]> {
+    return (await bulkStorage.getAllKeys())
+      .filter((key) => key.startsWith(entryPrefix))
+      .map((key) => key.slice(entryPrefix.length));
+  }
+
+  async function read<Value>(name: string): Promise<Value | null> {
+    const stored = await bulkStorage.getItem(entryPrefix + name);
+    if (!stored?.startsWith(FORMAT_PREFIX)) return null;
+    const key = await getKey();
+    try {
+      const sealed = AESSealedData.fromCombined(decodeBase64(stored.slice(FORMAT_PREFIX.length)));
+      const plaintext = await aesDecryptAsync(sealed, key, { additionalData: encodeText(name) });
+      return JSON.parse(new TextDecoder().decode(plaintext)) as Value;
+    } catch {
+      return null;
+    }
+  }
+
+  async function write(name: string, value: unknown): Promise<void> {
+    const sealed = await aesEncryptAsync(encodeText(JSON.stringify(value)), await getKey(), {
+      additionalData: encodeText(name),
+    });
+    await bulkStorage.setItem(
+      entryPrefix + name,
+      FORMAT_PREFIX + (await sealed.combined('base64')),
+    );
+  }
+
+  function remove(name: string): Promise<void> {
+    return bulkStorage.removeItem(entryPrefix + name);
+  }
+
+  async function destroy(): Promise<void> {
+    cachedKey = null;
+    try {
+      await secureStorage.removeItem(keyName);
+    } finally {
+      await Promise.all((await listNames()).map(remove));
+    }
+  }
+
+  return { listNames, read, write, remove, destroy };
+}
