@@ -27,6 +27,8 @@ type Props = {
   status?: Badge;
   /** A button beside the row. It is a sibling, so that screen readers reach both. */
   action?: ReactNode;
+  /** A full-width button under the row. */
+  footer?: ReactNode;
   onPress?: () => void;
   accessibilityLabel?: string;
 };
@@ -41,6 +43,7 @@ export function DoseRow({
   warnings = [],
   status,
   action,
+  footer,
   onPress,
   accessibilityLabel,
 }: Props) {
@@ -80,15 +83,18 @@ export function DoseRow({
 
   const contentStyle = [styles.content, !isNarrow && styles.flexible];
   return (
-    <View style={!isNarrow && styles.sideBySide}>
-      {onPress ? (
-        <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={contentStyle}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={contentStyle}>{content}</View>
-      )}
-      {action && <View style={isNarrow ? styles.bottomAction : styles.sideAction}>{action}</View>}
+    <View>
+      <View style={!isNarrow && styles.sideBySide}>
+        {onPress ? (
+          <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={contentStyle}>
+            {content}
+          </Touchable>
+        ) : (
+          <View style={contentStyle}>{content}</View>
+        )}
+        {action && <View style={isNarrow ? styles.bottomAction : styles.sideAction}>{action}</View>}
+      </View>
+      {footer && <View style={styles.bottomAction}>{footer}</View>}
     </View>
   );
 }

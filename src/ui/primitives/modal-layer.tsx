@@ -7,7 +7,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { durationMs } from '@/ui/tokens/metrics';
 import { useTheme } from '@/ui/tokens/theme';
 
-import { IdleWarningContext } from './input-activity';
+import { ScreenOverlayContext } from './input-activity';
 
 type Props = PropsWithChildren<{
   isVisible: boolean;
@@ -32,7 +32,7 @@ export function ModalLayer({
   const { colors } = useTheme();
   const window = useWindowDimensions();
   const frame = useSafeAreaFrame();
-  const idleWarning = use(IdleWarningContext);
+  const screenOverlay = use(ScreenOverlayContext);
   const isSliding = !useReducedMotion() && position === 'bottom';
   return (
     <Modal
@@ -61,7 +61,7 @@ export function ModalLayer({
       <KeyboardAvoidingView behavior="padding" style={[styles.content, styles[position]]}>
         {children}
       </KeyboardAvoidingView>
-      {idleWarning}
+      {screenOverlay}
     </Modal>
   );
 }

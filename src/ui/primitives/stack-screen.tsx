@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { controlSize, screenPadding, spacing } from '@/ui/tokens/metrics';
 
@@ -29,7 +29,15 @@ export function StackScreen({ title, onBack, action, header, footer, ...content 
         )}
         <View style={styles.action}>{action}</View>
       </View>
-      {header && <View style={styles.header}>{header}</View>}
+      {header && (
+        <ScrollView
+          bounces={false}
+          style={styles.header}
+          contentContainerStyle={styles.headerContent}
+        >
+          {header}
+        </ScrollView>
+      )}
       <ScreenContent {...content} />
     </ScreenFrame>
   );
@@ -44,5 +52,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   action: { minWidth: controlSize.small },
-  header: { paddingHorizontal: screenPadding, paddingBottom: spacing.sm },
+  // A long allergy list in enlarged text scrolls, and leaves room for the content.
+  header: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
+  headerContent: { paddingHorizontal: screenPadding, paddingBottom: spacing.sm },
 });

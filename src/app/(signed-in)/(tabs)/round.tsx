@@ -1,0 +1,40 @@
+import { useConnectionStatus } from '@/hooks/use-connection-status';
+import { useRoundActions } from '@/hooks/use-round-actions';
+import { useSelectedTeam } from '@/hooks/use-selected-team';
+import { useTeamRound } from '@/hooks/use-team-round';
+import { useTeamStatus } from '@/hooks/use-team-status';
+import { NoPatientsState } from '@/ui/patient-list/no-patients-state';
+import { TeamSwitch } from '@/ui/patient-list/team-switch';
+import { TabScreen } from '@/ui/primitives/tab-screen';
+import { RemainingDoseSheets } from '@/ui/round/remaining-dose-sheets';
+import { RoundOutcome } from '@/ui/round/round-outcome';
+import { TeamRoundList } from '@/ui/round/team-round-list';
+import { ConnectionBanner } from '@/ui/sync/connection-banner';
+
+export default function RoundRoute() {
+  const { hasPatients, counts, list } = useTeamRound();
+  const { refresh, noPatients } = useTeamStatus();
+  const { actions, sheets } = useRoundActions();
+  const connection = useConnectionStatus();
+
+  return (
+    <TabScreen
+      title="Round"
+      overline={<TeamSwitch {...useSelectedTeam()} />}
+      subtitle={hasPatients ? `${counts.left} left today · ${counts.signed} signed` : undefined}
+      hasList
+    >
+      <TeamRoundList
+        {...list}
+        actions={actions}
+        refresh={refresh}
+        footer={
+          hasPatients ? <RoundOutcome counts={counts} /> : <NoPatientsState {...noPatients} />
+        }
+      >
+        <ConnectionBanner {...connection} />
+      </TeamRoundList>
+      <RemainingDoseSheets {...sheets} />
+    </TabScreen>
+  );
+}

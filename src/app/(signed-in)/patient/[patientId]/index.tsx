@@ -1,0 +1,78 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { useConnectionStatus } from '@/hooks/use-connection-status';
+import { useGoBack } from '@/hooks/use-go-back';
+import { usePatient } from '@/hooks/use-patient';
+import { useRoundActions } from '@/hooks/use-round-actions';
+import { useSync } from '@/hooks/use-sync';
+import { useUnlinkPatient } from '@/hooks/use-unlink-patient';
+import { useZonedNow } from '@/hooks/use-zoned-now';
+import { type OverviewTab, overviewTabSchema } from '@/models/overview-tab';
+import type { PatientView } from '@/models/patient-view';
+import { InrCard } from '@/ui/inr/inr-card';
+import { UnlinkDialog } from '@/ui/linking/unlink-dialog';
+import { OrderList } from '@/ui/overview/order-list';
+import { OverviewBanners } from '@/ui/overview/overview-banners';
+import { OverviewHeader } from '@/ui/overview/overview-header';
+import { OverviewLinks } from '@/ui/overview/overview-links';
+import { OverviewTabs } from '@/ui/overview/overview-tabs';
+import { TodayRounds } from '@/ui/overview/today-rounds';
+import { PatientUnavailable } from '@/ui/patient/patient-unavailable';
+import { StackScreen } from '@/ui/primitives/stack-screen';
+import { RemainingDoseSheets } from '@/ui/round/remaining-dose-sheets';
+import { ConnectionBanner } from '@/ui/sync/connection-banner';
+
+export default function PatientOverviewRoute() {
+  const { patientId, tab } = useLocalSearchParams<{ patientId: string; tab?: string }>();
+  const patient = usePatient(patientId);
+  const { isLoaded } = useSync();
+  const goBack = useGoBack();
+
+  if (!patient) return <PatientUnavailable onBack={goBack} isLoading={!isLoaded} />;
+  return <PatientOverview key={patient.id} patient={patient} tab={overviewTabSchema.parse(tab)} />;
+}
+
+function PatientOverview({ patient, tab }: { patient: PatientView; tab: OverviewTab }) {
+  const clock = useZonedNow();
+  const goBack = useGoBack();
+  const connection = useConnectionStatus();
+  const { isRefreshing, refresh } = useSync();
+  const { actions, sheets } = useRoundActions();
+  const unlinking = useUnlinkPatient(patient);
+  const openScreen = (path: string) => router.navigate(`/patient/${patient.id}/${path}`);
+
+  return (
+    <StackScreen
+      onBack={goBack}
+      header={<OverviewHeader patient={patient} clock={clock} />}
+      refresh={{ isRefreshing, onRefresh: refresh }}
+    >
+      <ConnectionBanner {...connection} />
+      <OverviewBanners
+        patient={patient}
+        clock={clock}
+        onCall={actions.callNumber}
+        onOpenAbsence={() => openScreen('absence')}
+      />
+      <InrCard
+        patient={patient}
+        clock={clock}
+        onOpenInr={() => openScreen('inr')}
+        onOpenAdvice={() => openScreen('advice')}
+        onCall={actions.callNumber}
+      />
+      <OverviewTabs patient={patient} tab={tab} onChange={(tab) => router.setParams({ tab })} />
+      {tab === 'today' && <TodayRounds patient={patient} clock={clock} actions={actions} />}
+      {tab === 'medication' && <OrderList orders={patient.orders} clock={clock} />}
+      {tab !== 'announcements' && (
+        <OverviewLinks
+          onOpenChart={() => openScreen('chart')}
+          onOpenAbsence={() => openScreen('absence')}
+          onUnlink={unlinking.onUnlink}
+        />
+      )}
+      <RemainingDoseSheets {...sheets} />
+      <UnlinkDialog {...unlinking.dialog} />
+    </StackScreen>
+  );
+}

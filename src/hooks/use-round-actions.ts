@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import type { AdministrationView, PatientView } from '@/models/patient-view';
+import type { PatientRound } from '@/models/rounds';
+
+import { usePhoneCall } from './use-phone-call';
+import { useSignDose } from './use-sign-dose';
+import { useZonedNow } from './use-zoned-now';
+
+type Sheet = 'notGiven' | 'postpone';
+
+/** The actions of a dose list, and the state of the sheets for a patient's remaining doses. */
+export function useRoundActions() {
+  const { signGiven, signNotGiven, postpone } = useSignDose();
+  const callNumber = usePhoneCall();
+  const clock = useZonedNow();
+  const [remaining, setRemaining] = useState<PatientRound | null>(null);
+  const [openSheet, setOpenSheet] = useState<Sheet | null>(null);
+  const remainingDoses = remaining?.administrations ?? [];
+
+  function showSheet(sheet: Sheet, patientRound: PatientRound) {
+    setRemaining(patientRound);
+    setOpenSheet(sheet);
+  }
+
+  async function closeWhenSaved(saving: Promise<boolean>) {
+    if (await saving) setOpenSheet(null);
+  }
+
+  const actions = {
+    signGiven: (administration: AdministrationView) => signGiven(administration),
+    callNumber,
+    openDose: ({ patientId, id }: AdministrationView) =>
+      router.navigate(`/patient/${patientId}/administration/${id}`),
+    openPatient: ({ id }: PatientView) => router.navigate(`/patient/${id}`),
+    openNotGivenSheet: (patientRound: PatientRound) => showSheet('notGiven', patientRound),
+    openPostponeSheet: (patientRound: PatientRound) => showSheet('postpone', patientRound),
+  };
+  const sheets = {
+    remaining,
+    openSheet,
+    clock,
+    onSaveNotGiven: (entry: Parameters<typeof signNotGiven>[1]) =>
+      closeWhenSaved(signNotGiven(remainingDoses, entry)),
+    onSavePostponement: (minutes: number) => closeWhenSaved(postpone(remainingDoses, minutes)),
+    onClose: () => setOpenSheet(null),
+  };
+  return { actions, sheets };
+}

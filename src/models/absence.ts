@@ -1,0 +1,20 @@
+import { CANCELLATION_LABELS } from './administration-status';
+import type { Absence } from './api';
+import { formatDateAndTime, toMilliseconds, type ZonedNow } from './time';
+
+export function findCurrentAbsence(absences: Absence[], now: number): Absence | undefined {
+  return absences.find(
+    ({ startsAt, endsAt }) =>
+      toMilliseconds(startsAt) <= now && (endsAt === null || now < toMilliseconds(endsAt)),
+  );
+}
+
+export function getAbsenceLabel({ kind }: Absence): string {
+  return CANCELLATION_LABELS[kind];
+}
+
+export function describeExpectedReturn({ endsAt }: Absence, clock: ZonedNow): string {
+  return endsAt === null
+    ? 'No return date yet.'
+    : `Expected back: ${formatDateAndTime(endsAt, clock)}.`;
+}

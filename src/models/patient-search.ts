@@ -1,0 +1,30 @@
+import Fuse from 'fuse.js';
+
+import type { Patient } from './api';
+import { normalizeCareNumber } from './care-number';
+
+type Searchable = Pick<Patient, 'name' | 'careNumber'>;
+
+/**
+ * Names match in any word order, ignoring accents and small typing errors. Care numbers match only
+ * exactly, because a number with one different digit belongs to a different patient.
+ */
+export function createPatientSearch<Item extends Searchable>(patients: Item[]) {
+  const nameIndex = new Fuse(patients, {
+    keys: ['name'],
+    ignoreDiacritics: true,
+    ignoreLocation: true,
+    threshold: 0.25,
+  });
+
+  return function searchPatients(query: string): Item[] {
+    const careNumber = normalizeCareNumber(query);
+    if (careNumber === '') return patients;
+    if (/\d/.test(careNumber)) {
+      return patients.filter((patient) => patient.careNumber.includes(careNumber));
+    }
+    const words = query.split(/[\s,]+/).filter(Boolean);
+    if (words.length === 0) return [];
+    return nameIndex.search({ $and: words.map((name) => ({ name })) }).map(({ item }) => item);
+  };
+}

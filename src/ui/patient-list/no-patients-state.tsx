@@ -1,0 +1,36 @@
+import { SkeletonList } from '@/ui/primitives/skeleton-list';
+import { StateMessage } from '@/ui/primitives/state-message';
+
+type Props = {
+  cause: 'loading' | 'offline' | 'failed' | 'empty';
+  onRetry: () => Promise<void>;
+  /** Given only to a user who may link patients. */
+  onLinkPatient?: () => void;
+};
+
+export function NoPatientsState({ cause, onRetry, onLinkPatient }: Props) {
+  if (cause === 'loading')
+    return <SkeletonList accessibilityLabel="Loading patients" rowCount={6} />;
+  if (cause === 'empty') {
+    return (
+      <StateMessage
+        illustration="patients"
+        title="No patients linked to your team yet."
+        message={
+          onLinkPatient
+            ? 'Link a patient with their care number.'
+            : 'Your team coordinator can link them by care number.'
+        }
+        action={onLinkPatient && { label: 'Link patient', icon: 'add', onPress: onLinkPatient }}
+      />
+    );
+  }
+  return (
+    <StateMessage
+      illustration={cause === 'offline' ? 'offline' : 'error'}
+      title="Your patients could not be loaded"
+      message="Check your connection, then try again."
+      action={{ label: 'Try again', icon: 'retry', onPress: onRetry }}
+    />
+  );
+}
