@@ -68,3 +68,8 @@ export function getPostponeRange(
   }
   return administrations.length > 0 && min <= max ? { min, max } : null;
 }
+
+/** The quarters of an hour within `range`, and its maximum. */
+export function getPostponeChoices({ min, max }: MinuteRange): number[] {
+  return [...[15, 30, 45].filter((minutes) => minutes >= min && minutes < max), max];
+}

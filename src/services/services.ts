@@ -1,5 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
+import type { DateTimePickerProps } from '@/models/date-time-picker';
+
 import type { Bluetooth } from './bluetooth';
 
 export type Unsubscribe = () => void;
@@ -73,19 +75,6 @@ export type FileSharing = {
 
 /** Deletes every photo and shared file from the phone's cache. */
 export type FileCache = { clear(): void };
-
-/**
- * The picker shows and returns wall-clock time in `timeZone`. Instants are epoch milliseconds.
- * It renders as a form field's value and opens the platform's picker.
- */
-export type DateTimePickerProps = {
-  accessibilityLabel: string;
-  value: number;
-  timeZone: string;
-  minimum?: number;
-  maximum?: number;
-  onChange(value: number): void;
-};
 
 export type ScreenPrivacy = {
   /** Hides the app's content in the app switcher. */

@@ -1,0 +1,78 @@
+import { useStore } from '@tanstack/react-form';
+
+import { useActedAtPicker } from '@/hooks/use-acted-at-picker';
+import { useConnectionStatus } from '@/hooks/use-connection-status';
+import { useCorrectEntry } from '@/hooks/use-correct-entry';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
+import { useDoubleCheck } from '@/hooks/use-double-check';
+import { useGoBack } from '@/hooks/use-go-back';
+import type { AdministrationRecord } from '@/models/administration-record';
+import { summarizeDose } from '@/models/dose-summary';
+import { RouteAdministration } from '@/providers/route-administration';
+import { CorrectionFields } from '@/ui/administration/correction-fields';
+import { useCorrectionForm } from '@/ui/administration/use-correction-form';
+import { CheckPanel } from '@/ui/checks/check-panel';
+import { DoseRow } from '@/ui/dose/dose-row';
+import { PatientHeader } from '@/ui/patient/patient-header';
+import { Button } from '@/ui/primitives/button';
+import { DiscardDialog } from '@/ui/primitives/discard-dialog';
+import { RowGroup } from '@/ui/primitives/row-group';
+import { StackScreen } from '@/ui/primitives/stack-screen';
+import { ConnectionBanner } from '@/ui/sync/connection-banner';
+
+const TITLE = 'Correct entry';
+
+export default function CorrectEntryRoute() {
+  return <RouteAdministration title={TITLE} component={CorrectEntryScreen} />;
+}
+
+function CorrectEntryScreen({ record }: { record: AdministrationRecord }) {
+  const { patient, administration } = record;
+  const goBack = useGoBack();
+  const picker = useActedAtPicker(administration);
+  const doubleCheck = useDoubleCheck(record);
+  const { needsCheck, isApproved, needsDose, saveCorrection } = useCorrectEntry(administration);
+  const form = useCorrectionForm(administration, needsDose, async (values) => {
+    if (!(await saveCorrection(values))) return;
+    allowLeaving();
+    goBack();
+  });
+  const { values, isDefaultValue } = useStore(form.store, (state) => state);
+  const { dialog, allowLeaving } = useDiscardGuard(!isDefaultValue);
+  const isLocked = values.status === 'given' && needsCheck && !isApproved;
+  const { title, dose, note, status } = summarizeDose(patient, administration, picker.clock);
+
+  return (
+    <StackScreen
+      title={TITLE}
+      onBack={goBack}
+      header={<PatientHeader patient={patient} />}
+      footer={
+        <Button
+          label="Save correction"
+          icon={isLocked ? 'locked' : undefined}
+          isDisabled={isLocked}
+          onPress={() => form.handleSubmit()}
+        />
+      }
+    >
+      <ConnectionBanner {...useConnectionStatus()} />
+      <RowGroup>
+        <DoseRow
+          medication={administration}
+          title={title}
+          dose={dose}
+          note={note}
+          status={status}
+        />
+      </RowGroup>
+      <CorrectionFields
+        form={form}
+        picker={picker}
+        needsDose={needsDose}
+        checkPanel={needsCheck && <CheckPanel {...doubleCheck} />}
+      />
+      <DiscardDialog {...dialog} />
+    </StackScreen>
+  );
+}

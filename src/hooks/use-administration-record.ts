@@ -1,0 +1,29 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+
+import type { RecordState } from '@/models/administration-record';
+import { getErrorCodeText, getErrorText } from '@/models/error-text';
+import { useGetAdministrationQuery } from '@/store/endpoints/administrations';
+
+import { usePatient } from './use-patient';
+import { useSync } from './use-sync';
+
+/** Reads the dose from the patient's snapshot, and an older one from the server. */
+export function useAdministrationRecord(patientId: string, administrationId: string): RecordState {
+  const patient = usePatient(patientId);
+  const { isLoaded } = useSync();
+  const cachedDose = patient?.administrations.find(({ id }) => id === administrationId);
+  const query = useGetAdministrationQuery(
+    patient && !cachedDose ? { administrationId, revision: patient.revision } : skipToken,
+  );
+
+  if (!patient) return { kind: isLoaded ? 'patientUnavailable' : 'loading' };
+  if (cachedDose) return { kind: 'ready', patient, administration: cachedDose };
+
+  const retry = () => void query.refetch();
+  if (query.isError) return { kind: 'failed', message: getErrorText(query.error), retry };
+  if (query.data?.id !== administrationId) return { kind: 'loading' };
+  if (query.data.patientId !== patientId) {
+    return { kind: 'failed', message: getErrorCodeText('not_found'), retry };
+  }
+  return { kind: 'ready', patient, administration: query.data };
+}

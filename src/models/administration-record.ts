@@ -1,0 +1,71 @@
+import {
+  CANCELLATION_LABELS,
+  NOT_GIVEN_REASON_LABELS,
+  STATUS_LABELS,
+} from './administration-status';
+import type { Administration, Profile } from './api';
+import { capitalize, formatAdministrationDose } from './dose-format';
+import { findLastGiven } from './last-given';
+import type { AdministrationView, PatientView } from './patient-view';
+import { formatRecentTime, type ZonedNow } from './time';
+
+/** One dose with the patient that it belongs to. */
+export type AdministrationRecord = { patient: PatientView; administration: AdministrationView };
+
+export type RecordState =
+  | ({ kind: 'ready' } & AdministrationRecord)
+  | { kind: 'patientUnavailable' }
+  | { kind: 'loading' }
+  | { kind: 'failed'; message: string; retry: () => void };
+
+export type RecordFact = { label: string; value: string };
+
+/** "Insulin aspart 8 units, 12:00 · Maria Visser". */
+export function formatRecordSubtitle(
+  { patient, administration }: AdministrationRecord,
+  clock: ZonedNow,
+): string {
+  const dueTime = formatRecentTime(administration.dueAt, clock);
+  const dose = administration.dose ? ` ${formatAdministrationDose(administration)}` : '';
+  return `${administration.drug}${dose}, ${dueTime} · ${patient.name}`;
+}
+
+export function canCorrect({ status, actedBy }: Administration, user: Profile): boolean {
+  const isSigned = status === 'given' || status === 'not_given';
+  return isSigned && (actedBy === user.id || user.isCoordinator);
+}
+
+export function getRecordFacts(record: AdministrationRecord, clock: ZonedNow): RecordFact[] {
+  const { administration } = record;
+  const { status, actedAt, reason, cancellationCause, doubleCheckId } = administration;
+  const signer = administration.isUnsent ? 'waiting to send' : administration.actedByName;
+  const checker = administration.doubleChecks.find(({ id }) => id === doubleCheckId)?.checkerName;
+  const facts: [string, string | false | null | undefined][] = [
+    [getDueLabel(administration), formatRecentTime(administration.dueAt, clock)],
+    ['Route', capitalize(administration.route)],
+    ['Needed for', administration.indication],
+    [STATUS_LABELS[status], actedAt && `${formatRecentTime(actedAt, clock)} · ${signer}`],
+    ['Checked by', status === 'given' && checker],
+    ['Reason', reason && NOT_GIVEN_REASON_LABELS[reason]],
+    ['Note', administration.note],
+    ['Effect', administration.effect],
+    ['Cancelled', cancellationCause && CANCELLATION_LABELS[cancellationCause]],
+    ['Last given', status !== 'given' && formatLastGiven(record, clock)],
+  ];
+  return facts.flatMap(([label, value]) => (value ? [{ label, value }] : []));
+}
+
+function getDueLabel({ isAsNeeded, status }: Administration): string {
+  if (isAsNeeded) return 'Prepared';
+  return status === 'postponed' ? 'Postponed to' : 'Due';
+}
+
+export function formatLastGiven(
+  { patient, administration }: AdministrationRecord,
+  clock: ZonedNow,
+): string {
+  const lastGiven = findLastGiven(patient, administration);
+  if (!lastGiven) return 'No earlier dose recorded';
+  const text = `${formatRecentTime(lastGiven.actedAt, clock)} · ${lastGiven.userName}`;
+  return lastGiven.isReport ? `${text} (reported)` : text;
+}

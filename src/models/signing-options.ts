@@ -1,0 +1,45 @@
+import { getCurrentStatus } from './administration-status';
+import type { Administration } from './api';
+import { findApproval } from './double-check';
+import { getPostponeRange, isSignable, type MinuteRange } from './signing';
+
+/** What one user can record for one dose at a given time. */
+export type SigningOptions = {
+  isSignable: boolean;
+  isLate: boolean;
+  needsCheck: boolean;
+  canGive: boolean;
+  /** True if "Given" is unavailable, so that a dose given regardless can only be reported. */
+  canReport: boolean;
+  /** On a day without advice: the mg that the checker approved, if there is a check. */
+  checkedDose: number | undefined;
+  /** True if "Given" must ask for the mg that the service named by phone. */
+  needsDose: boolean;
+  /** True if "Given" takes a note, and therefore a form. */
+  needsNote: boolean;
+  postponeRange: MinuteRange | null;
+};
+
+export function getSigningOptions(
+  administration: Administration,
+  userId: string,
+  now: number,
+): SigningOptions {
+  const { dose, highRisk, status } = administration;
+  const approval = findApproval(administration, userId, now);
+  const isSignableNow = isSignable(administration, now);
+  const isLate = getCurrentStatus(administration, now) === 'missed';
+  const canGive = isSignableNow && dose !== 0 && (!highRisk || approval !== undefined);
+  const checkedDose = dose === null ? (approval?.dose ?? undefined) : undefined;
+  return {
+    isSignable: isSignableNow,
+    isLate,
+    needsCheck: isSignableNow && highRisk && dose !== 0,
+    canGive,
+    canReport: !canGive && (isSignableNow || status === 'cancelled'),
+    checkedDose,
+    needsDose: dose === null && checkedDose === undefined,
+    needsNote: isLate || dose === null,
+    postponeRange: getPostponeRange([administration], now),
+  };
+}

@@ -1,0 +1,58 @@
+import type { Administration, Schemas } from './api';
+import { getNextAllowedTime } from './as-needed-limits';
+import type { PatientView } from './patient-view';
+import { isEarly } from './signing';
+import { formatRecentTime, type ZonedNow } from './time';
+
+export type ConfirmationFlags = Pick<
+  Schemas['ActRequest'],
+  'isEarlyConfirmed' | 'isOutdatedConfirmed' | 'isLimitConfirmed'
+>;
+
+/** Something that the nurse must confirm. `flags` tells the server that they did. */
+export type SigningWarning = { title: string; message: string; flags: ConfirmationFlags };
+
+export const OUTDATED_WARNING: SigningWarning = {
+  title: 'The order or advice has changed since',
+  message: 'This dose is as it was at its due time. Check the current medication first.',
+  flags: { isOutdatedConfirmed: true },
+};
+
+/** What must be confirmed before this dose is signed as given at `actedAt`. */
+export function getGivenWarnings(
+  patient: PatientView,
+  administration: Administration,
+  actedAt: number,
+  clock: ZonedNow,
+): SigningWarning[] {
+  const warnings: SigningWarning[] = administration.reports.slice(-1).map((report) => ({
+    title: 'Already reported as given',
+    message: `${report.userName} reported this dose as given (${formatRecentTime(report.actedAt, clock)}). Giving it again would be a double dose.`,
+    flags: {},
+  }));
+  if (!administration.isAsNeeded && isEarly(administration, actedAt)) {
+    warnings.push({
+      title: 'More than an hour early',
+      message: `This dose is not due until ${formatRecentTime(administration.dueAt, clock)}.`,
+      flags: { isEarlyConfirmed: true },
+    });
+  }
+  if (administration.isOutdated) warnings.push(OUTDATED_WARNING);
+
+  const order = patient.orders.find(({ id }) => id === administration.orderId);
+  const nextAllowedTime = order?.isAsNeeded ? getNextAllowedTime(patient, order, actedAt) : null;
+  if (nextAllowedTime !== null) warnings.push(createLimitWarning(nextAllowedTime, clock));
+  return warnings;
+}
+
+export function createLimitWarning(nextAllowedTime: number, clock: ZonedNow): SigningWarning {
+  return {
+    title: 'Over the order’s limit',
+    message: `Next dose allowed: ${formatRecentTime(nextAllowedTime, clock)}. If you give it sooner, your team is told.`,
+    flags: { isLimitConfirmed: true },
+  };
+}
+
+export function mergeConfirmationFlags(warnings: SigningWarning[]): ConfirmationFlags {
+  return warnings.reduce((merged, { flags }) => ({ ...merged, ...flags }), {});
+}

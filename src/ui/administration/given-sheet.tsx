@@ -1,0 +1,94 @@
+import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
+
+import {
+  LATE_GIVEN_PRESETS,
+  createGivenSchema,
+  toSignedEntry,
+  type GivenValues,
+  type SignedEntry,
+} from '@/models/signing-forms';
+import type { SigningWarning } from '@/models/signing-warnings';
+import { BottomSheet } from '@/ui/primitives/bottom-sheet';
+import { Button } from '@/ui/primitives/button';
+
+import { ActedAtField, type ActedAtPicker } from './acted-at-field';
+import { NoteField } from './note-field';
+import { PhoneDoseField } from './phone-dose-field';
+import { WarningList } from './warning-list';
+
+type Props = {
+  isVisible: boolean;
+  subtitle: string;
+  /** Set for a missed dose, which also takes the true time. */
+  lateEntry?: ActedAtPicker;
+  needsDose: boolean;
+  getWarnings: (actedAt: number | null) => SigningWarning[];
+  onSave: (entry: SignedEntry) => Promise<unknown>;
+  onClose: () => void;
+  onHidden?: () => void;
+};
+
+const defaultValues: GivenValues = { actedAt: null, dose: '', note: '' };
+
+/** "Given" for a dose that needs a note: a missed one, or one that the service named by phone. */
+export function GivenSheet({ lateEntry, needsDose, getWarnings, onSave, ...sheet }: Props) {
+  const form = useForm({
+    defaultValues,
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: createGivenSchema({ needsNote: true, needsDose }) },
+    onSubmit: ({ value }) => onSave(toSignedEntry(value)),
+  });
+  const { actedAt, dose, note } = useStore(form.store, (state) => state.values);
+  const warnings = getWarnings(actedAt);
+
+  return (
+    <BottomSheet
+      {...sheet}
+      title={lateEntry ? 'Late entry: given' : 'Given'}
+      hasUnsavedInput={`${dose}${note}`.trim() !== ''}
+      onHidden={() => {
+        form.reset();
+        sheet.onHidden?.();
+      }}
+      footer={
+        <Button
+          label={warnings.length > 0 ? 'Confirm and save' : 'Save'}
+          onPress={() => sheet.isVisible && form.handleSubmit()}
+        />
+      }
+    >
+      <WarningList warnings={warnings} />
+      {needsDose && (
+        <form.Field name="dose">
+          {({ state, handleChange }) => (
+            <PhoneDoseField
+              value={state.value}
+              error={state.meta.errors[0]?.message}
+              onChange={handleChange}
+            />
+          )}
+        </form.Field>
+      )}
+      {lateEntry && (
+        <ActedAtField
+          {...lateEntry}
+          label="Given at"
+          value={actedAt}
+          onChange={(value) => form.setFieldValue('actedAt', value)}
+        />
+      )}
+      <form.Field name="note">
+        {({ state, handleChange }) => (
+          <NoteField
+            value={state.value}
+            isRequired
+            placeholder={lateEntry ? 'Why is this entry late?' : 'Who named the dose, and when?'}
+            presets={lateEntry && LATE_GIVEN_PRESETS}
+            error={state.meta.errors[0]?.message}
+            onChange={handleChange}
+          />
+        )}
+      </form.Field>
+    </BottomSheet>
+  );
+}

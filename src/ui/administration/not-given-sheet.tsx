@@ -1,0 +1,88 @@
+import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
+
+import {
+  LATE_NOT_GIVEN_PRESETS,
+  createNotGivenSchema,
+  toSignedEntry,
+  type NotGivenValues,
+  type SignedEntry,
+} from '@/models/signing-forms';
+import type { SigningWarning } from '@/models/signing-warnings';
+import { BottomSheet } from '@/ui/primitives/bottom-sheet';
+import { Button } from '@/ui/primitives/button';
+
+import { ActedAtField, type ActedAtPicker } from './acted-at-field';
+import { NoteField } from './note-field';
+import { ReasonField } from './reason-field';
+import { WarningList } from './warning-list';
+
+type Props = {
+  isVisible: boolean;
+  subtitle: string;
+  /** Set for a missed dose, which also takes the true time and a note. */
+  lateEntry?: ActedAtPicker;
+  warnings?: SigningWarning[];
+  onSave: (entry: SignedEntry) => Promise<unknown>;
+  onClose: () => void;
+  onHidden?: () => void;
+};
+
+const defaultValues: NotGivenValues = { actedAt: null, reason: null, note: '' };
+
+export function NotGivenSheet({ lateEntry, warnings = [], onSave, ...sheet }: Props) {
+  const isLate = lateEntry !== undefined;
+  const form = useForm({
+    defaultValues,
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: createNotGivenSchema({ isLate }) },
+    onSubmit: ({ value }) => onSave(toSignedEntry(value)),
+  });
+  const { reason, note } = useStore(form.store, (state) => state.values);
+
+  return (
+    <BottomSheet
+      {...sheet}
+      title="Not given"
+      hasUnsavedInput={note.trim() !== ''}
+      onHidden={() => {
+        form.reset();
+        sheet.onHidden?.();
+      }}
+      footer={
+        <Button
+          label={warnings.length > 0 ? 'Confirm and save' : 'Save'}
+          onPress={() => sheet.isVisible && form.handleSubmit()}
+        />
+      }
+    >
+      <WarningList warnings={warnings} />
+      <form.Field name="reason">
+        {({ state, handleChange }) => (
+          <ReasonField
+            value={state.value}
+            error={state.meta.errors[0]?.message}
+            onChange={handleChange}
+          />
+        )}
+      </form.Field>
+      {lateEntry && (
+        <form.Field name="actedAt">
+          {({ state, handleChange }) => (
+            <ActedAtField {...lateEntry} label="Time" value={state.value} onChange={handleChange} />
+          )}
+        </form.Field>
+      )}
+      <form.Field name="note">
+        {({ state, handleChange }) => (
+          <NoteField
+            value={state.value}
+            isRequired={isLate || reason === 'other'}
+            presets={isLate ? LATE_NOT_GIVEN_PRESETS : undefined}
+            error={state.meta.errors[0]?.message}
+            onChange={handleChange}
+          />
+        )}
+      </form.Field>
+    </BottomSheet>
+  );
+}
