@@ -5,7 +5,7 @@ import sys
 import traceback
 
 import structlog
-from structlog.typing import EventDict, ExcInfo, Processor, WrappedLogger
+from structlog.typing import EventDict, Processor, WrappedLogger
 
 # Below WARNING these log URLs, or a line for every run of a job.
 VERBOSE_LOGGERS = ("uvicorn.access", "httpx", "httpcore", "httpx2", "httpcore2", "apscheduler")
@@ -31,10 +31,10 @@ def describe_exception(exception: BaseException) -> EventDict:
 
 
 def render_exception(_logger: WrappedLogger, _method_name: str, event: EventDict) -> EventDict:
-    exc_info: ExcInfo | bool | None = event.pop("exc_info", None)
-    exception = sys.exception() if exc_info is True else exc_info and exc_info[1]
-    if isinstance(exception, BaseException):
-        event["exception"] = describe_exception(exception)
+    exc_info = event.pop("exc_info", None)
+    match sys.exception() if exc_info is True else exc_info:
+        case (BaseException() as exception) | (_, BaseException() as exception, _):
+            event["exception"] = describe_exception(exception)
     return event
 
 

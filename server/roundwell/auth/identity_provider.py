@@ -4,6 +4,7 @@ import time
 from datetime import timedelta
 
 import httpx2
+import jwt
 from authlib.integrations.starlette_client import OAuth
 from joserfc.errors import JoseError
 
@@ -13,6 +14,17 @@ from roundwell.settings import Settings
 # Phones are shared, so a provider session that somebody left open earlier must not sign in.
 MAX_AUTHENTICATION_AGE = timedelta(minutes=5)
 REQUEST_TIMEOUT_SECONDS = 5
+PUBLIC_KEY_ALGORITHM_PREFIXES = ("RS", "PS", "ES", "Ed")
+
+
+def check_signature_algorithm(id_token: str) -> None:
+    """Authlib accepts every algorithm that the provider lists, and that can include "none"."""
+    try:
+        algorithm = str(jwt.get_unverified_header(id_token).get("alg"))
+    except jwt.InvalidTokenError as error:
+        raise SignInError("the ID token is malformed") from error
+    if not algorithm.startswith(PUBLIC_KEY_ALGORITHM_PREFIXES):
+        raise SignInError("the ID token has no public-key signature")
 
 
 class IdentityProvider:
@@ -30,6 +42,7 @@ class IdentityProvider:
 
     async def verify_id_token(self, id_token: str, *, nonce: str) -> str:
         """Return the token's subject. Like Authlib, this compares times with the system clock."""
+        check_signature_algorithm(id_token)
         try:
             # Authlib's defaults let `azp` replace `aud`, and `nonce_supported` disable `nonce`.
             claims = await self.client.parse_id_token(

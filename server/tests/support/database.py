@@ -2,6 +2,7 @@
 
 import asyncio
 import os
+import sys
 from contextlib import asynccontextmanager
 from pathlib import Path
 from uuid import uuid4
@@ -25,7 +26,9 @@ def build_database_url(name):
 
 async def run_alembic(alembic_command, database_url, *arguments):
     settings = DatabaseSettings(database_url=database_url)
-    config = Config(SERVER_DIRECTORY / "alembic.ini", attributes={"settings": settings})
+    config = Config(
+        SERVER_DIRECTORY / "alembic.ini", stdout=sys.stdout, attributes={"settings": settings}
+    )
     # The migration environment starts its own event loop.
     await asyncio.to_thread(alembic_command, config, *arguments)
 
