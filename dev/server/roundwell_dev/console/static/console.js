@@ -4,6 +4,7 @@ import { renderPanels } from './panels.js';
 
 const POLL_INTERVAL_MS = 2000;
 const STATUS_DURATION_MS = 5000;
+const PHONE_WINDOW_FEATURES = 'popup,noopener,width=400,height=860';
 
 let statusTimer;
 
@@ -113,6 +114,7 @@ function renderAcceptanceCheck(check, index) {
 
 const handleRefresh = () => refreshPanels().catch(showError);
 
+getElement('open-phone').onclick = () => window.open('/dev/app', '_blank', PHONE_WINDOW_FEATURES);
 getElement('organisation').onchange = handleRefresh;
 getElement('patient').onchange = handleRefresh;
 getElement('outage').onchange = setOutage;

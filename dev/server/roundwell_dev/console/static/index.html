@@ -18,7 +18,7 @@
           <p class="muted">Play the pharmacy, the anticoagulation service and a colleague.</p>
         </div>
         <label>Organisation<select id="organisation"></select></label>
-        <a class="button" href="../app" target="_blank" rel="noopener">Open a phone</a>
+        <button id="open-phone" class="button">Open a phone</button>
       </header>
 
       <div class="layout">
