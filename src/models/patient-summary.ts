@@ -1,4 +1,5 @@
 import { findCurrentAbsence, getAbsenceLabel } from './absence';
+import { getAllergyBadge } from './allergies';
 import { getInrNotices } from './anticoagulation-notices';
 import type { Badge } from './badge';
 import {
@@ -37,6 +38,7 @@ export function getRoundBadges(patient: PatientView): Badge[] {
     ({ priority, isRead }) => priority === 'important' && !isRead,
   );
   const badges: (Badge | null)[] = [
+    getAllergyBadge(patient.allergies),
     patient.feedRefusals.length > 0 ? PHARMACY_BADGE : null,
     hasImportantAnnouncement
       ? { label: 'Important announcement', tone: 'warning', icon: 'announcement' }

@@ -80,7 +80,11 @@ export function Banner({ tone, title, message, icon, action, onPress }: Props) {
   const style = [styles.banner, { backgroundColor: colors[background] }];
   if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Touchable onPress={() => onPress()} style={style}>
+    <Touchable
+      aria-label={[title, message].filter(Boolean).join(', ')}
+      onPress={() => onPress()}
+      style={style}
+    >
       {content}
     </Touchable>
   );

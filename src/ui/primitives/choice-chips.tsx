@@ -32,6 +32,7 @@ export function ChoiceChips<Value extends string | number>({
             <Touchable
               key={value}
               role={isMultiple ? 'checkbox' : 'radio'}
+              aria-label={label}
               aria-checked={isSelected}
               onPress={() => onToggle(value)}
               style={[styles.chip, isSelected && styles.selected]}

@@ -52,8 +52,15 @@ export function ListRow({
   );
 
   if (!onPress) return <View style={rowStyle}>{content}</View>;
+  // With further content, the screen reader derives the label from all of the row's text.
+  const defaultLabel =
+    children || trailing ? undefined : [title, subtitle].filter(Boolean).join(', ');
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={rowStyle}>
+    <Touchable
+      aria-label={accessibilityLabel ?? defaultLabel}
+      onPress={() => onPress()}
+      style={rowStyle}
+    >
       {content}
       {!isDestructive && <Icon name="forward" size={18} color="textSecondary" />}
     </Touchable>

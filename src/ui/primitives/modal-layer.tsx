@@ -1,11 +1,12 @@
 import { type PropsWithChildren, use } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { durationMs } from '@/ui/tokens/metrics';
 import { useTheme } from '@/ui/tokens/theme';
+
+import { useIsMotionReduced } from './use-is-motion-reduced';
 
 import { ScreenOverlayContext } from './input-activity';
 
@@ -33,7 +34,7 @@ export function ModalLayer({
   const window = useWindowDimensions();
   const frame = useSafeAreaFrame();
   const screenOverlay = use(ScreenOverlayContext);
-  const isSliding = !useReducedMotion() && position === 'bottom';
+  const isSliding = !useIsMotionReduced() && position === 'bottom';
   return (
     <Modal
       isVisible={isVisible}

@@ -33,6 +33,7 @@ export function RadioList<Value extends string | number>({
             <Touchable
               key={option.value}
               role="radio"
+              aria-label={[option.label, option.description].filter(Boolean).join(', ')}
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
               style={[

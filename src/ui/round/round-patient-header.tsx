@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { formatBirthDate } from '@/models/patient-identity';
 import { getRoundBadges } from '@/models/patient-summary';
 import type { PatientView } from '@/models/patient-view';
-import { AllergyChip } from '@/ui/patient/allergy-chip';
 import { AppText } from '@/ui/primitives/app-text';
 import { Chip } from '@/ui/primitives/chip';
 import { Row } from '@/ui/primitives/flex';
@@ -14,18 +13,20 @@ import { spacing } from '@/ui/tokens/metrics';
 type Props = { patient: PatientView; onPress: () => void };
 
 export function RoundPatientHeader({ patient, onPress }: Props) {
+  const birthDate = formatBirthDate(patient.birthDate);
+  const badges = getRoundBadges(patient);
+  const spokenParts = [`Open ${patient.name}`, birthDate, ...badges.map(({ label }) => label)];
   return (
-    <Touchable onPress={onPress} style={styles.header}>
+    <Touchable aria-label={spokenParts.join(', ')} onPress={onPress} style={styles.header}>
       <Row justify="space-between">
         <AppText variant="headline">{patient.name}</AppText>
         <Icon name="forward" size={18} color="textSecondary" />
       </Row>
       <Row isWrapping>
         <AppText variant="caption" color="textSecondary">
-          {formatBirthDate(patient.birthDate)}
+          {birthDate}
         </AppText>
-        <AllergyChip allergies={patient.allergies} />
-        {getRoundBadges(patient).map((badge) => (
+        {badges.map((badge) => (
           <Chip key={badge.label} {...badge} />
         ))}
       </Row>

@@ -2,13 +2,13 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { useConnectionStatus } from '@/hooks/use-connection-status';
 import { useGoBack } from '@/hooks/use-go-back';
-import { usePatient } from '@/hooks/use-patient';
 import { useRoundActions } from '@/hooks/use-round-actions';
 import { useSync } from '@/hooks/use-sync';
 import { useUnlinkPatient } from '@/hooks/use-unlink-patient';
 import { useZonedNow } from '@/hooks/use-zoned-now';
-import { type OverviewTab, overviewTabSchema } from '@/models/overview-tab';
+import { overviewTabSchema } from '@/models/overview-tab';
 import type { PatientView } from '@/models/patient-view';
+import { RoutePatient } from '@/providers/route-patient';
 import { InrCard } from '@/ui/inr/inr-card';
 import { UnlinkDialog } from '@/ui/linking/unlink-dialog';
 import { OrderList } from '@/ui/overview/order-list';
@@ -17,22 +17,16 @@ import { OverviewHeader } from '@/ui/overview/overview-header';
 import { OverviewLinks } from '@/ui/overview/overview-links';
 import { OverviewTabs } from '@/ui/overview/overview-tabs';
 import { TodayRounds } from '@/ui/overview/today-rounds';
-import { PatientUnavailable } from '@/ui/patient/patient-unavailable';
 import { StackScreen } from '@/ui/primitives/stack-screen';
 import { RemainingDoseSheets } from '@/ui/round/remaining-dose-sheets';
 import { ConnectionBanner } from '@/ui/sync/connection-banner';
 
 export default function PatientOverviewRoute() {
-  const { patientId, tab } = useLocalSearchParams<{ patientId: string; tab?: string }>();
-  const patient = usePatient(patientId);
-  const { isLoaded } = useSync();
-  const goBack = useGoBack();
-
-  if (!patient) return <PatientUnavailable onBack={goBack} isLoading={!isLoaded} />;
-  return <PatientOverview key={patient.id} patient={patient} tab={overviewTabSchema.parse(tab)} />;
+  return <RoutePatient component={PatientOverview} />;
 }
 
-function PatientOverview({ patient, tab }: { patient: PatientView; tab: OverviewTab }) {
+function PatientOverview({ patient }: { patient: PatientView }) {
+  const tab = overviewTabSchema.parse(useLocalSearchParams().tab);
   const clock = useZonedNow();
   const goBack = useGoBack();
   const connection = useConnectionStatus();
