@@ -1,39 +1,33 @@
-import { useCallback, useEffect, type PropsWithChildren } from 'react';
-import { AppState, Keyboard, StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useState, type PropsWithChildren } from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
 
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { getWarningSeconds } from '@/models/idle-timer';
-import { checkSession, recordInput, resumeSession, suspendSession } from '@/store/idle-timeout';
-import { selectSession } from '@/store/selectors';
+import { useSessionStatus } from '@/hooks/use-session-status';
+import { useAppDispatch } from '@/hooks/use-store';
+import { recordInput } from '@/store/idle-timeout';
 import { IdleWarning } from '@/ui/account/idle-warning';
-import { IdleWarningContext, InputActivityContext } from '@/ui/primitives/input-activity';
+import { PrivacyCover } from '@/ui/account/privacy-cover';
+import { InputActivityContext, ScreenOverlayContext } from '@/ui/primitives/input-activity';
 
-const CHECK_INTERVAL_MS = 5_000;
-const COUNTDOWN_INTERVAL_MS = 1_000;
+import { useIdleTimer } from './use-idle-timer';
 
-/** Records every touch and keystroke below it, and runs the idle timer and its warning. */
+function useIsAppActive(): boolean {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) =>
+      setIsActive(appState === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+  return isActive;
+}
+
+/** Records every touch and keystroke below it, and covers the screens while nobody uses them. */
 export function IdleGuard({ children }: PropsWithChildren) {
   const dispatch = useAppDispatch();
   const reportInput = useCallback(() => void dispatch(recordInput()), [dispatch]);
-  const warningSeconds = useAppSelector((state) => {
-    const session = selectSession(state);
-    return session && getWarningSeconds(session.idleTimer);
-  });
-  const isWarning = warningSeconds !== null;
-
-  useEffect(() => {
-    if (isWarning) Keyboard.dismiss();
-    const intervalMs = isWarning ? COUNTDOWN_INTERVAL_MS : CHECK_INTERVAL_MS;
-    const timer = setInterval(() => void dispatch(checkSession()), intervalMs);
-    return () => clearInterval(timer);
-  }, [dispatch, isWarning]);
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      void dispatch(appState === 'active' ? resumeSession() : suspendSession());
-    });
-    return () => subscription.remove();
-  }, [dispatch]);
+  const warningSeconds = useIdleTimer();
+  const isAppActive = useIsAppActive();
+  const isSignedIn = useSessionStatus() === 'signedIn';
 
   // The capture phase reaches this view for every touch, also from a modal, without claiming it.
   function observeTouch(): boolean {
@@ -41,17 +35,21 @@ export function IdleGuard({ children }: PropsWithChildren) {
     return false;
   }
 
-  const warning = isWarning && (
-    <IdleWarning remainingSeconds={warningSeconds} onContinue={reportInput} />
-  );
+  function renderOverlay() {
+    if (isSignedIn && !isAppActive) return <PrivacyCover />;
+    if (warningSeconds === null) return null;
+    return <IdleWarning remainingSeconds={warningSeconds} onContinue={reportInput} />;
+  }
+
+  const overlay = renderOverlay();
   return (
     <InputActivityContext value={reportInput}>
-      <IdleWarningContext value={warning}>
+      <ScreenOverlayContext value={overlay}>
         <View testID="app-root" style={styles.root} onStartShouldSetResponderCapture={observeTouch}>
           {children}
-          {warning}
+          {overlay}
         </View>
-      </IdleWarningContext>
+      </ScreenOverlayContext>
     </InputActivityContext>
   );
 }
