@@ -6,6 +6,8 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 
+from roundwell.errors import InvalidFieldError
+
 Clock = Callable[[], datetime]
 
 # How far ahead of this clock an instant from a phone or a provider may be.
@@ -14,6 +16,11 @@ CLOCK_TOLERANCE = timedelta(minutes=2)
 
 def read_system_clock() -> datetime:
     return datetime.now(UTC)
+
+
+def check_not_in_future(field: str, instant: datetime, now: datetime) -> None:
+    if instant > now + CLOCK_TOLERANCE:
+        raise InvalidFieldError(field, f"must not be in the future, got {instant.isoformat()}")
 
 
 async def get_now(request: Request) -> datetime:

@@ -60,14 +60,30 @@ class CheckStatus(StrEnum):
     # Also derived from `expires_at` on read.
     EXPIRED = "expired"
     WITHDRAWN = "withdrawn"
-    # The dose changed after the request.
+    # The dose changed, or was signed without this check, after the request.
     VOIDED = "voided"
+
+
+# The predicates of partial indexes. A query repeats them as literals, because the generic plan of
+# a prepared statement can't match a parameter against a partial index.
+IS_GIVEN = text("administration.status = 'given'")
+IS_UNSIGNED = text("administration.status IN ('due', 'postponed')")
+IS_FLAGGED = text(
+    "(administration.has_reports OR administration.exceeds_limit"
+    " OR administration.later_advised_dose IS NOT NULL)"
+)
 
 
 class Administration(Medication, table=True):
     __table_args__ = (
-        UniqueConstraint("order_id", "scheduled_date", "scheduled_time"),
-        Index(None, "patient_id", "due_at"),
+        # Deferred, because moving 08:00 and 12:00 to 12:00 and 16:00 passes through a duplicate.
+        UniqueConstraint(
+            "order_id", "scheduled_date", "paired_time", deferrable=True, initially="DEFERRED"
+        ),
+        Index(None, "patient_id", "scheduled_date"),
+        Index("ix_administration_given", "order_id", "acted_at", postgresql_where=IS_GIVEN),
+        Index("ix_administration_unsigned", "patient_id", postgresql_where=IS_UNSIGNED),
+        Index("ix_administration_flagged", "patient_id", postgresql_where=IS_FLAGGED),
         CheckConstraint("status <> 'missed'", name="missed_is_derived"),
         CheckConstraint(
             "status <> 'given' OR NOT high_risk OR double_check_id IS NOT NULL",
@@ -78,9 +94,12 @@ class Administration(Medication, table=True):
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     order_id: UUID = Field(foreign_key="medication_order.id")
     patient_id: UUID = Field(foreign_key="patient.id")
-    # The local date and time that the row was generated for. No time on an as-needed dose.
+    # The local date and time that the dose is scheduled for. No time on an as-needed dose.
     scheduled_date: date
     scheduled_time: time | None
+    # The time in the order's schedule that this row accounts for. It differs from `scheduled_time`
+    # when that time moved after the dose was signed or missed, and is null when it was removed.
+    paired_time: time | None = None
     due_at: datetime
     # Null on a dose that can't be missed: as needed, or advised at 0 mg.
     missed_after: datetime | None
@@ -104,6 +123,8 @@ class Administration(Medication, table=True):
     # No foreign key, because `double_check` references this table.
     double_check_id: UUID | None = None
     is_corrected: bool = False
+    # The dose is the one that the anticoagulation service named by phone.
+    is_dose_phoned: bool = False
     has_reports: bool = False
     indication: str | None = None
     effect: str | None = None
@@ -151,6 +172,7 @@ class DoubleCheck(Table, table=True):
             postgresql_where=text("status = 'pending'"),
         ),
         Index(None, "checker_id", "created_at"),
+        Index(None, "requested_by", "created_at"),
     )
 
     id: UUID = Field(primary_key=True)

@@ -64,6 +64,8 @@ class MedicationOrder(Medication, table=True):
     status: OrderStatus = Field(sa_type=build_enum_type(OrderStatus))
     # Sorted local times, HH:MM. Empty for an as-needed order.
     schedule: list[str] = Field(sa_type=TEXT_ARRAY)
+    # The schedule that the existing administrations were generated from or last paired with.
+    paired_schedule: list[str] = Field(default_factory=list, sa_type=TEXT_ARRAY)
     weekdays: list[str] | None = Field(default=None, sa_type=TEXT_ARRAY)
     interval_days: int | None = None
     start_date: date
@@ -85,7 +87,7 @@ class FeedRefusal(Table, table=True):
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     patient_id: UUID = Field(foreign_key="patient.id", index=True)
     pharmacy_id: UUID = Field(foreign_key="provider.id")
-    # The orders that the message named. An accepted message for all of them resolves the refusal.
+    # The orders or FHIR requests that the message named and that no later message has supplied.
     pharmacy_refs: list[str] = Field(sa_type=TEXT_ARRAY)
     received_at: datetime
     resolved_at: datetime | None = None

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, UniqueConstraint
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint
 from sqlmodel import Field
 
 from roundwell.tables import TEXT_ARRAY, Table, build_enum_type
@@ -14,7 +14,10 @@ class AbsenceKind(StrEnum):
 
 
 class Patient(Table, table=True):
-    __table_args__ = (UniqueConstraint("organisation_id", "care_number"),)
+    __table_args__ = (
+        UniqueConstraint("organisation_id", "care_number"),
+        Index(None, "organisation_id", "generated_through"),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     organisation_id: UUID = Field(foreign_key="organisation.id")
@@ -24,6 +27,9 @@ class Patient(Table, table=True):
     anticoagulant: bool = False
     # Null means not recorded; an empty list means no known allergies.
     allergies: list[str] | None = Field(default=None, sa_type=TEXT_ARRAY)
+    # The `issuedAt` of the messages that last set these, so that a delayed one can't undo them.
+    details_issued_at: datetime | None = None
+    allergies_issued_at: datetime | None = None
     team_id: UUID | None = Field(default=None, foreign_key="team.id", index=True)
     # Incremented by every write, so that the app can tell which snapshots are outdated.
     revision: int = 1

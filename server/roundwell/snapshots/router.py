@@ -1,3 +1,25 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from roundwell.auth.dependencies import CurrentUser
+from roundwell.clock import Now
+from roundwell.database import Database
+from roundwell.snapshots import service
+from roundwell.snapshots.schemas import PatientSnapshot
+
+MAX_PATIENTS_PER_REQUEST = 50
 
 router = APIRouter(tags=["snapshots"])
+
+
+@router.get("/patient-snapshots")
+async def list_snapshots(
+    patient_ids: Annotated[list[UUID], Query(alias="id", max_length=MAX_PATIENTS_PER_REQUEST)],
+    actor: CurrentUser,
+    session: Database,
+    now: Now,
+) -> list[PatientSnapshot]:
+    """The ids of other teams' patients are omitted."""
+    return await service.list_snapshots(session, actor=actor, patient_ids=patient_ids, now=now)
