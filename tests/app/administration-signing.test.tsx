@@ -1,0 +1,241 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  DOSE_ROUTE,
+  chooseOption,
+  getButton,
+  getRequestBodies,
+  openAdministration,
+  pressButton,
+} from '../support/administration-screen';
+import {
+  buildAdministration,
+  buildReport,
+  buildSnapshot,
+  toEpoch,
+  toInstant,
+} from '../support/builders';
+
+describe('Given', () => {
+  test('is sent after one tap', async () => {
+    const app = await openAdministration();
+
+    await pressButton(app, 'Given');
+
+    expect(await getRequestBodies(app)).toMatchObject([{ action: 'given', version: 1 }]);
+  });
+
+  test('returns to Patient overview', async () => {
+    const app = await openAdministration();
+
+    await pressButton(app, 'Given');
+
+    expect(app.getPathname()).toBe('/patient/patient-maria');
+  });
+
+  test('is saved once after a double tap', async () => {
+    const app = await openAdministration();
+    app.services.bulkStorage.setItem.mockImplementationOnce(
+      () => new Promise((resolve) => setTimeout(resolve, 500)),
+    );
+
+    await fireEvent.press(getButton('Given'));
+    await fireEvent.press(getButton('Given'));
+    await app.advanceTime(500);
+
+    expect(await getRequestBodies(app)).toHaveLength(1);
+  });
+
+  test('stays on the screen if the phone cannot store it', async () => {
+    const app = await openAdministration();
+    app.services.bulkStorage.setItem.mockRejectedValue(new Error('disk full'));
+
+    await pressButton(app, 'Given');
+
+    expect(app.getPathname()).toBe(DOSE_ROUTE);
+  });
+
+  test('more than an hour early asks first', async () => {
+    const app = await openAdministration({
+      dose: buildAdministration({ dueAt: toInstant('18:00') }),
+    });
+
+    await pressButton(app, 'Given');
+
+    expect(await screen.findByText('This dose is not due until 18:00.')).toBeOnTheScreen();
+    expect(await getRequestBodies(app)).toEqual([]);
+  });
+
+  test('more than an hour early carries the confirmation', async () => {
+    const app = await openAdministration({
+      dose: buildAdministration({ dueAt: toInstant('18:00') }),
+    });
+
+    await pressButton(app, 'Given');
+    await pressButton(app, 'Yes, sign as given');
+
+    expect(await getRequestBodies(app)).toMatchObject([{ isEarlyConfirmed: true }]);
+  });
+
+  test('after a report asks first', async () => {
+    const app = await openAdministration({
+      dose: buildAdministration({ reports: [buildReport()] }),
+    });
+
+    await pressButton(app, 'Given');
+
+    expect(await screen.findByText('Already reported as given')).toBeOnTheScreen();
+  });
+
+  test('is confirmed for the dose that the nurse saw, not for a later change', async () => {
+    const dose = buildAdministration({ dueAt: toInstant('18:00') });
+    const app = await openAdministration({ dose });
+    await pressButton(app, 'Given');
+    app.api.setSnapshot(buildSnapshot({ administrations: [{ ...dose, dose: 2, version: 2 }] }));
+    await app.sync();
+
+    await pressButton(app, 'Yes, sign as given');
+
+    expect(await getRequestBodies(app)).toMatchObject([{ version: 1 }]);
+  });
+
+  test("is not offered for tomorrow's dose", async () => {
+    await openAdministration({
+      dose: buildAdministration({ dueAt: toInstant('08:00', '2027-01-13') }),
+    });
+
+    expect(screen.queryByRole('button', { name: 'Given' })).toBeNull();
+  });
+});
+
+describe('Not given', () => {
+  test('is blocked without a reason', async () => {
+    const app = await openAdministration();
+
+    await pressButton(app, 'Not given');
+    await pressButton(app, 'Save');
+
+    expect(await screen.findByText('A reason is required.')).toBeOnTheScreen();
+    expect(await getRequestBodies(app)).toEqual([]);
+  });
+
+  test('is sent with its reason', async () => {
+    const app = await openAdministration();
+
+    await pressButton(app, 'Not given');
+    await chooseOption(app, 'Patient refused');
+    await pressButton(app, 'Save');
+
+    expect(await getRequestBodies(app)).toMatchObject([{ action: 'not_given', reason: 'refused' }]);
+  });
+
+  test('returns to Patient overview once its sheet has closed', async () => {
+    const app = await openAdministration();
+
+    await pressButton(app, 'Not given');
+    await chooseOption(app, 'Patient refused');
+    await pressButton(app, 'Save');
+    await app.advanceTime(1000);
+
+    expect(app.getPathname()).toBe('/patient/patient-maria');
+  });
+
+  test('for "Other" does not take white space as a note', async () => {
+    const app = await openAdministration();
+
+    await pressButton(app, 'Not given');
+    await chooseOption(app, 'Other');
+    await app.user.paste(screen.getByLabelText('Note'), '   ');
+    await pressButton(app, 'Save');
+
+    expect(await screen.findByText('Describe the reason.')).toBeOnTheScreen();
+  });
+});
+
+describe('Postpone', () => {
+  test('is sent with the chosen minutes', async () => {
+    const app = await openAdministration();
+
+    await pressButton(app, 'Postpone');
+    await chooseOption(app, /Until 12:30/);
+    await pressButton(app, 'Save');
+
+    expect(await getRequestBodies(app)).toMatchObject([
+      { action: 'postpone', postponeMinutes: 30 },
+    ]);
+  });
+
+  test('offers no time that has passed', async () => {
+    const app = await openAdministration({ now: toEpoch('12:20') });
+
+    await pressButton(app, 'Postpone');
+
+    expect(await screen.findAllByRole('radio')).toHaveLength(3);
+  });
+
+  test('is not offered a second time', async () => {
+    await openAdministration({
+      dose: buildAdministration({ status: 'postponed', postponeUntil: null }),
+    });
+
+    expect(screen.queryByRole('button', { name: 'Postpone' })).toBeNull();
+  });
+});
+
+describe('a late entry', () => {
+  const missedDose = buildAdministration({ dueAt: toInstant('08:30') });
+
+  test('needs a note', async () => {
+    const app = await openAdministration({ dose: missedDose });
+
+    await pressButton(app, 'Given');
+    await pressButton(app, 'Save');
+
+    expect(await screen.findByText('A note is required.')).toBeOnTheScreen();
+  });
+
+  test('is sent with the true time and a preset note', async () => {
+    const app = await openAdministration({ dose: missedDose });
+
+    await pressButton(app, 'Given');
+    await fireEvent(await screen.findByLabelText('Given at'), 'valueChange', toEpoch('11:19'));
+    await chooseOption(app, 'Visit ran late');
+    await pressButton(app, 'Save');
+
+    expect(await getRequestBodies(app)).toMatchObject([
+      { action: 'given', actedAt: '2027-01-12T10:19:00.000Z', note: 'Visit ran late' },
+    ]);
+  });
+
+  test('after an order change carries the confirmation', async () => {
+    const app = await openAdministration({ dose: { ...missedDose, isOutdated: true } });
+
+    await pressButton(app, 'Given');
+    await chooseOption(app, 'Visit ran late');
+    await pressButton(app, 'Confirm and save');
+
+    expect(await getRequestBodies(app)).toMatchObject([{ isOutdatedConfirmed: true }]);
+  });
+});
+
+describe('an advised dose', () => {
+  test('without advice is sent with the mg named by phone', async () => {
+    const dose = buildAdministration({ doseSource: 'advice', dose: null, unit: 'mg' });
+    const app = await openAdministration({ dose });
+
+    await pressButton(app, 'Given');
+    await app.user.paste(await screen.findByLabelText(/named by phone/), '1,5');
+    await app.user.paste(screen.getByLabelText('Note'), 'Dr Smit, 12:00');
+    await pressButton(app, 'Save');
+
+    expect(await getRequestBodies(app)).toMatchObject([{ dose: 1.5, note: 'Dr Smit, 12:00' }]);
+  });
+
+  test('of 0 mg cannot be signed as given', async () => {
+    await openAdministration({
+      dose: buildAdministration({ doseSource: 'advice', dose: 0, unit: 'mg', missedAfter: null }),
+    });
+
+    expect(getButton('Given')).toBeDisabled();
+  });
+});
