@@ -562,7 +562,7 @@ def upgrade() -> None:
         ["patient_id"],
         unique=False,
         postgresql_where=sa.text(
-            "(administration.has_reports OR administration.exceeds_limit OR administration.later_advised_dose IS NOT NULL)"
+            "(has_reports OR exceeds_limit OR later_advised_dose IS NOT NULL)"
         ),
     )
     op.create_index(
@@ -570,7 +570,7 @@ def upgrade() -> None:
         "administration",
         ["order_id", "acted_at"],
         unique=False,
-        postgresql_where=sa.text("administration.status = 'given'"),
+        postgresql_where=sa.text("status = 'given'"),
     )
     op.create_index(
         op.f("ix_administration_patient_id_scheduled_date"),
@@ -583,7 +583,7 @@ def upgrade() -> None:
         "administration",
         ["patient_id"],
         unique=False,
-        postgresql_where=sa.text("administration.status IN ('due', 'postponed')"),
+        postgresql_where=sa.text("status IN ('due', 'postponed')"),
     )
     op.create_index(
         "ix_administration_unsigned_high_risk",
@@ -886,19 +886,19 @@ def downgrade() -> None:
     op.drop_index(
         "ix_administration_unsigned",
         table_name="administration",
-        postgresql_where=sa.text("administration.status IN ('due', 'postponed')"),
+        postgresql_where=sa.text("status IN ('due', 'postponed')"),
     )
     op.drop_index(op.f("ix_administration_patient_id_scheduled_date"), table_name="administration")
     op.drop_index(
         "ix_administration_given",
         table_name="administration",
-        postgresql_where=sa.text("administration.status = 'given'"),
+        postgresql_where=sa.text("status = 'given'"),
     )
     op.drop_index(
         "ix_administration_flagged",
         table_name="administration",
         postgresql_where=sa.text(
-            "(administration.has_reports OR administration.exceeds_limit OR administration.later_advised_dose IS NOT NULL)"
+            "(has_reports OR exceeds_limit OR later_advised_dose IS NOT NULL)"
         ),
     )
     op.drop_table("administration")

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -27,9 +28,11 @@ def encode_session_token(*, session_id: UUID, secret: SecretStr, now: datetime) 
     return SessionToken(token=token, expires_at=expires_at)
 
 
-def decode_session_token(token: str, *, secret: SecretStr, now: datetime) -> TokenClaims:
+# Every request of a user repeats one token. Expiry and revocation are still checked each time.
+@lru_cache(maxsize=4096)
+def verify_signature(token: str, secret: SecretStr) -> TokenClaims:
     try:
-        # PyJWT would compare `exp` with the system time instead of `now`.
+        # PyJWT would compare `exp` with the system time instead of the app's clock.
         claims = jwt.decode(
             token,
             secret.get_secret_value(),
@@ -38,7 +41,11 @@ def decode_session_token(token: str, *, secret: SecretStr, now: datetime) -> Tok
         )
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("the session token is invalid") from error
-    expires_at = datetime.fromtimestamp(claims["exp"], UTC)
-    if now >= expires_at:
+    return TokenClaims(UUID(claims["sid"]), datetime.fromtimestamp(claims["exp"], UTC))
+
+
+def decode_session_token(token: str, *, secret: SecretStr, now: datetime) -> TokenClaims:
+    claims = verify_signature(token, secret)
+    if now >= claims.expires_at:
         raise UnauthenticatedError("the session token has expired")
-    return TokenClaims(session_id=UUID(claims["sid"]), expires_at=expires_at)
+    return claims

@@ -1,4 +1,3 @@
-from datetime import time
 from typing import Annotated
 
 import typer
@@ -108,9 +107,10 @@ async def list_round_times(name: Name) -> None:
 async def set_round_time(
     name: Name,
     round_name: Annotated[RoundName, typer.Argument(case_sensitive=False)],
-    local_time: Annotated[time, typer.Argument(parser=parse_local_time, metavar="HH:MM")],
+    time_text: Annotated[str, typer.Argument(metavar="HH:MM")],
 ) -> None:
     """Change a round time for the orders that arrive from now on."""
+    local_time = parse_local_time(time_text)
     async with open_session() as session:
         organisation = await get_organisation(session, name)
         organisation.round_times = organisation.round_times | {round_name: f"{local_time:%H:%M}"}

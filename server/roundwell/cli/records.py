@@ -11,7 +11,7 @@ from roundwell.cli.runtime import CommandError
 from roundwell.organisations import lookup
 from roundwell.organisations.models import Organisation, Provider, Team, User
 
-Name = Annotated[str, typer.Argument(parser=parse_name, metavar="NAME")]
+Name = Annotated[str, typer.Argument(callback=parse_name)]
 OrganisationName = Annotated[
     str,
     typer.Option(
