@@ -14,6 +14,8 @@ from tests.support.database import create_test_database, delete_all_rows
 pytest_plugins = [
     "tests.support.deliveries",
     "tests.support.organisations",
+    "tests.support.rounds",
+    "tests.support.patients",
     "tests.support.servers",
 ]
 

@@ -16,7 +16,7 @@ from roundwell.anticoagulation.models import DosingAdvice, InrMeasurement
 from roundwell.audit.models import AuditAction
 from roundwell.audit.service import record_audit_entry
 from roundwell.auth.dependencies import FeedProvider
-from roundwell.clock import CLOCK_TOLERANCE
+from roundwell.clock import check_not_in_future
 from roundwell.deliveries.schemas import PushData, PushKind
 from roundwell.errors import ConflictError, InvalidFieldError
 from roundwell.patients.models import Patient
@@ -73,10 +73,7 @@ def validate_advice(advice: DosingAdvice, measurement: InrMeasurement, now: date
             "measurement_retracted", f"measurement {measurement.id} was entered in error"
         )
     # Advice dated in the future would outrank its own correction.
-    if advice.issued_at > now + CLOCK_TOLERANCE:
-        raise InvalidFieldError(
-            "issuedAt", f"must not be in the future, got {advice.issued_at.isoformat()}"
-        )
+    check_not_in_future("issuedAt", advice.issued_at, now)
 
 
 async def replace_current_advice(

@@ -8,14 +8,14 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from roundwell.anticoagulation.models import InrMeasurement, InrSource
+from roundwell.anticoagulation.models import InrMeasurement
 from roundwell.anticoagulation.queries import get_measurement_response
 from roundwell.anticoagulation.schemas import InrReceipt, InrRequest, InrResponse
 from roundwell.anticoagulation.sending import retry_sending, send_to_pharmacies, send_to_service
 from roundwell.audit.models import AuditAction
 from roundwell.audit.service import record_audit_entry
 from roundwell.auth.dependencies import Actor
-from roundwell.clock import CLOCK_TOLERANCE
+from roundwell.clock import check_not_in_future
 from roundwell.deliveries.models import SendStatus
 from roundwell.errors import ConflictError, InvalidFieldError
 from roundwell.patients.models import Patient
@@ -44,14 +44,11 @@ def validate_measurement(request: InrRequest, now: datetime) -> None:
             "isHighValueConfirmed",
             f"must be true for a value above {MAX_UNCONFIRMED_VALUE}, got value {request.value}",
         )
-    if request.measured_at > now + CLOCK_TOLERANCE:
-        raise InvalidFieldError(
-            "measuredAt", f"must not be in the future, got {request.measured_at.isoformat()}"
-        )
+    check_not_in_future("measuredAt", request.measured_at, now)
 
 
 def build_meter_result_key(request: InrRequest, organisation_id: UUID) -> str | None:
-    if request.source != InrSource.METER or request.meter_serial is None:
+    if request.meter_serial is None:
         return None
     record = request.meter_record_id or request.measured_at.astimezone(UTC).isoformat()
     return f"{organisation_id}|{request.meter_serial}|{record}|{request.value:.1f}"

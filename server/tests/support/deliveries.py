@@ -1,9 +1,12 @@
 """Fixtures that run the real dispatcher against mocked recipients."""
 
+import json
+
 import pytest
 import respx
 
 from roundwell.deliveries.dispatcher import Dispatcher
+from roundwell.deliveries.models import Delivery, DeliveryTopic
 from roundwell.deliveries.sender import Sender, create_http_client
 from roundwell.organisations.models import Organisation, PushPlatform, User
 from roundwell.worker import DELIVERY_LISTENERS
@@ -62,3 +65,19 @@ def enable_push(session_factory):
             organisation.push_relay_secret = "relay-signing-secret"
 
     return enable
+
+
+@pytest.fixture
+def list_pushes(list_rows):
+    """Return the enqueued notifications as pairs of user name and data."""
+
+    async def list_enqueued_pushes():
+        names = {user.id: user.name for user in await list_rows(User)}
+        pushes = await list_rows(Delivery, Delivery.topic == DeliveryTopic.PUSH)
+        return [(names[push.subject_id], push.payload) for push in pushes]
+
+    return list_enqueued_pushes
+
+
+def list_received_bodies(route):
+    return [json.loads(call.request.content) for call in route.calls]

@@ -1,0 +1,52 @@
+import pytest
+
+from roundwell.audit.models import AuditEntry
+from tests.support.anticoagulation import feed_advice, list_advice
+
+
+@pytest.fixture
+async def advice(anticoagulation_client, measurement):
+    return await feed_advice(anticoagulation_client, measurement)
+
+
+async def post_read_mark(client, advice):
+    return await client.post(f"/advice/{advice['id']}/read")
+
+
+async def test_reading_records_the_reader(nurse_client, nurse, advice):
+    result = (await post_read_mark(nurse_client, advice)).json()
+
+    assert (result["readBy"], result["readByName"]) == (str(nurse.id), "Nora Visser")
+    assert (result["readAt"], result["isNew"]) == ("2027-01-11T07:00:00Z", False)
+
+
+async def test_first_reader_stays_recorded(nurse_client, checker_client, advice, clock):
+    await post_read_mark(nurse_client, advice)
+    clock.advance(minutes=5)
+
+    result = (await post_read_mark(checker_client, advice)).json()
+
+    assert (result["readByName"], result["readAt"]) == ("Nora Visser", "2027-01-11T07:00:00Z")
+
+
+async def test_advice_stays_new_for_other_users(
+    nurse_client, checker_client, anticoagulated_patient, advice
+):
+    await post_read_mark(nurse_client, advice)
+
+    [listed] = await list_advice(checker_client, anticoagulated_patient)
+
+    assert listed["isNew"] is True
+
+
+async def test_repeated_reading_is_audited_once(nurse_client, advice, list_rows):
+    await post_read_mark(nurse_client, advice)
+
+    response = await post_read_mark(nurse_client, advice)
+
+    assert response.status_code == 200
+    assert len(await list_rows(AuditEntry, AuditEntry.action == "advice_read")) == 1
+
+
+async def test_outsider_cannot_read(outsider_client, advice):
+    assert (await post_read_mark(outsider_client, advice)).status_code == 404

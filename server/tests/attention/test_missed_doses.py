@@ -1,0 +1,89 @@
+import asyncio
+
+import pytest
+
+from roundwell.attention.missed_doses import push_missed_doses
+from tests.support.attention import post_acknowledgement
+
+
+@pytest.fixture
+async def run_job(run_service, clock, enable_push, nurse, coordinator, other_team_user):
+    for user in (nurse, coordinator, other_team_user):
+        await enable_push(user)
+
+    async def run(local_time):
+        clock.set_local_time(local_time)
+        await run_service(push_missed_doses, now=clock.now)
+
+    return run
+
+
+async def test_missed_high_risk_dose_is_pushed_to_the_coordinators_of_its_team(
+    high_risk_dose, run_job, list_pushes
+):
+    await run_job("2027-01-11 09:00:01")
+
+    expected_data = {
+        "kind": "attention_needed",
+        "patientId": high_risk_dose["patientId"],
+        "administrationId": high_risk_dose["id"],
+    }
+    assert await list_pushes() == [("Carla Smit", expected_data)]
+
+
+@pytest.mark.usefixtures("high_risk_dose")
+async def test_dose_is_not_pushed_while_it_is_due(run_job, list_pushes):
+    await run_job("2027-01-11 09:00:00")
+
+    assert await list_pushes() == []
+
+
+@pytest.mark.usefixtures("high_risk_dose")
+async def test_later_run_does_not_push_again(run_job, list_pushes):
+    await run_job("2027-01-11 09:01")
+    await run_job("2027-01-11 09:02")
+
+    assert len(await list_pushes()) == 1
+
+
+@pytest.mark.usefixtures("high_risk_dose")
+async def test_concurrent_workers_push_once(run_job, list_pushes):
+    await asyncio.gather(*(run_job("2027-01-11 09:01") for _ in range(4)))
+
+    assert len(await list_pushes()) == 1
+
+
+@pytest.mark.usefixtures("normal_dose")
+async def test_missed_normal_dose_is_not_pushed(run_job, list_pushes):
+    await run_job("2027-01-11 09:01")
+
+    assert await list_pushes() == []
+
+
+async def test_signed_dose_is_not_pushed(high_risk_dose, run_job, list_pushes, post_action):
+    await post_action(
+        high_risk_dose,
+        "not_given",
+        reason="refused",
+    )
+
+    await run_job("2027-01-11 09:01")
+
+    assert await list_pushes() == []
+
+
+async def test_acknowledged_dose_is_not_pushed(nurse_client, high_risk_dose, run_job, list_pushes):
+    await post_acknowledgement(
+        nurse_client, high_risk_dose["patientId"], "missed_dose", high_risk_dose
+    )
+
+    await run_job("2027-01-11 09:01")
+
+    assert await list_pushes() == []
+
+
+@pytest.mark.usefixtures("high_risk_dose")
+async def test_dose_missed_over_24_hours_ago_is_not_pushed(run_job, list_pushes):
+    await run_job("2027-01-13 09:01")
+
+    assert await list_pushes() == []
