@@ -47,6 +47,9 @@ def read_repeat(timing: Timing) -> Repeat:
         raise ElementError("repeat.durationUnit", "is required with duration")
     if timing.code and (abbreviation := find_abbreviation(timing.code)):
         repeat = merge_abbreviation(repeat, abbreviation)
+    elif timing.code and not (repeat.period or repeat.period_max):
+        # Without a period, named times count as daily, while this code may mean weekly.
+        raise ElementError("code", "is not a standard abbreviation; add frequency and period")
     if repeat.period_unit in ("mo", "a"):
         raise ElementError("repeat.periodUnit", "monthly and yearly periods are not supported")
     return repeat

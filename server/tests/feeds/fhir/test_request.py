@@ -1,0 +1,157 @@
+import pytest
+
+from tests.support.fhir import (
+    DOSAGE_PATH,
+    DOSE_SOURCE_URL,
+    HIGH_RISK_URL,
+    build_bundle,
+    build_dosage,
+    build_quantity,
+    build_request,
+    get_refused_element,
+    map_dosage,
+    map_orders,
+)
+
+MODIFIER = {"modifierExtension": [{"url": "urn:stop-type"}]}
+ADVICE_EXTENSION = {"url": DOSE_SOURCE_URL, "valueCode": "advice"}
+MEDICATION = {
+    "resourceType": "Medication",
+    "id": "m1",
+    "code": {"coding": [{"code": "1", "display": "Metformin"}]},
+    "form": {"text": "Tablet"},
+    "ingredient": [{"strength": {"numerator": build_quantity(500, "mg")}}],
+}
+
+
+def build_referring_request(reference, **elements):
+    return build_request(
+        medicationCodeableConcept=None, medicationReference={"reference": reference}, **elements
+    )
+
+
+@pytest.mark.parametrize(
+    "status", ["on-hold", "stopped", "cancelled", "completed", "entered-in-error"]
+)
+def test_stop_status_gives_no_order_whatever_the_dosage_holds(status):
+    assert map_orders(build_request({"timing": "unreadable"}, status=status)) == []
+
+
+@pytest.mark.parametrize(
+    ("elements", "element"),
+    [
+        ({"status": "draft"}, "status"),
+        ({"status": "unknown"}, "status"),
+        ({"intent": "proposal"}, "intent"),
+        ({"intent": "plan"}, "intent"),
+        ({"intent": "option"}, "intent"),
+        ({"doNotPerform": True}, "doNotPerform"),
+        ({"DoNotPerform": "TRUE"}, "doNotPerform"),
+        (MODIFIER, "modifierExtension"),
+        ({"implicitRules": "urn:rules"}, "implicitRules"),
+        ({"effectiveDosePeriod": {"end": "2027-02-01"}}, "effectiveDosePeriod"),
+        ({"id": None}, "id"),
+        ({"dosageInstruction": []}, "dosageInstruction"),
+        ({"medicationCodeableConcept": {"coding": [{"code": "1"}]}}, "medicationCodeableConcept"),
+        ({"extension": [{"url": f"{HIGH_RISK_URL}y"}]}, "extension[0].url"),
+        ({"extension": [{"url": HIGH_RISK_URL}]}, "extension[0].valueBoolean"),
+        ({"extension": [ADVICE_EXTENSION]}, "dosageInstruction[0].doseAndRate"),
+    ],
+)
+def test_request_that_is_no_plain_order_is_refused(elements, element):
+    assert get_refused_element(build_request(**elements)) == f"MedicationRequest.{element}"
+
+
+@pytest.mark.parametrize(
+    ("elements", "parent"), [(MODIFIER, ""), ({"timing": MODIFIER}, ".timing")]
+)
+def test_modifier_extension_inside_a_dosage_is_refused(elements, parent):
+    request = build_request(build_dosage(**elements))
+
+    assert get_refused_element(request) == f"{DOSAGE_PATH}{parent}.modifierExtension"
+
+
+def test_order_is_high_risk_without_the_extension():
+    assert map_dosage(build_dosage())["highRisk"] is True
+
+
+def test_extension_marks_an_order_as_normal_risk():
+    extension = {"url": HIGH_RISK_URL, "valueBoolean": False}
+
+    assert map_dosage(build_dosage(), extension=[extension])["highRisk"] is False
+
+
+def test_advice_order_needs_no_dose():
+    order = map_dosage(build_dosage(doseAndRate=None), extension=[ADVICE_EXTENSION])
+
+    assert (order["doseSource"], order["dose"], order["unit"]) == ("advice", None, "mg")
+
+
+def test_instructions_hold_every_text_of_the_dosage():
+    dosage = build_dosage(
+        {"when": ["ACM"], "offset": 30, "duration": 20, "durationUnit": "min"},
+        text="One a day",
+        patientInstruction="Sit upright",
+        additionalInstruction=[{"text": "With water"}],
+        site={"text": "Left arm"},
+    )
+
+    order = map_dosage(dosage, note=[{"text": "Review in May"}])
+
+    assert order["instructions"].splitlines() == [
+        "One a day",
+        "Sit upright",
+        "With water",
+        "30 minutes before breakfast",
+        "Each administration lasts 20 minutes",
+        "Site: Left arm",
+        "Review in May",
+    ]
+
+
+@pytest.mark.parametrize(
+    ("route", "expected"),
+    [
+        ({"coding": [{"display": "Oral Route (qualifier value)"}]}, "oral"),
+        ({"coding": [{"code": "34206005"}]}, "subcutaneous"),
+        (None, "route not specified"),
+    ],
+)
+def test_route_becomes_a_word(route, expected):
+    assert map_dosage(build_dosage(route=route))["route"] == expected
+
+
+@pytest.mark.parametrize(
+    "document",
+    [
+        build_referring_request("#m1", contained=[MEDICATION]),
+        build_bundle(MEDICATION, build_referring_request("Medication/m1")),
+        build_bundle(MEDICATION, build_referring_request("Medication/m1/_history/2")),
+    ],
+)
+def test_medication_reference_gives_drug_strength_and_form(document):
+    (order,) = map_orders(document)
+
+    assert (order["drug"], order["strength"], order["form"]) == ("Metformin", "500 mg", "Tablet")
+
+
+def test_medication_outside_the_message_is_refused():
+    bundle = build_bundle(MEDICATION, build_referring_request("Medication/m2"))
+
+    assert get_refused_element(bundle) == "Bundle.entry[1].resource.medicationReference"
+
+
+def test_two_versions_of_a_request_in_one_bundle_are_refused():
+    bundle = build_bundle(build_request(), build_request(status="stopped"))
+
+    assert get_refused_element(bundle) == "Bundle.entry[1].resource.id"
+
+
+def test_bundle_with_more_than_200_orders_is_refused():
+    bundle = build_bundle(*(build_request(id=f"rx-{number}") for number in range(201)))
+
+    assert get_refused_element(bundle) == "Bundle.entry"
+
+
+def test_other_resource_type_is_refused():
+    assert get_refused_element({"resourceType": "MedicationStatement"}) == "Resource.resourceType"
