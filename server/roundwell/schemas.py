@@ -52,6 +52,10 @@ def convert_blank_to_none(value: str | None) -> str | None:
     return value or None
 
 
+def convert_to_utc(instant: datetime) -> datetime:
+    return instant.astimezone(UTC)
+
+
 # Constraints precede the validator so that they apply to the normalized string.
 NormalizedText = BeforeValidator(normalize_text)
 ShortText = Annotated[str, StringConstraints(min_length=1, max_length=200), NormalizedText]
@@ -60,7 +64,9 @@ OptionalNote = Annotated[
     Annotated[str, StringConstraints(max_length=1000), NormalizedText] | None,
     AfterValidator(convert_blank_to_none),
 ]
-Instant = Annotated[AwareDatetime, Field(ge=MIN_INSTANT, lt=MAX_INSTANT)]
+Instant = Annotated[
+    AwareDatetime, Field(ge=MIN_INSTANT, lt=MAX_INSTANT), AfterValidator(convert_to_utc)
+]
 Version = Annotated[int, Field(ge=1, lt=2**31)]
 
 AS_JSON_NUMBER = PlainSerializer(float, return_type=float, when_used="json")

@@ -11,7 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from roundwell.administrations.checks import void_checks
 from roundwell.administrations.expected_values import PatientState
 from roundwell.administrations.models import IS_UNSIGNED, Administration
-from roundwell.administrations.plan import pair_rows, plan_new_rows, plan_row_changes
+from roundwell.administrations.plan import plan_administrations
 from roundwell.anticoagulation.advice import get_current_advice_by_patient
 from roundwell.orders.models import MedicationOrder
 from roundwell.orders.schedule import ONE_DAY
@@ -76,22 +76,16 @@ async def synchronize_administrations(
     ).all()
     rows = await load_adjustable_rows(session, patient_id=patient.id, state=state)
 
-    paired_times = pair_rows(orders, rows, state.today)
-    new_rows = plan_new_rows(orders, rows, paired_times, state)
-    orders_by_id = {order.id: order for order in orders}
-    changed_ids = []
-    for row in rows:
-        changes = plan_row_changes(row, orders_by_id[row.order_id], paired_times[row.id], state)
-        row.sqlmodel_update(changes)
-        if "version" in changes:
-            changed_ids.append(row.id)
+    plan = plan_administrations(orders, rows, state)
 
+    for row in rows:
+        row.sqlmodel_update(plan.changes[row.id])
     for order in orders:
         order.paired_schedule = order.schedule
-    patient.generated_through = state.today + ONE_DAY if state.is_linked else None
+    patient.generated_through = plan.generated_through
     await session.flush()
-    await insert_rows(session, new_rows)
-    if changed_ids:
+    await insert_rows(session, plan.new_rows)
+    if changed_ids := [row.id for row in rows if "version" in plan.changes[row.id]]:
         await void_checks(session, administration_ids=changed_ids, now=now)
 
 

@@ -1,7 +1,8 @@
 """The pure part of generation: which rows a patient lacks, and which must change."""
 
 from collections.abc import Iterator, Sequence
-from datetime import date, time, timedelta
+from dataclasses import dataclass
+from datetime import date, time
 from uuid import UUID, uuid4
 
 from roundwell.administrations.as_needed_rules import find_as_needed_cause
@@ -16,67 +17,25 @@ from roundwell.administrations.expected_values import (
 )
 from roundwell.administrations.models import (
     Administration,
-    AdministrationStatus,
     CancellationCause,
 )
-from roundwell.administrations.pairing import PreviousDose, pair_doses
+from roundwell.administrations.row_pairing import is_reported_as_given, pair_rows
 from roundwell.administrations.status import LATE_WINDOW, UNSIGNED_STATUSES
 from roundwell.orders.models import DoseSource, MedicationOrder, OrderStatus
-from roundwell.orders.schedule import ONE_DAY, list_dose_times, parse_schedule
+from roundwell.orders.schedule import ONE_DAY, list_dose_times
 from roundwell.rows import ColumnValues, select_differences
 
 # A change to one of these columns increments `version`, so that a request based on the earlier
 # values is refused.
 VERSIONED_COLUMNS = frozenset({*MEDICATION_COLUMNS, "status", "due_at"})
 
-PairedTimes = dict[UUID, time | None]
 
-
-def is_reported_as_given(row: Administration) -> bool:
-    return row.status is AdministrationStatus.GIVEN or row.has_reports
-
-
-def is_removed(row: Administration) -> bool:
-    """Tell whether the row is only the trace of a time that left the schedule."""
-    is_cancelled = row.status is AdministrationStatus.CANCELLED
-    return is_cancelled and row.paired_time is None and not row.has_reports
-
-
-def pair_day(order: MedicationOrder, rows: Sequence[Administration]) -> PairedTimes:
-    """Pair one day's rows with the order's changed schedule."""
-    old_times = parse_schedule(order.paired_schedule)
-    new_times = parse_schedule(order.schedule)
-
-    doses = []
-    for row in rows:
-        is_own_time_added = row.scheduled_time in set(new_times) - set(old_times)
-        local_time = row.paired_time if not is_own_time_added else None
-        if not is_removed(row) and (local_time := local_time or row.scheduled_time):
-            doses.append(PreviousDose(local_time, row.id, is_reported_as_given(row)))
-    times_with_row = {row.paired_time for row in rows}
-    doses += [PreviousDose(old_time) for old_time in old_times if old_time not in times_with_row]
-
-    pairs = pair_doses(doses, new_times)
-    removed_row_ids = {row.scheduled_time: row.id for row in rows if is_removed(row)}
-    paired_times: PairedTimes = {row.id: None for row in rows}
-    for new_time in new_times:
-        paired_id = pairs[new_time].administration_id if new_time in pairs else None
-        if row_id := paired_id or removed_row_ids.get(new_time):
-            paired_times[row_id] = new_time
-    return paired_times
-
-
-def pair_rows(
-    orders: Sequence[MedicationOrder], rows: Sequence[Administration], today: date
-) -> PairedTimes:
-    paired_times = {row.id: row.paired_time for row in rows}
-    for order in orders:
-        if order.schedule == order.paired_schedule:
-            continue
-        order_rows = [row for row in rows if row.order_id == order.id and not row.is_as_needed]
-        for day in {row.scheduled_date for row in order_rows if row.scheduled_date >= today}:
-            paired_times |= pair_day(order, [r for r in order_rows if r.scheduled_date == day])
-    return paired_times
+@dataclass(frozen=True)
+class Plan:
+    new_rows: list[ColumnValues]
+    # Administration id -> the columns that must change, which are none when it is up to date.
+    changes: dict[UUID, ColumnValues]
+    generated_through: date | None
 
 
 def get_prepared_values(
@@ -94,27 +53,46 @@ def get_prepared_values(
     return {}
 
 
+def list_advice_given_days(rows: Sequence[Administration]) -> set[date]:
+    """Advice names one dose a day, so an order that replaces another must not repeat it."""
+    advised_rows = (row for row in rows if row.dose_source is DoseSource.ADVICE)
+    return {row.scheduled_date for row in advised_rows if is_reported_as_given(row)}
+
+
 def plan_row_changes(
-    row: Administration, order: MedicationOrder, paired_time: time | None, state: PatientState
+    row: Administration,
+    order: MedicationOrder,
+    state: PatientState,
+    *,
+    paired_time: time | None,
+    advice_given_days: set[date],
 ) -> ColumnValues:
-    """Return the columns of `row` that must change, which is none when it is up to date."""
     if row.is_as_needed:
         values = get_prepared_values(row, order, state)
     else:
-        values = get_expected_values(row, order, paired_time, state) | {"paired_time": paired_time}
+        values = get_expected_values(row, order, paired_time, state)
+        is_repeat = (
+            order.dose_source is DoseSource.ADVICE and row.scheduled_date in advice_given_days
+        )
+        if is_repeat and values.get("status") in UNSIGNED_STATUSES and not row.has_reports:
+            values = get_cancelled_values(CancellationCause.SCHEDULE_CHANGED)
+        values["paired_time"] = paired_time
     changes = select_differences(row, values)
     if not VERSIONED_COLUMNS.isdisjoint(changes):
         changes["version"] = row.version + 1
     return changes
 
 
-def list_generation_days(state: PatientState) -> list[date]:
-    """Return today and tomorrow, preceded by the days that downtime left out."""
-    first_day = state.today
-    if state.generated_through is not None:
-        first_day = min(first_day, state.generated_through + ONE_DAY)
-    day_count = (state.today - first_day).days + 2
-    return [first_day + timedelta(days=offset) for offset in range(day_count)]
+def list_generation_days(state: PatientState, rows: Sequence[Administration] = ()) -> list[date]:
+    """Return today and tomorrow, preceded by the days that downtime left out.
+
+    Around midnight, a process whose clock is ahead may have generated a later day. That day is
+    included, so that it follows changes and is never generated a second time.
+    """
+    generated_through = state.generated_through or state.today
+    first_day = min(state.today, generated_through + ONE_DAY)
+    last_day = max(state.today + ONE_DAY, generated_through, *(row.scheduled_date for row in rows))
+    return [first_day + offset * ONE_DAY for offset in range((last_day - first_day).days + 1)]
 
 
 def is_generated(day: date, state: PatientState) -> bool:
@@ -140,26 +118,33 @@ def plan_day(order: MedicationOrder, day: date, state: PatientState) -> Iterator
         }
 
 
-def plan_new_rows(
-    orders: Sequence[MedicationOrder],
-    rows: Sequence[Administration],
-    paired_times: PairedTimes,
-    state: PatientState,
-) -> list[ColumnValues]:
-    if not state.is_linked:
-        return []
-    existing_keys = {(row.order_id, row.scheduled_date, paired_times[row.id]) for row in rows}
-    # Advice names one dose a day, so an order that replaces another must not repeat it.
-    advice_given_days = {
-        row.scheduled_date
+def plan_administrations(
+    orders: Sequence[MedicationOrder], rows: Sequence[Administration], state: PatientState
+) -> Plan:
+    paired_times = pair_rows(orders, rows, state.today)
+    advice_given_days = list_advice_given_days(rows)
+    orders_by_id = {order.id: order for order in orders}
+    changes = {
+        row.id: plan_row_changes(
+            row,
+            orders_by_id[row.order_id],
+            state,
+            paired_time=paired_times[row.id],
+            advice_given_days=advice_given_days,
+        )
         for row in rows
-        if row.dose_source is DoseSource.ADVICE and is_reported_as_given(row)
     }
-    return [
+    if not state.is_linked:
+        return Plan(new_rows=[], changes=changes, generated_through=None)
+
+    days = list_generation_days(state, rows)
+    existing_keys = {(row.order_id, row.scheduled_date, paired_times[row.id]) for row in rows}
+    new_rows = [
         new_row
         for order in orders
-        for day in list_generation_days(state)
+        for day in days
         if order.dose_source is not DoseSource.ADVICE or day not in advice_given_days
         for new_row in plan_day(order, day, state)
         if (order.id, day, new_row["paired_time"]) not in existing_keys
     ]
+    return Plan(new_rows=new_rows, changes=changes, generated_through=days[-1])

@@ -237,6 +237,7 @@ def post_absence(nurse_client, clock):
     return post
 
 
-@pytest.fixture
-def outsider_clients(other_team_client, other_organisation_client):
-    return other_team_client, other_organisation_client
+@pytest.fixture(params=["team", "organisation"])
+def outsider_client(request, other_team_client, other_organisation_client):
+    """Runs the test twice: as a coordinator of another team, and of another organisation."""
+    return other_team_client if request.param == "team" else other_organisation_client
