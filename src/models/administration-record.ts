@@ -6,6 +6,7 @@ import {
 import type { Administration, Profile } from './api';
 import { capitalize, formatAdministrationDose } from './dose-format';
 import { findLastGiven } from './last-given';
+import { formatBirthDate } from './patient-identity';
 import type { AdministrationView, PatientView } from './patient-view';
 import { formatRecentTime, type ZonedNow } from './time';
 
@@ -20,14 +21,14 @@ export type RecordState =
 
 export type RecordFact = { label: string; value: string };
 
-/** "Insulin aspart 8 units, 12:00 · Maria Visser". */
+/** The dose on one line and the patient on the next, for a sheet that covers the screen. */
 export function formatRecordSubtitle(
   { patient, administration }: AdministrationRecord,
   clock: ZonedNow,
 ): string {
   const dueTime = formatRecentTime(administration.dueAt, clock);
   const dose = administration.dose ? ` ${formatAdministrationDose(administration)}` : '';
-  return `${administration.drug}${dose}, ${dueTime} · ${patient.name}`;
+  return `${administration.drug}${dose}, ${dueTime}\n${patient.name} · ${formatBirthDate(patient.birthDate)}`;
 }
 
 export function canCorrect({ status, actedBy }: Administration, user: Profile): boolean {
@@ -65,7 +66,7 @@ export function formatLastGiven(
   clock: ZonedNow,
 ): string {
   const lastGiven = findLastGiven(patient, administration);
-  if (!lastGiven) return 'No earlier dose recorded';
+  if (!lastGiven) return 'None recorded';
   const text = `${formatRecentTime(lastGiven.actedAt, clock)} · ${lastGiven.userName}`;
   return lastGiven.isReport ? `${text} (reported)` : text;
 }

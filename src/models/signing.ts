@@ -1,4 +1,5 @@
 import { getCurrentStatus, isAwaitingSignature, isOpenStatus } from './administration-status';
+import { isUrgentAnnouncement } from './announcements';
 import type { Administration } from './api';
 import { findLastGiven } from './last-given';
 import type { PatientView } from './patient-view';
@@ -46,8 +47,7 @@ export function canSignOnRow(
     administration.isScheduledBeforeLink ||
     administration.reports.length > 0;
   const hasPatientWarning =
-    patient.feedRefusals.length > 0 ||
-    patient.announcements.some(({ priority, isRead }) => priority === 'important' && !isRead);
+    patient.feedRefusals.length > 0 || patient.announcements.some(isUrgentAnnouncement);
   return !hasDoseWarning && !hasPatientWarning && !wasRecentlyGiven(patient, administration, now);
 }
 

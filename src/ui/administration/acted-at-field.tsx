@@ -19,7 +19,7 @@ type Props = ActedAtPicker & {
 
 export function ActedAtField({ DateTimePicker, clock, minimum, label, value, onChange }: Props) {
   return (
-    <PickerField label={label}>
+    <PickerField label={label} hint="The time at which it really happened.">
       <DateTimePicker
         accessibilityLabel={label}
         value={value ?? clock.now}

@@ -1,5 +1,7 @@
 import type { AdministrationActions } from '@/models/administration-actions';
 import type { Administration } from '@/models/api';
+import { formatAdministrationDose, formatDrugName } from '@/models/dose-format';
+import { AppText } from '@/ui/primitives/app-text';
 import { Button } from '@/ui/primitives/button';
 
 import { SigningButtons } from './signing-buttons';
@@ -7,13 +9,31 @@ import { SigningButtons } from './signing-buttons';
 type Props = {
   administration: Administration;
   actions: AdministrationActions;
+  /** Warnings can push the dose out of view, so it is then repeated above the buttons. */
+  hasWarnings: boolean;
   /** Undefined if the user may not correct this entry. */
   onCorrect?: () => void;
 };
 
 /** The screen's bottom actions, or undefined if the dose offers none. */
-export function renderAdministrationFooter({ administration, actions, onCorrect }: Props) {
-  if (actions.options.isSignable) return <SigningButtons actions={actions} />;
+export function renderAdministrationFooter({
+  administration,
+  actions,
+  hasWarnings,
+  onCorrect,
+}: Props) {
+  if (actions.options.isSignable) {
+    return (
+      <>
+        {hasWarnings && (
+          <AppText variant="captionStrong" align="center">
+            {`${formatDrugName(administration)} · ${formatAdministrationDose(administration)}`}
+          </AppText>
+        )}
+        <SigningButtons actions={actions} />
+      </>
+    );
+  }
 
   const needsEffect =
     administration.isAsNeeded && administration.status === 'given' && !administration.effect;

@@ -12,6 +12,7 @@ import { usePhoneCall } from '@/hooks/use-phone-call';
 import { useSync } from '@/hooks/use-sync';
 import { useZonedNow } from '@/hooks/use-zoned-now';
 import { canCorrect, type AdministrationRecord } from '@/models/administration-record';
+import { isUrgentAnnouncement } from '@/models/announcements';
 import { getDoseNotices } from '@/models/dose-notices';
 import { RouteAdministration } from '@/providers/route-administration';
 import { renderAdministrationFooter } from '@/ui/administration/administration-footer';
@@ -40,6 +41,9 @@ function AdministrationScreen({ record }: { record: AdministrationRecord }) {
   const actions = useAdministrationActions(record, goBack);
   const doubleCheck = useDoubleCheck(record);
   const { isRefreshing, refresh } = useSync();
+  const notices = getDoseNotices(patient, administration, clock);
+  const announcements = patient.announcements.filter(isUrgentAnnouncement);
+  const hasWarnings = notices.length + announcements.length > 0;
   const onCorrect = canCorrect(administration, useCurrentUser())
     ? () => router.push(`/patient/${patient.id}/administration/${administration.id}/correct`)
     : undefined;
@@ -49,18 +53,12 @@ function AdministrationScreen({ record }: { record: AdministrationRecord }) {
       title={TITLE}
       onBack={goBack}
       header={<PatientHeader patient={patient} />}
-      footer={renderAdministrationFooter({ administration, actions, onCorrect })}
+      footer={renderAdministrationFooter({ administration, actions, hasWarnings, onCorrect })}
       refresh={{ isRefreshing, onRefresh: refresh }}
     >
       <ConnectionBanner {...useConnectionStatus()} />
-      <DoseNoticeList
-        notices={getDoseNotices(patient, administration, clock)}
-        onCall={usePhoneCall()}
-      />
-      <ImportantAnnouncements
-        announcements={patient.announcements}
-        onRead={useMarkAnnouncementRead()}
-      />
+      <DoseNoticeList notices={notices} onCall={usePhoneCall()} />
+      <ImportantAnnouncements announcements={announcements} onRead={useMarkAnnouncementRead()} />
       <DoseCard administration={administration} now={clock.now} />
       {actions.options.needsCheck && <CheckPanel {...doubleCheck} />}
       <RecordFacts record={record} clock={clock} />

@@ -13,9 +13,8 @@ import { DoseSummaryPanel } from '@/ui/checks/dose-summary-panel';
 import { PhotoField } from '@/ui/checks/photo-field';
 import { useCheckRequestForm } from '@/ui/checks/use-check-request-form';
 import { PatientHeader } from '@/ui/patient/patient-header';
-import { Banner } from '@/ui/primitives/banner';
-import { Button } from '@/ui/primitives/button';
 import { DiscardDialog } from '@/ui/primitives/discard-dialog';
+import { OnlineSubmitButton } from '@/ui/primitives/online-submit-button';
 import { StackScreen } from '@/ui/primitives/stack-screen';
 import { ConnectionBanner } from '@/ui/sync/connection-banner';
 
@@ -47,18 +46,14 @@ function RequestCheckScreen({ record }: { record: AdministrationRecord }) {
       header={<PatientHeader patient={patient} />}
       footer={
         checkers && (
-          <>
-            {!!request.errorText && (
-              <Banner tone="danger" title="Not sent" message={request.errorText} />
-            )}
-            <Button
-              label={isOnline ? 'Send request' : 'Needs a connection'}
-              icon={isOnline ? 'send' : 'offline'}
-              isDisabled={!isOnline}
-              isLoading={isSubmitting}
-              onPress={() => form.handleSubmit()}
-            />
-          </>
+          <OnlineSubmitButton
+            label="Send request"
+            icon="send"
+            isOnline={isOnline}
+            isLoading={isSubmitting}
+            errorText={request.errorText}
+            onPress={() => form.handleSubmit()}
+          />
         )
       }
     >
