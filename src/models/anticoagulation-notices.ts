@@ -33,7 +33,7 @@ function getSendNotice(anticoagulation: Anticoagulation): InrNotice | null {
     tone: 'danger',
     icon: 'alert',
     label: 'INR not sent',
-    detail: `INR ${formatInr(measurement.value)} has not reached the anticoagulation service. If it keeps failing, call them.`,
+    detail: `INR ${formatInr(measurement.value)} has not reached the anticoagulation service. Roundwell keeps trying. If it is urgent, call them.`,
     needsCall: true,
   };
 }

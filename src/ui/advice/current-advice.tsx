@@ -6,8 +6,8 @@ import type { PatientView } from '@/models/patient-view';
 import { formatDateAndTime, getLocalDate, type ZonedNow } from '@/models/time';
 import { getServiceCallAction } from '@/ui/inr/call-action';
 import { NewerInrBanner } from '@/ui/inr/newer-inr-banner';
+import { PagedRows } from '@/ui/inr/paged-rows';
 import { Banner } from '@/ui/primitives/banner';
-import { RowGroup } from '@/ui/primitives/row-group';
 
 import { AdviceDayRow } from './advice-day-row';
 import { AdviceFacts } from './advice-facts';
@@ -52,11 +52,11 @@ export function CurrentAdvice({ patient, advice, clock, onCall }: Props) {
         />
       )}
       {comingDays.length > 0 && (
-        <RowGroup>
-          {comingDays.map((day) => (
-            <AdviceDayRow key={day.date} day={day} tabletMg={order?.tabletMg} />
-          ))}
-        </RowGroup>
+        <PagedRows
+          items={comingDays}
+          moreLabel="Show later days"
+          renderItem={(day) => <AdviceDayRow key={day.date} day={day} tabletMg={order?.tabletMg} />}
+        />
       )}
       <AdviceFacts advice={advice} clock={clock} />
     </>

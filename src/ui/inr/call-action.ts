@@ -10,5 +10,10 @@ export function getServiceCallAction(
   const service = findAnticoagulationService(patient);
   const phone = service?.phone;
   if (!phone) return undefined;
-  return { label: `Call ${service.name}`, icon: 'call', onPress: () => onCall(phone) };
+  return {
+    label: 'Call the service',
+    accessibilityLabel: `Call the service: ${service.name}`,
+    icon: 'call',
+    onPress: () => onCall(phone),
+  };
 }

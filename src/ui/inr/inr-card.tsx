@@ -7,9 +7,9 @@ import {
 } from '@/models/anticoagulation';
 import { NO_ADVICE_TEXT, getInrNotices } from '@/models/anticoagulation-notices';
 import { formatAdministrationDose, formatInr } from '@/models/dose-format';
-import { formatDay, formatMeasurementSummary, getRangeBadge } from '@/models/inr-format';
+import { formatDay, getRangeBadge } from '@/models/inr-format';
 import type { PatientView } from '@/models/patient-view';
-import { getLocalDate, type ZonedNow } from '@/models/time';
+import { formatDateAndTime, getLocalDate, type ZonedNow } from '@/models/time';
 import { ChipList } from '@/ui/primitives/chip-list';
 import { ListRow } from '@/ui/primitives/list-row';
 import { RowGroup } from '@/ui/primitives/row-group';
@@ -44,7 +44,7 @@ export function InrCard({ patient, clock, onOpenInr, onOpenAdvice, onCall }: Pro
         <ListRow
           icon="inr"
           title={latest ? `INR ${formatInr(latest.value)}` : 'INR'}
-          subtitle={latest ? formatMeasurementSummary(latest, range, clock) : 'No INR values yet.'}
+          subtitle={latest ? formatDateAndTime(latest.measuredAt, clock) : 'No INR values yet.'}
           onPress={onOpenInr}
         >
           <ChipList badges={[...rangeBadges, ...getInrNotices(anticoagulation, clock)]} />

@@ -3,6 +3,7 @@ import type { ComponentProps, PropsWithChildren } from 'react';
 import type { InrFormState } from '@/models/inr-entry';
 import type { PatientView } from '@/models/patient-view';
 import { PatientHeader } from '@/ui/patient/patient-header';
+import { AppText } from '@/ui/primitives/app-text';
 import { Button } from '@/ui/primitives/button';
 import { ConfirmationDialog } from '@/ui/primitives/confirmation-dialog';
 import { DiscardDialog } from '@/ui/primitives/discard-dialog';
@@ -28,18 +29,27 @@ type Props = PropsWithChildren<{
 /** The screen that sends an INR. `children` show or take the value and its time. */
 export function InrFormScreen({ title, submitLabel, patient, form, onBack, children }: Props) {
   const { name, birthDate, providers } = patient;
+  const hasErrors = Object.values(form.state.errors).some(Boolean);
   return (
     <StackScreen
       title={title}
       onBack={onBack}
       header={<PatientHeader patient={{ name, birthDate }} />}
       footer={
-        <Button
-          label={submitLabel}
-          icon="send"
-          isLoading={form.isSubmitting}
-          onPress={form.submit}
-        />
+        <>
+          {/* The invalid field can be outside the visible area. */}
+          {hasErrors && (
+            <AppText variant="captionStrong" color="danger" align="center">
+              Not sent. Check the marked field.
+            </AppText>
+          )}
+          <Button
+            label={submitLabel}
+            icon="send"
+            isLoading={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
       }
     >
       <Column gap="lg">

@@ -45,7 +45,11 @@ export function InrLineChart({
   };
 
   return (
-    <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      testID="inr-chart"
+      style={styles.frame}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       {width > 0 && (
         <LineChart
           accessibilityLabel={accessibilityLabel}

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { InrFormState } from '@/models/inr-entry';
-import type { DateTimePickerProps } from '@/services/services';
+import type { DateTimePickerProps } from '@/models/date-time-picker';
 import { PickerField } from '@/ui/primitives/picker-field';
 
 const LABEL = 'Time of the test';

@@ -13,7 +13,7 @@ type Props<Item> = {
   renderItem: (item: Item) => ReactElement;
 };
 
-/** Shows the first rows of a history, so that the section below it stays within reach. */
+/** Shows the first rows of a long list, so that the section below it stays within reach. */
 export function PagedRows<Item>({ items, moreLabel, renderItem }: Props<Item>) {
   const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
   return (
