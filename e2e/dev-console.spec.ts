@@ -75,6 +75,19 @@ test.describe('dev console', () => {
     expect((await scenario.getAdministration()).doubleChecks[0]?.status).toBe('approved');
   });
 
+  test('ageing a check expires it and keeps it after an earlier one', async () => {
+    const scenario = await createScenario('double-check-approval');
+    const dose = await scenario.getAdministration();
+    const rejectedCheck = await scenario.requestCheck(dose);
+    await scenario.console.decideCheck(rejectedCheck.id, 'rejected', 'Wrong pen');
+    const pendingCheck = await scenario.requestCheck(dose);
+
+    await scenario.console.ageCheck(pendingCheck.id);
+
+    const { doubleChecks } = await scenario.getAdministration();
+    expect(doubleChecks.map(({ status }) => status)).toEqual(['rejected', 'expired']);
+  });
+
   test('lists the mail of an account request', async ({ page }) => {
     const scenario = await createScenario('empty-team');
     const name = `Zoë ${randomUUID()}`;

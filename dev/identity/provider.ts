@@ -1,6 +1,6 @@
 import { generateKeyPairSync, randomBytes, randomUUID } from 'node:crypto';
 
-import Provider, { interactionPolicy, type KoaContextWithOIDC } from 'oidc-provider';
+import { interactionPolicy, type KoaContextWithOIDC, Provider } from 'oidc-provider';
 
 import { OIDC_CLIENT_ID, type Stack } from '../stack/configuration';
 import { renderErrorPage } from './pages';

@@ -1,7 +1,7 @@
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
 
-import type Provider from 'oidc-provider';
+import type { Provider } from 'oidc-provider';
 
 import type { Stack } from '../stack/configuration';
 import { type LoginGroup, renderErrorPage, renderLoginPage } from './pages';

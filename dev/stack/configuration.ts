@@ -36,10 +36,9 @@ function buildStack(name: StackName, host: string, ports: Ports, databaseUrl: st
   };
 }
 
+// `URL` refuses addresses that PostgreSQL accepts, such as one with a user and no host.
 function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
-  const url = new URL(databaseUrl);
-  url.pathname = `/${databaseName}`;
-  return url.toString();
+  return databaseUrl.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${databaseName}`);
 }
 
 export const developmentStack = buildStack(

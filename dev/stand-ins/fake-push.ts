@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create } from 'axios';
 
 import { createId } from '@/services/ids';
 import type { LocalNotifier, PushGateway, PushMessage } from '@/services/services';
@@ -15,7 +15,7 @@ const POLL_INTERVAL_MS = 1000;
 /** Receives what the worker posts to the simulated relay, and keeps it for the dev panel. */
 export function createFakePush(isOffline: Observable<boolean>) {
   const token = createId();
-  const relay = axios.create({ baseURL: `${API_URL}/dev/push/${token}` });
+  const relay = create({ baseURL: `${API_URL}/dev/push/${token}` });
   const notifications = createObservable<Notification[]>([]);
   const handlers = new Set<(message: PushMessage) => void>();
   let pollTimer: ReturnType<typeof setInterval> | undefined;

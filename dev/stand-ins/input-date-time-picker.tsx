@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 
-import { formatInstant } from '@/models/time';
 import type { DateTimePickerProps } from '@/models/date-time-picker';
+import { formatInstant } from '@/models/time';
 import { useTheme } from '@/ui/tokens/theme';
 
 const INPUT_FORMAT = 'YYYY-MM-DDTHH:mm';

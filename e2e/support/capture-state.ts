@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { REPOSITORY_DIRECTORY } from '../../dev/stack/configuration';
@@ -39,6 +39,8 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 /** Saves the page in each color scheme and width, and checks each scheme with axe. */
 export async function captureState(page: Page, name: string, options: CaptureOptions = {}) {
   const originalViewport = page.viewportSize();
+  // A phone has no pointer that hovers.
+  await page.mouse.move(0, 0);
   const style = await page.addStyleTag({ content: HIDE_DEV_PANEL_CSS });
 
   for (const colorScheme of COLOR_SCHEMES) {

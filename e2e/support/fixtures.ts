@@ -24,7 +24,7 @@ export const test = base.extend<Fixtures>({
     await Promise.all(contexts.map((context) => context.close()));
   },
 
-  // Playwright reads a fixture's dependencies from this pattern, so it must be present.
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
   capture: async ({}, provide, testInfo) => {
     const feature = path.parse(testInfo.file).name;
     await provide((page, state, options) => captureState(page, path.join(feature, state), options));

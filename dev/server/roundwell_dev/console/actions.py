@@ -5,7 +5,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 from pydantic import Field
-from sqlmodel import col, select
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from roundwell.administrations.models import Administration, DoubleCheck
@@ -33,6 +33,12 @@ from roundwell_dev.simulators.pharmacy import (
 )
 
 CHECK_AGE_STEP = timedelta(minutes=31)
+CHECK_INSTANT_COLUMNS = (
+    col(DoubleCheck.created_at),
+    col(DoubleCheck.expires_at),
+    col(DoubleCheck.decided_at),
+    col(DoubleCheck.approval_expires_at),
+)
 
 router = APIRouter()
 
@@ -82,8 +88,12 @@ async def age_check(check_id: UUID, session: Database) -> None:
     check = await get_record(session, DoubleCheck, check_id)
     administration = await get_record(session, Administration, check.administration_id)
     await lock_patient(session, patient_id=administration.patient_id)
-    check.created_at -= CHECK_AGE_STEP
-    check.expires_at -= CHECK_AGE_STEP
+    # The dose's other checks age too, so that their order stays the same.
+    await session.exec(
+        update(DoubleCheck)
+        .where(col(DoubleCheck.administration_id) == administration.id)
+        .values({column: column - CHECK_AGE_STEP for column in CHECK_INSTANT_COLUMNS})
+    )
 
 
 @router.post("/patients/{patient_id}/advice", status_code=204)

@@ -72,7 +72,7 @@ ACTIVE_ORDERS = (
     .where(col(MedicationOrder.status) == OrderStatus.ACTIVE)
     .order_by(MedicationOrder.drug, col(MedicationOrder.id))
 )
-PENDING_CHECKS = (
+PENDING_CHECKS: Select[Any] = (
     select(
         col(DoubleCheck.id),
         PATIENT_NAME,
@@ -86,7 +86,7 @@ PENDING_CHECKS = (
     .where(col(DoubleCheck.status) == CheckStatus.PENDING)
     .order_by(col(DoubleCheck.created_at))
 )
-LATEST_MEASUREMENTS = (
+LATEST_MEASUREMENTS: Select[Any] = (
     select(
         col(InrMeasurement.patient_id),
         PATIENT_NAME,

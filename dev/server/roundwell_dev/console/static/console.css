@@ -26,7 +26,8 @@
   width: 30px;
   height: 30px;
 }
-.panels .row {
+.panels div.row,
+.row .inline {
   flex-wrap: wrap;
   gap: 8px;
 }
