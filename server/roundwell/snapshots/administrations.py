@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, exists, or_, select, union
+from sqlalchemy import ColumnElement, and_, any_, bindparam, exists, func, or_, select, union_all
 from sqlalchemy.orm import Mapped
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -60,12 +60,12 @@ FLAGGED_IDS = PATIENT_ROW_IDS.where(
             col(Administration.later_advised_dose).is_not(None),
             is_unacknowledged(AttentionKind.ADVICE_DIFFERS, ROW_ID),
         ),
-        exists().where(
-            col(AdministrationEvent.administration_id) == ROW_ID,
-            IS_REPORT,
-            is_unacknowledged(AttentionKind.REPORT, col(AdministrationEvent.id)),
-        ),
     ),
+)
+REPORTED_IDS = PATIENT_ROW_IDS.join(AdministrationEvent).where(
+    col(Administration.has_reports),
+    IS_REPORT,
+    is_unacknowledged(AttentionKind.REPORT, col(AdministrationEvent.id)),
 )
 # The app reads the user's double checks from the snapshots.
 CHECKED_IDS = PATIENT_ROW_IDS.join(DoubleCheck).where(
@@ -75,8 +75,11 @@ CHECKED_IDS = PATIENT_ROW_IDS.join(DoubleCheck).where(
     ),
     col(DoubleCheck.created_at) >= bindparam("window_start"),
 )
-SNAPSHOT_IDS = union(RECENT_IDS, MISSED_IDS, FLAGGED_IDS, CHECKED_IDS).cte("snapshot_ids")
-SELECT_SNAPSHOT_ROWS = ADMINISTRATIONS.join(SNAPSHOT_IDS, SNAPSHOT_IDS.c.id == ROW_ID)
+SNAPSHOT_IDS = union_all(RECENT_IDS, MISSED_IDS, FLAGGED_IDS, REPORTED_IDS, CHECKED_IDS).cte()
+# An array instead of a join, for which the planner can choose to scan the whole table.
+SELECT_SNAPSHOT_ROWS = ADMINISTRATIONS.where(
+    col(Administration.id) == any_(func.array(select(SNAPSHOT_IDS.c.id).scalar_subquery()))
+)
 
 
 async def list_administrations_by_patient(
