@@ -1,6 +1,7 @@
 """The body reader, base model and field types that the order, FHIR and advice feeds share."""
 
 import json
+import re
 from collections import Counter
 from collections.abc import Mapping
 from datetime import date, time
@@ -23,6 +24,7 @@ from pydantic_core import InitErrorDetails
 from roundwell.errors import InvalidFieldError, InvalidFieldsError, build_field_error
 from roundwell.feed_spellings import (
     collapse_white_space,
+    fold_code,
     parse_date,
     parse_instant,
     parse_number,
@@ -33,14 +35,27 @@ from roundwell.schemas import ApiRequest, Instant, NormalizedText, Number, Quant
 Model = TypeVar("Model", bound=BaseModel)
 
 
+# Control characters other than white space, direction overrides, and unpaired surrogates.
+UNPRINTABLE_PATTERN = re.compile(
+    "[\x00-\x08\x0e-\x1f\x7f-\x84\x86-\x9f\u202a-\u202e\u2066-\u2069\ud800-\udfff]"
+)
+
+
+def check_printable(value: object) -> object:
+    if isinstance(value, str) and (match := UNPRINTABLE_PATTERN.search(value)):
+        raise ValueError(f"must not contain the unprintable character U+{ord(match[0]):04X}")
+    return value
+
+
 def normalize_line(value: object) -> object:
-    return collapse_white_space(value) if isinstance(value, str) else value
+    return check_printable(collapse_white_space(value)) if isinstance(value, str) else value
 
 
 def normalize_code(value: object) -> object:
-    return collapse_white_space(value).lower() if isinstance(value, str) else value
+    return check_printable(fold_code(value)) if isinstance(value, str) else value
 
 
+Printable = BeforeValidator(check_printable)
 SingleLine = BeforeValidator(normalize_line)
 CaseInsensitive = BeforeValidator(normalize_code)
 LenientNumber = BeforeValidator(parse_number)

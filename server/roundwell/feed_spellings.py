@@ -4,10 +4,14 @@ Each accepts a spelling that has exactly one meaning and raises ValueError for a
 """
 
 import re
+import unicodedata
 from contextlib import suppress
 from datetime import date, datetime, time
 from decimal import Decimal
 from reprlib import repr as quote
+
+# Soft hyphen, zero-width space, word joiner and byte-order mark, which come with pasted text.
+INVISIBLE_PATTERN = re.compile("[\u00ad\u200b\u2060\ufeff]")
 
 MAX_NUMBER_DIGITS = 12
 NUMBER_PATTERN = re.compile(r"[+-]?([0-9]+([.,][0-9]+)?|[.,][0-9]+)")
@@ -23,12 +27,17 @@ TIME_PATTERN = re.compile(
 
 
 def collapse_white_space(text: str) -> str:
-    return " ".join(text.split())
+    return " ".join(INVISIBLE_PATTERN.sub("", text).split())
+
+
+def fold_code(text: str) -> str:
+    """Remove the differences of white space, letter case and character width."""
+    return collapse_white_space(unicodedata.normalize("NFKC", text)).lower()
 
 
 def parse_number(value: object) -> Decimal:
     if isinstance(value, str):
-        number = parse_number_text(value.strip())
+        number = parse_number_text(collapse_white_space(value))
     elif isinstance(value, int | float | Decimal) and not isinstance(value, bool):
         number = Decimal(str(value))
     else:
@@ -83,7 +92,7 @@ def parse_time(value: object) -> time:
     error = ValueError(f"must be a time from 00:00 to 23:59 as HH:MM, got {quote(value)}")
     if not isinstance(value, str):
         raise error
-    match = TIME_PATTERN.fullmatch(collapse_white_space(value).lower())
+    match = TIME_PATTERN.fullmatch(fold_code(value))
     # A bare "8" can be a count, an interval, or 08:00 or 20:00.
     if match is None or not (match["minute"] or match["meridiem"]):
         raise error

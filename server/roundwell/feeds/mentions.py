@@ -7,15 +7,15 @@ from dataclasses import dataclass
 
 from pydantic import TypeAdapter, ValidationError
 
-from roundwell.feed_input import FeedText, fold_field_name, normalize_code
+from roundwell.feed_input import FeedText, fold_field_name
+from roundwell.feed_spellings import fold_code
 from roundwell.feeds.fhir.errors import ElementError, validate_element
 from roundwell.feeds.fhir.request_header import read_request_ref
 from roundwell.feeds.fhir.resources import Identified
-from roundwell.orders.input import MAX_ORDERS_PER_MESSAGE
-from roundwell.patients.schemas import CareNumber
+from roundwell.orders.input import MAX_ORDERS_PER_MESSAGE, FeedCareNumber
 
 MAX_MENTIONED_PATIENTS = 20
-CARE_NUMBER_ADAPTER = TypeAdapter[str](CareNumber)
+CARE_NUMBER_ADAPTER = TypeAdapter[str](FeedCareNumber)
 REF_ADAPTER = TypeAdapter[str](FeedText)
 
 JsonObject = dict[str, object]
@@ -49,6 +49,10 @@ def select_valid(adapter: TypeAdapter[str], values: Iterable[object], limit: int
     return sorted(valid)[:limit]
 
 
+def is_code(value: object, code: str) -> bool:
+    return isinstance(value, str) and fold_code(value) == fold_code(code)
+
+
 def build_mentions(care_numbers: Iterable[object], refs: Iterable[object]) -> Mentions:
     return Mentions(
         select_valid(CARE_NUMBER_ADAPTER, care_numbers, MAX_MENTIONED_PATIENTS),
@@ -65,17 +69,16 @@ def find_order_mentions(body: bytes) -> Mentions:
 
 def find_fhir_mentions(body: bytes, care_number_system: str | None) -> Mentions:
     objects = list_objects(body)
-    system = normalize_code(care_number_system)
     care_numbers = (
         item.get("value")
         for item in objects
-        if system and normalize_code(item.get("system")) == system
+        if care_number_system and is_code(item.get("system"), care_number_system)
     )
     return build_mentions(care_numbers, iterate_request_refs(objects))
 
 
 def iterate_request_refs(objects: list[JsonObject]) -> Iterator[str]:
     for item in objects:
-        if normalize_code(item.get("resourcetype")) == "medicationrequest":
+        if is_code(item.get("resourcetype"), "MedicationRequest"):
             with suppress(ElementError):
                 yield read_request_ref(validate_element(Identified, item))

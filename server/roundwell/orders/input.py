@@ -24,6 +24,7 @@ from roundwell.feed_input import (
     FeedText,
     FeedTime,
     LenientNumber,
+    Printable,
     SingleLine,
     raise_field_errors,
 )
@@ -39,13 +40,14 @@ MAX_ALLERGIES = 100
 MAX_INTERVAL_DAYS = 366
 MINUTES_PER_DAY = 24 * 60
 
+FeedCareNumber = Annotated[CareNumber, CaseInsensitive]
 ScheduleTime = Annotated[str, BeforeValidator(lambda value: f"{parse_time(value):%H:%M}")]
 WeekdayName = Annotated[Weekday, BeforeValidator(normalize_weekday)]
 Strength = Annotated[str, StringConstraints(max_length=200), NormalizedText, SingleLine]
 DrugName = Annotated[
     str, StringConstraints(min_length=1, max_length=500), NormalizedText, SingleLine
 ]
-Instructions = Annotated[str, StringConstraints(max_length=4000), NormalizedText]
+Instructions = Annotated[str, StringConstraints(max_length=4000), NormalizedText, Printable]
 IntervalDays = Annotated[int, Field(ge=1, le=MAX_INTERVAL_DAYS), LenientNumber]
 IntervalMinutes = Annotated[int, Field(ge=1, le=MAX_INTERVAL_DAYS * MINUTES_PER_DAY), LenientNumber]
 AdministrationCount = Annotated[int, Field(ge=1, le=MINUTES_PER_DAY), LenientNumber]
@@ -146,7 +148,7 @@ class OrderInput(FeedModel):
 
 
 class PatientInput(FeedModel):
-    care_number: CareNumber
+    care_number: FeedCareNumber
     name: FeedText
     birth_date: FeedDate
     # None leaves the stored value unchanged. An empty list means no known allergies.

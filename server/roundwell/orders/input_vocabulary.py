@@ -3,6 +3,7 @@
 import re
 from collections.abc import Mapping
 
+from roundwell.feed_spellings import fold_code
 from roundwell.orders.models import Weekday
 
 # Canonical spelling -> other spellings. Each also matches with a plural "s" or "(s)".
@@ -58,7 +59,7 @@ ROUTE_SUFFIX_PATTERN = re.compile(r"( route| use)?( \(qualifier value\))?$")
 
 
 def fold_spelling(spelling: str) -> str:
-    return spelling.casefold().replace(".", "")
+    return fold_code(spelling).replace(".", "")
 
 
 def index_spellings(spellings: Mapping[str, tuple[str, ...]]) -> dict[str, str]:
@@ -91,9 +92,9 @@ def normalize_unit(unit: str) -> str:
 
 
 def normalize_route(route: str) -> str:
-    name = ROUTE_SUFFIX_PATTERN.sub("", route.lower())
+    name = ROUTE_SUFFIX_PATTERN.sub("", fold_code(route))
     return ROUTES.get(fold_spelling(name), name)
 
 
 def normalize_weekday(value: object) -> object:
-    return WEEKDAYS.get(fold_spelling(value.strip()), value) if isinstance(value, str) else value
+    return WEEKDAYS.get(fold_spelling(value), value) if isinstance(value, str) else value

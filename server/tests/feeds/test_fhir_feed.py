@@ -1,3 +1,5 @@
+import json
+
 import pytest
 from sqlmodel import update
 
@@ -147,6 +149,14 @@ async def test_refusal_for_a_known_patient_is_recorded(pharmacy_client, list_row
     await pharmacy_client.post("/feed/fhir", json=document)
 
     assert [refusal.pharmacy_refs for refusal in await list_rows(FeedRefusal)] == [["rx-1"]]
+
+
+async def test_unpaired_surrogate_is_refused(pharmacy_client):
+    body = json.dumps(build_bundle(build_patient(), build_allergy("\ud800")))
+
+    response = await pharmacy_client.post("/feed/fhir", content=body)
+
+    assert get_expressions(response) == [["Bundle.entry[1].resource.code.text"]]
 
 
 async def test_new_patient_without_a_patient_resource_is_refused(pharmacy_client):

@@ -39,7 +39,7 @@ async def test_unicode_encodings_give_the_same_name(pharmacy_client, list_rows, 
 async def test_other_spellings_give_the_same_order(pharmacy_client, list_rows):
     clean = build_order(dose=0.5, weekdays=["tue"], startDate="2027-01-14")
     varied = {
-        "PharmacyRef": " RX-1 ",
+        "PharmacyRef": " RX-1\u200b",
         "DRUG": "Metformin ",
         "strength": "500\u00a0mg",
         "dose": "0,5",
@@ -55,7 +55,7 @@ async def test_other_spellings_give_the_same_order(pharmacy_client, list_rows):
     await post_orders(pharmacy_client, clean)
     expected = [order.model_dump() for order in await list_rows(MedicationOrder)]
 
-    response = await post_orders(pharmacy_client, varied, careNumber="c 1001")
+    response = await post_orders(pharmacy_client, varied, careNumber="c\u200b 1001")
 
     assert response.status_code == 200
     assert [order.model_dump() for order in await list_rows(MedicationOrder)] == expected
@@ -81,6 +81,7 @@ async def test_unreadable_body_is_refused(pharmacy_client, body):
         (build_order(dose=None), "dose"),
         (build_order(drug=" "), "drug"),
         (build_order(drug="a\x00b"), "drug"),
+        (build_order(instructions="\x1b[32mWith food"), "instructions"),
         (build_order(unit="mg/kg"), "unit"),
         (build_order(highRisk=None), "highRisk"),
         (build_order(schedule=[]), "schedule"),

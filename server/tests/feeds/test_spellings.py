@@ -75,7 +75,14 @@ def test_instant_without_an_offset_is_refused():
 
 @pytest.mark.parametrize(
     ("spelling", "expected"),
-    [("MG", "mg"), ("µg", "mcg"), ("ml", "mL"), ("I.U.", "units"), ("Tablets", "tablet")],
+    [
+        ("MG", "mg"),
+        ("\uff4d\uff47", "mg"),
+        ("µg", "mcg"),
+        ("ml", "mL"),
+        ("I.U.", "units"),
+        ("Tablets", "tablet"),
+    ],
 )
 def test_unit_spellings_are_normalized(spelling, expected):
     assert normalize_unit(spelling) == expected

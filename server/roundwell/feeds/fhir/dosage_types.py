@@ -18,11 +18,12 @@ from roundwell.feeds.fhir.datatypes import (
 )
 from roundwell.orders.input import MAX_TIMES_PER_ORDER, MINUTES_PER_DAY, ScheduleTime, WeekdayName
 
-MAX_COUNT = 10_000
+MAX_COUNT = 1000
+MAX_TIME_AMOUNT = 100_000
 
 TimeUnit = Annotated[Literal["s", "min", "h", "d", "wk", "mo", "a"], CaseInsensitive]
 Count = Annotated[int, Field(ge=1, le=MAX_COUNT), LenientNumber]
-TimeAmount = Annotated[Decimal, Field(gt=0, le=MAX_COUNT), LenientNumber]
+TimeAmount = Annotated[Decimal, Field(gt=0, le=MAX_TIME_AMOUNT), LenientNumber]
 
 
 class Repeat(Element):
