@@ -128,16 +128,24 @@ function getNote(
   return lastGiven && `Last given ${formatRecentTime(lastGiven.actedAt, clock)}`;
 }
 
+function describeTablets({ dose, unit, tabletMg }: AdministrationView): string | null {
+  if (unit !== 'mg' || tabletMg === null) return null;
+  const tabletCount = formatTabletCount(dose, tabletMg);
+  return tabletCount && `${tabletCount} of ${formatDose(tabletMg, unit)}`;
+}
+
 export function summarizeDose(
   patient: PatientView,
   administration: AdministrationView,
   clock: ZonedNow,
 ): DoseSummary {
-  const title = formatDrugName(administration);
+  // Beside an advised dose in mg, a strength in mg could be misread as the dose.
+  const isAdvised = administration.doseSource === 'advice';
+  const title = isAdvised ? administration.drug : formatDrugName(administration);
   const dose = formatAdministrationDose(administration);
-  const tabletCount =
-    administration.unit === 'mg' && formatTabletCount(administration.dose, administration.tabletMg);
-  const detail = [tabletCount, administration.route].filter(Boolean).join(' · ');
+  const detail = [describeTablets(administration), administration.route]
+    .filter(Boolean)
+    .join(' · ');
   const note = getNote(patient, administration, clock);
   const status = getStatusBadge(administration, clock.now);
   const badges = getBadges(administration, clock.now);

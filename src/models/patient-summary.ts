@@ -83,6 +83,6 @@ export function describeWorkload(counts: DoseCounts, { now, timeZone }: ZonedNow
   const signed = `${counts.signed} signed today`;
   return {
     title: `${counts.dueSoon === 0 ? 'Nothing' : counts.dueSoon} due by ${deadline}`,
-    detail: counts.missed > 0 ? `${signed} · ${counts.missed} missed` : signed,
+    detail: counts.missed > 0 ? `${signed} · ${counts.missed}\u00a0missed` : signed,
   };
 }

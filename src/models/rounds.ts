@@ -1,5 +1,6 @@
 import { isAwaitingSignature } from './administration-status';
 import type { Badge } from './badge';
+import { formatCount } from './dose-format';
 import { countDoses, type DoseCounts, getDayWindow, listDoses } from './listed-doses';
 import type { AdministrationView, PatientView } from './patient-view';
 import { isEarly } from './signing';
@@ -66,7 +67,8 @@ export function buildRounds(patients: PatientView[], clock: ZonedNow): Round[] {
 }
 
 export function formatProgress({ signed, total }: DoseCounts): string | undefined {
-  return total === 0 ? undefined : `${signed} of ${total} signed`;
+  if (total === 0) return undefined;
+  return signed === 0 ? formatCount(total, 'dose') : `${signed} of ${total} signed`;
 }
 
 /** The most urgent fact about a collapsed group of doses. */

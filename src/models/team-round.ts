@@ -1,5 +1,7 @@
 import { countDoses, type DoseCounts } from './listed-doses';
+import type { AdministrationView } from './patient-view';
 import type { PatientRound, Round } from './rounds';
+import { MINUTE_MS, toMilliseconds } from './time';
 
 /** The Round tab's virtualized list. */
 export type TeamRoundItem = { key: string } & (
@@ -13,13 +15,26 @@ export type ExpansionChoices = Readonly<Record<string, boolean>>;
 
 const EARLIER_KEY = 'earlier';
 
-function listRoundItems(round: Round, choices: ExpansionChoices): TeamRoundItem[] {
+// A round stays expanded for this long after its last signature, so that the list does not move
+// under the nurse's finger.
+const COLLAPSE_DELAY_MS = 5 * MINUTE_MS;
+
+function isExpandedByDefault(round: Round, now: number): boolean {
+  if (round.isHighlighted) return true;
+  if (round.phase === 'later') return false;
+  const isJustSigned = listRoundDoses(round).some(
+    ({ actedAt }) => actedAt !== null && now - toMilliseconds(actedAt) < COLLAPSE_DELAY_MS,
+  );
+  return round.counts.left > 0 || round.needsReview || isJustSigned;
+}
+
+function listRoundDoses({ patientRounds }: Round): AdministrationView[] {
+  return patientRounds.flatMap(({ administrations }) => administrations);
+}
+
+function listRoundItems(round: Round, choices: ExpansionChoices, now: number): TeamRoundItem[] {
   const key = String(round.dueAt);
-  const isExpandedByDefault =
-    round.phase === 'current' ||
-    round.isHighlighted ||
-    (round.phase === 'earlier' && round.needsReview);
-  const isExpanded = choices[key] ?? isExpandedByDefault;
+  const isExpanded = choices[key] ?? isExpandedByDefault(round, now);
   const patientItems = round.patientRounds.map((patientRound): TeamRoundItem => ({
     key: `${key}:${patientRound.patient.id}`,
     kind: 'patient',
@@ -37,12 +52,9 @@ export function listTeamRoundItems(
   const earlierRounds = rounds.filter(({ phase }) => phase === 'earlier');
   const isExpanded = choices[EARLIER_KEY] ?? false;
   const visibleRounds = isExpanded ? rounds : rounds.filter(({ phase }) => phase !== 'earlier');
-  const items = visibleRounds.flatMap((round) => listRoundItems(round, choices));
+  const items = visibleRounds.flatMap((round) => listRoundItems(round, choices, now));
   if (earlierRounds.length === 0) return items;
 
-  const earlierDoses = earlierRounds
-    .flatMap(({ patientRounds }) => patientRounds)
-    .flatMap(({ administrations }) => administrations);
-  const counts = countDoses(earlierDoses, now);
+  const counts = countDoses(earlierRounds.flatMap(listRoundDoses), now);
   return [{ key: EARLIER_KEY, kind: 'earlier', counts, isExpanded }, ...items];
 }

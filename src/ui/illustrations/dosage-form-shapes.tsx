@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import type { DosageForm } from '@/models/dosage-form';
 
@@ -8,9 +8,10 @@ import type { ArtworkPalette } from './palette';
 /** Each shape is drawn on a 32 by 32 grid. */
 export const dosageFormShapes: Record<DosageForm, ComponentType<ArtworkPalette>> = {
   tablet: ({ cream, peach }) => (
-    <G transform="rotate(-45 16 16)">
-      <Circle cx={16} cy={16} r={10} fill={cream} />
-      <Path d="M6 16a10 10 0 0 0 20 0z" fill={peach} />
+    <G transform="rotate(-18 16 16)">
+      <Path d="M4.5 13.5v5a11.5 7.5 0 0 0 23 0v-5" fill={peach} />
+      <Ellipse cx={16} cy={13.5} rx={11.5} ry={7.5} fill={cream} />
+      <Path d="M11 13.5h10" />
     </G>
   ),
   capsule: ({ paper, lilac }) => (

@@ -3,8 +3,8 @@ import { AppText } from './app-text';
 export function KeyFigure({ value, unit }: { value: string; unit?: string }) {
   return (
     <AppText variant="figure">
-      {value}
-      {!!unit && <AppText variant="title">{`\u00A0${unit}`}</AppText>}
+      {unit ? `${value}\u00A0` : value}
+      {!!unit && <AppText variant="title">{unit}</AppText>}
     </AppText>
   );
 }

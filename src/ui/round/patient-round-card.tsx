@@ -43,7 +43,7 @@ export function PatientRoundCard({ patientRound, clock, actions, header, isHighl
       {administrations.length > 1 && remainingDoses.length > 0 && (
         <View style={styles.footer}>
           <AppText variant="caption" color="textSecondary">
-            {remainingDoses.length === 1 ? 'Last dose' : `All ${remainingDoses.length} left`}
+            {`${remainingDoses.length} left:`}
           </AppText>
           <Row gap="none" isWrapping>
             <Button

@@ -15,9 +15,8 @@ type Props = {
 };
 
 export function RoundDoseRow({ patient, administration, clock, actions }: Props) {
-  const { action, status, ...summary } = summarizeDose(patient, administration, clock);
+  const { action, ...summary } = summarizeDose(patient, administration, clock);
   const servicePhone = findAnticoagulationService(patient)?.phone;
-  const isDueWithButton = action === 'sign' && administration.status === 'due';
 
   const signButton = action === 'sign' && (
     <Button
@@ -42,7 +41,6 @@ export function RoundDoseRow({ patient, administration, clock, actions }: Props)
     <DoseRow
       {...summary}
       medication={administration}
-      status={isDueWithButton ? undefined : status}
       action={signButton}
       footer={callButton}
       onPress={() => actions.openDose(administration)}

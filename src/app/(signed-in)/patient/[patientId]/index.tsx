@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { useAnnouncements } from '@/hooks/use-announcements';
 import { useConnectionStatus } from '@/hooks/use-connection-status';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useRoundActions } from '@/hooks/use-round-actions';
@@ -9,6 +10,7 @@ import { useZonedNow } from '@/hooks/use-zoned-now';
 import { overviewTabSchema } from '@/models/overview-tab';
 import type { PatientView } from '@/models/patient-view';
 import { RoutePatient } from '@/providers/route-patient';
+import { AnnouncementList } from '@/ui/announcements/announcement-list';
 import { InrCard } from '@/ui/inr/inr-card';
 import { UnlinkDialog } from '@/ui/linking/unlink-dialog';
 import { OrderList } from '@/ui/overview/order-list';
@@ -32,6 +34,7 @@ function PatientOverview({ patient }: { patient: PatientView }) {
   const connection = useConnectionStatus();
   const { isRefreshing, refresh } = useSync();
   const { actions, sheets } = useRoundActions();
+  const announcements = useAnnouncements(patient);
   const unlinking = useUnlinkPatient(patient);
   const openScreen = (path: string) => router.navigate(`/patient/${patient.id}/${path}`);
 
@@ -58,6 +61,7 @@ function PatientOverview({ patient }: { patient: PatientView }) {
       <OverviewTabs patient={patient} tab={tab} onChange={(tab) => router.setParams({ tab })} />
       {tab === 'today' && <TodayRounds patient={patient} clock={clock} actions={actions} />}
       {tab === 'medication' && <OrderList orders={patient.orders} clock={clock} />}
+      {tab === 'announcements' && <AnnouncementList {...announcements} />}
       {tab !== 'announcements' && (
         <OverviewLinks
           onOpenChart={() => openScreen('chart')}
