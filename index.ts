@@ -1,0 +1,7 @@
+import { createDeviceServices } from '@/device/device-services';
+import { registerApp } from '@/register-app';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the bundle is built');
+
+registerApp(createDeviceServices(apiUrl));
