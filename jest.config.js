@@ -44,8 +44,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  // The first screen test of a file loads every route.
-  testTimeout: 120_000,
+  // With a cold cache, the first screen test waits for Babel to compile most of React Native.
+  testTimeout: 240_000,
   projects: [
     createProject('ios', {
       displayName: 'unit',

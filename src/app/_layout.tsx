@@ -2,9 +2,12 @@ import { Stack } from 'expo-router';
 
 import { useSessionStatus } from '@/hooks/use-session-status';
 import { AppShell } from '@/providers/app-shell';
+import { CrashBoundary } from '@/providers/crash-boundary';
 import { useStackOptions } from '@/ui/navigation/stack-options';
 
-export { CrashBoundary as ErrorBoundary } from '@/providers/crash-boundary';
+// An error in one screen leaves the other screens, the queue and the idle timer running.
+export const unstable_settings = { screenErrorBoundary: CrashBoundary };
+export { CrashBoundary as ErrorBoundary };
 
 export default function RootLayout() {
   const isSignedIn = useSessionStatus() === 'signedIn';

@@ -25,7 +25,6 @@ export function createApiFailure(code: string, status: number | null = null): Ap
   return { status, code, errors: [] };
 }
 
-/** Parses an error response, whose body may come from a proxy instead of the API. */
 export function parseErrorResponse(status: number, body: unknown): ApiFailure {
   const { data } = errorBodySchema.safeParse(body);
   if (!data) return createApiFailure(UNEXPECTED_RESPONSE, status);

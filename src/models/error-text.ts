@@ -29,6 +29,7 @@ const TEXT_BY_CODE: Record<string, string> = {
   limit_confirmation_required: 'This dose goes over the order’s limit and needs your confirmation.',
   late_note_required: 'This dose was missed, so it needs a note.',
   dose_required: 'There is no dosing advice for this day. Call the anticoagulation service.',
+  dose_mismatch: 'The dose changed in the meantime.',
   zero_dose: 'The advice is not to give this medicine on this day.',
   double_check_required: 'This dose needs an approved double check.',
 

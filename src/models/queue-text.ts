@@ -91,6 +91,9 @@ function describeCause({ code, current }: Refusal, actorName: string, clock: Zon
 }
 
 function describeConsequence({ status, current }: Refusal, draft: WriteDraft): string {
+  if (draft.kind === 'correct') {
+    return 'Your correction was not applied. Check the dose and correct it again if needed.';
+  }
   const isGiven = draft.kind === 'act' && ['given', 'report_given'].includes(draft.body.action);
   if (!isGiven) return 'Your record was not saved. Check whether you need to record it again.';
   // The server stores a report for a conflict, and for no other refusal.

@@ -1,3 +1,7 @@
+/**
+ * Consecutive writes on one dose form a chain. While they wait, they share one base version, so
+ * all of them conflict if a colleague was first. Each success moves the rest to its new version.
+ */
 import type { Administration } from './api';
 import type { ApiFailure } from './api-failure';
 import type { PendingWrite, WriteDraft } from './queued-write';
@@ -19,7 +23,7 @@ export type QueueEntry = {
   refusal: Refusal | null;
 };
 
-export type WriteReceipt = { patientRevision: number; eventVersion?: number };
+type WriteReceipt = { patientRevision: number; eventVersion?: number };
 
 /** An accepted write, kept until the patient's snapshot reaches `receipt.patientRevision`. */
 export type SentWrite = { entry: QueueEntry; receipt: WriteReceipt };
@@ -35,7 +39,7 @@ function isSameDose(draft: WriteDraft, other: VersionedDraft): draft is Versione
   return isVersioned(draft) && draft.administrationId === other.administrationId;
 }
 
-function hasSameBaseVersion(draft: WriteDraft, other: VersionedDraft): draft is VersionedDraft {
+function isSameChain(draft: WriteDraft, other: VersionedDraft): draft is VersionedDraft {
   return isSameDose(draft, other) && draft.body.version === other.body.version;
 }
 
@@ -43,40 +47,35 @@ function setVersion<Draft extends VersionedDraft>(draft: Draft, version: number)
   return { ...draft, body: { ...draft.body, version } };
 }
 
-/**
- * Gives a new draft the version that the user's earlier writes on the same dose build on.
- * Waiting writes share one base version, so all of them conflict if a colleague was first.
- */
-export function assignBaseVersion(
-  draft: WriteDraft,
-  waitingEntries: QueueEntry[],
-  sentWrites: SentWrite[],
-): WriteDraft {
+/** The dose's version once the writes of `draft`'s chain among `entries` have succeeded. */
+function predictVersion(draft: VersionedDraft, entries: QueueEntry[]): number {
+  return draft.body.version + entries.filter((entry) => isSameChain(entry.draft, draft)).length;
+}
+
+/** Gives a new draft its chain's base version, if it builds on a write that is still waiting. */
+export function assignBaseVersion(draft: WriteDraft, waitingEntries: QueueEntry[]): WriteDraft {
   if (!isVersioned(draft)) return draft;
   const predecessor = waitingEntries
     .map((entry) => entry.draft)
     .findLast((other) => isSameDose(other, draft));
-  if (predecessor) return setVersion(draft, predecessor.body.version);
-
-  const sentVersions = sentWrites
-    .filter(({ entry }) => isSameDose(entry.draft, draft))
-    .map(({ receipt }) => receipt.eventVersion ?? 0);
-  return setVersion(draft, Math.max(draft.body.version, ...sentVersions));
+  return predecessor && predictVersion(predecessor, waitingEntries) === draft.body.version
+    ? setVersion(draft, predecessor.body.version)
+    : draft;
 }
 
-/** The waiting entries that shared the sent write's base version, moved to the version it produced. */
+/** The rest of the sent write's chain, moved to the version that it produced. */
 export function rebaseSuccessors(waitingEntries: QueueEntry[], sent: SentWrite): QueueEntry[] {
   const sentDraft = sent.entry.draft;
   const { eventVersion } = sent.receipt;
   if (!isVersioned(sentDraft) || eventVersion === undefined) return [];
   return waitingEntries.flatMap((entry) =>
-    entry.id !== sent.entry.id && hasSameBaseVersion(entry.draft, sentDraft)
+    entry.id !== sent.entry.id && isSameChain(entry.draft, sentDraft)
       ? [{ ...entry, draft: setVersion(entry.draft, eventVersion) }]
       : [],
   );
 }
 
-/** The writes to show on a snapshot. Each waiting one has the version it will be sent with. */
+/** The writes to show on a snapshot, each with the version that it is expected to be sent with. */
 export function toPendingWrites(
   sentWrites: SentWrite[],
   waitingEntries: QueueEntry[],
@@ -87,17 +86,13 @@ export function toPendingWrites(
     isSent: true,
   }));
   const waiting = waitingEntries.map(({ draft, queuedAt }, index) => ({
-    draft: predictVersion(draft, waitingEntries.slice(0, index)),
+    draft: isVersioned(draft)
+      ? setVersion(draft, predictVersion(draft, waitingEntries.slice(0, index)))
+      : draft,
     queuedAt,
     isSent: false,
   }));
   return [...sent, ...waiting];
-}
-
-function predictVersion(draft: WriteDraft, earlierEntries: QueueEntry[]): WriteDraft {
-  if (!isVersioned(draft)) return draft;
-  const predecessors = earlierEntries.filter((entry) => hasSameBaseVersion(entry.draft, draft));
-  return setVersion(draft, draft.body.version + predecessors.length);
 }
 
 export function createRefusal({ code, status, current }: ApiFailure): Refusal {

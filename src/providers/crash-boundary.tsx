@@ -1,4 +1,4 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { router, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
@@ -7,5 +7,5 @@ import { CrashView } from '@/ui/navigation/crash-view';
 export function CrashBoundary({ retry }: ErrorBoundaryProps) {
   // An error during startup would otherwise stay behind the splash screen.
   useEffect(() => SplashScreen.hide(), []);
-  return <CrashView onRetry={retry} />;
+  return <CrashView onRetry={retry} onBack={router.canGoBack() ? router.back : undefined} />;
 }

@@ -26,6 +26,7 @@ export function useIdleTimer(): number | null {
   }, [dispatch, isWarning]);
 
   useEffect(() => {
+    void dispatch(resumeSession());
     const subscription = AppState.addEventListener('change', (appState) => {
       void dispatch(appState === 'active' ? resumeSession() : suspendSession());
     });

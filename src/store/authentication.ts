@@ -67,7 +67,7 @@ export function signIn(): AppThunk<Promise<void>> {
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { sessionStorage, queueStorage, withStorageLock }) => {
     // Android can recreate the root view while the process, and so the store, lives on.
-    if (getState().session.status !== 'restoring') return dispatch(resumeSession());
+    if (getState().session.status !== 'restoring') return;
 
     const stored = await withStorageLock(async () => {
       const data = await sessionStorage.load();

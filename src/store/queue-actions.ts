@@ -19,11 +19,7 @@ function createEntries(state: RootState, authorId: string, drafts: WriteDraft[])
     authorId,
     sequenceNumber: lastSequenceNumber + index + 1,
     queuedAt: new Date(getServerTime(state)).toISOString(),
-    draft: assignBaseVersion(
-      draft,
-      selectWaitingEntries(state),
-      state.patients[draft.patientId]?.sentWrites ?? [],
-    ),
+    draft: assignBaseVersion(draft, selectWaitingEntries(state)),
     refusal: null,
   }));
 }

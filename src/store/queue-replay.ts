@@ -15,7 +15,7 @@ import { writeRefused, writeSent } from './slices/queue';
 import { toastShown } from './slices/toast';
 import type { AppThunk } from './state';
 
-// A Wi-Fi login page also answers 200. Only a receipt proves that the server has the write.
+// Parsing drops the rest of the response, which holds names.
 const receiptSchema = z.object({
   patientRevision: z.number(),
   eventVersion: z.number().optional(),

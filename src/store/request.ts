@@ -35,11 +35,13 @@ export function sendRequest<Body>(config: AxiosRequestConfig): AppThunk<Promise<
       throw createApiFailure(isTimeout ? 'timeout' : 'no_connection');
     }
 
-    dispatch(connectivityChanged(true));
+    // Every response of the API has this header. One without it is a Wi-Fi login page or a proxy's.
     const serverTime = Date.parse(String(response.headers['x-server-time']));
-    if (!Number.isNaN(serverTime)) {
-      dispatch(serverTimeReceived({ serverTime, sentAt, receivedAt: Date.now() }));
-    }
+    const isFromApi = !Number.isNaN(serverTime);
+    dispatch(connectivityChanged(isFromApi));
+    if (!isFromApi) throw createApiFailure('no_connection');
+
+    dispatch(serverTimeReceived({ serverTime, sentAt, receivedAt: Date.now() }));
     if (response.status < 300) return response.data;
 
     // A 401 for a token that has been renewed since says nothing about the session.

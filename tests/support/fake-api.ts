@@ -12,7 +12,8 @@ export type RecordedRequest = {
 };
 
 /** A response, or the absence of one. */
-export type FakeResponse = { status?: number; body?: unknown } | 'networkError' | 'timeout';
+export type FakeResponse =
+  { status?: number; body?: unknown } | 'wifiLoginPage' | 'networkError' | 'timeout';
 export type Responder = (request: RecordedRequest) => FakeResponse | Promise<FakeResponse>;
 export type FakeApi = ReturnType<typeof createFakeApi>;
 
@@ -27,6 +28,7 @@ export function createFakeApi(initial: { profile: Profile; snapshots: PatientSna
   const responders = new Map<string, Responder>();
   const requests: RecordedRequest[] = [];
   let tokenCount = 0;
+  let fallback: Responder = respondByDefault;
 
   const api = {
     ...initial,
@@ -39,6 +41,11 @@ export function createFakeApi(initial: { profile: Profile; snapshots: PatientSna
     setResponse(route: string, response: FakeResponse | Responder | undefined) {
       if (response === undefined) responders.delete(route);
       else responders.set(route, typeof response === 'function' ? response : () => response);
+    },
+
+    /** Replaces the default responses of all routes. */
+    setFallback(responder: Responder) {
+      fallback = responder;
     },
 
     /** The requests that reached the server, for one route or for all. */
@@ -96,9 +103,12 @@ export function createFakeApi(initial: { profile: Profile; snapshots: PatientSna
     };
     requests.push(request);
 
-    const response = await (responders.get(getRoute(request)) ?? respondByDefault)(request);
+    const response = await (responders.get(getRoute(request)) ?? fallback)(request);
     if (response === 'networkError') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
     if (response === 'timeout') throw new AxiosError('timeout exceeded', AxiosError.ETIMEDOUT);
+    if (response === 'wifiLoginPage') {
+      return { status: 200, statusText: '', data: '<html>Log in</html>', headers: {}, config };
+    }
     const { status = 200, body } = response;
     const isBinary = config.responseType === 'arraybuffer' || config.responseType === 'blob';
     const headers = { 'x-server-time': new Date(Date.now() + api.clockOffsetMs).toISOString() };

@@ -38,6 +38,12 @@ function advanceTime(milliseconds: number) {
   return act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
+/** Like `advanceTime`, but runs only the timers of the last five seconds, which is much faster. */
+function skipTime(milliseconds: number) {
+  jest.setSystemTime(Date.now() + milliseconds - 5_000);
+  return advanceTime(5_000);
+}
+
 async function runAndSettle(action: () => unknown) {
   await act(async () => void action());
   await advanceTime(0);
@@ -90,6 +96,7 @@ export async function renderApp(options: RenderOptions = {}) {
     getPathname: () => pathname,
     getState: () => store.getState(),
     advanceTime,
+    skipTime,
     navigate: (href: string) => runAndSettle(() => router.navigate(href)),
     goOffline: () => runAndSettle(() => phone.setConnected(false)),
     goOnline: () => runAndSettle(() => phone.setConnected(true)),

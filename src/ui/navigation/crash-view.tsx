@@ -2,9 +2,17 @@ import { Button } from '@/ui/primitives/button';
 import { PlainScreen } from '@/ui/primitives/plain-screen';
 import { StateMessage } from '@/ui/primitives/state-message';
 
-export function CrashView({ onRetry }: { onRetry: () => unknown }) {
+type Props = { onRetry: () => unknown; onBack?: () => void };
+
+export function CrashView({ onRetry, onBack }: Props) {
+  const footer = (
+    <>
+      <Button label="Try again" icon="retry" onPress={onRetry} />
+      {onBack && <Button label="Go back" variant="text" size="medium" onPress={onBack} />}
+    </>
+  );
   return (
-    <PlainScreen footer={<Button label="Try again" icon="retry" onPress={onRetry} />}>
+    <PlainScreen footer={footer}>
       <StateMessage
         isPlain
         illustration="error"
