@@ -2,6 +2,7 @@ import { getCurrentStatus } from './administration-status';
 import type { Administration } from './api';
 import { findApproval } from './double-check';
 import { getPostponeRange, isSignable, type MinuteRange } from './signing';
+import { toMilliseconds } from './time';
 
 /** What one user can record for one dose at a given time. */
 export type SigningOptions = {
@@ -11,6 +12,8 @@ export type SigningOptions = {
   canGive: boolean;
   /** True if "Given" is unavailable, so that a dose given regardless can only be reported. */
   canReport: boolean;
+  /** When the double check was approved. A late entry can't be dated earlier. */
+  approvedAt: number | undefined;
   /** On a day without advice: the mg that the checker approved, if there is a check. */
   checkedDose: number | undefined;
   /** True if "Given" must ask for the mg that the service named by phone. */
@@ -37,6 +40,7 @@ export function getSigningOptions(
     needsCheck: isSignableNow && highRisk && dose !== 0,
     canGive,
     canReport: !canGive && (isSignableNow || status === 'cancelled'),
+    approvedAt: approval?.decidedAt ? toMilliseconds(approval.decidedAt) : undefined,
     checkedDose,
     needsDose: dose === null && checkedDose === undefined,
     needsNote: isLate || dose === null,

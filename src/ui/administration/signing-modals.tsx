@@ -42,7 +42,7 @@ export function SigningModals({ record, actions, picker }: Props) {
       </ConfirmationDialog>
       <GivenSheet
         {...getSheetProps('given')}
-        lateEntry={lateEntry}
+        lateEntry={lateEntry && { ...lateEntry, minimum: options.approvedAt ?? lateEntry.minimum }}
         needsDose={options.needsDose}
         getWarnings={actions.getGivenWarnings}
         onSave={actions.saveGiven}

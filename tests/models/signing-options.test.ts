@@ -1,0 +1,35 @@
+import { getSigningOptions } from '@/models/signing-options';
+
+import {
+  INSULIN,
+  NOW,
+  buildAdministration,
+  buildApprovedCheck,
+  toEpoch,
+} from '../support/builders';
+
+function getOptions(overrides) {
+  return getSigningOptions(buildAdministration(overrides), 'user-sam', NOW);
+}
+
+test('a high-risk dose cannot be dated before its approval', () => {
+  const options = getOptions({ ...INSULIN, doubleChecks: [buildApprovedCheck()] });
+
+  expect(options.approvedAt).toBe(toEpoch('12:04'));
+});
+
+test('a dose named by phone is the one that the checker approved', () => {
+  const doubleChecks = [buildApprovedCheck({ dose: 1.5 })];
+
+  const options = getOptions({ highRisk: true, dose: null, doubleChecks });
+
+  expect(options).toMatchObject({ checkedDose: 1.5, needsDose: false });
+});
+
+test('a cancelled dose can only be reported', () => {
+  expect(getOptions({ status: 'cancelled' })).toMatchObject({ canGive: false, canReport: true });
+});
+
+test('a normal dose needs no report, because it can be signed', () => {
+  expect(getOptions({})).toMatchObject({ canGive: true, canReport: false });
+});
