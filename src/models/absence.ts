@@ -18,3 +18,8 @@ export function describeExpectedReturn({ endsAt }: Absence, clock: ZonedNow): st
     ? 'No return date yet.'
     : `Expected back: ${formatDateAndTime(endsAt, clock)}.`;
 }
+
+/** The current absence and the planned ones. A cached snapshot can also hold one that has ended. */
+export function listOpenAbsences(absences: Absence[], now: number): Absence[] {
+  return absences.filter(({ endsAt }) => endsAt === null || now < toMilliseconds(endsAt));
+}

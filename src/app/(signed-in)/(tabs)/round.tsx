@@ -1,8 +1,12 @@
+import { router } from 'expo-router';
+
+import { useAttention } from '@/hooks/use-attention';
 import { useConnectionStatus } from '@/hooks/use-connection-status';
 import { useRoundActions } from '@/hooks/use-round-actions';
 import { useSelectedTeam } from '@/hooks/use-selected-team';
 import { useTeamRound } from '@/hooks/use-team-round';
 import { useTeamStatus } from '@/hooks/use-team-status';
+import { AttentionSummary } from '@/ui/attention/attention-summary';
 import { NoPatientsState } from '@/ui/patient-list/no-patients-state';
 import { TeamSwitch } from '@/ui/patient-list/team-switch';
 import { TabScreen } from '@/ui/primitives/tab-screen';
@@ -33,6 +37,7 @@ export default function RoundRoute() {
         }
       >
         <ConnectionBanner {...connection} />
+        <AttentionSummary {...useAttention()} onPress={() => router.navigate('/attention')} />
       </TeamRoundList>
       <RemainingDoseSheets {...sheets} />
     </TabScreen>

@@ -11,6 +11,7 @@ import { overviewTabSchema } from '@/models/overview-tab';
 import type { PatientView } from '@/models/patient-view';
 import { RoutePatient } from '@/providers/route-patient';
 import { AnnouncementList } from '@/ui/announcements/announcement-list';
+import { AsNeededSection } from '@/ui/as-needed/as-needed-section';
 import { InrCard } from '@/ui/inr/inr-card';
 import { UnlinkDialog } from '@/ui/linking/unlink-dialog';
 import { OrderList } from '@/ui/overview/order-list';
@@ -60,6 +61,14 @@ function PatientOverview({ patient }: { patient: PatientView }) {
       />
       <OverviewTabs patient={patient} tab={tab} onChange={(tab) => router.setParams({ tab })} />
       {tab === 'today' && <TodayRounds patient={patient} clock={clock} actions={actions} />}
+      {tab === 'today' && (
+        <AsNeededSection
+          patient={patient}
+          clock={clock}
+          onOpenOrder={({ id }) => openScreen(`as-needed/${id}`)}
+          onOpenDose={actions.openDose}
+        />
+      )}
       {tab === 'medication' && <OrderList orders={patient.orders} clock={clock} />}
       {tab === 'announcements' && <AnnouncementList {...announcements} />}
       {tab !== 'announcements' && (

@@ -1,0 +1,84 @@
+import * as Haptics from 'expo-haptics';
+import { useRef, useState } from 'react';
+
+import { type AsNeededOrder, findPreparedDose, summarizeAsNeededOrder } from '@/models/as-needed';
+import type { AsNeededEntry } from '@/models/as-needed-form';
+import { getNextAllowedTime } from '@/models/as-needed-limits';
+import { formatDose } from '@/models/dose-format';
+import type { PatientView } from '@/models/patient-view';
+import type { WriteDraft } from '@/models/queued-write';
+import { type ConfirmationFlags, createLimitWarning } from '@/models/signing-warnings';
+import { toIsoInstant } from '@/models/time';
+import { createId } from '@/services/ids';
+
+import { useConfirmation } from './use-confirmation';
+import { useEnqueueWrites } from './use-enqueue-writes';
+import { useGetNow } from './use-get-now';
+import { useToast } from './use-toast';
+import { useZonedNow } from './use-zoned-now';
+
+/** Records one dose of `order`. A high-risk dose is only prepared, because it needs a check. */
+export function useAsNeededDose(patient: PatientView, order: AsNeededOrder) {
+  const clock = useZonedNow();
+  const getNow = useGetNow();
+  const enqueueWrites = useEnqueueWrites();
+  const showToast = useToast();
+  const confirmation = useConfirmation<{ title: string; message: string }>();
+  const [administrationId] = useState(createId);
+  // The screen can still be tapped while it slides away.
+  const isSaved = useRef(false);
+
+  // Once saved, this screen's dose must not raise a warning about itself.
+  const patientBeforeDose = {
+    ...patient,
+    administrations: patient.administrations.filter(({ id }) => id !== administrationId),
+  };
+
+  function findLimitWarning(now: number) {
+    const nextAllowedTime = getNextAllowedTime(patientBeforeDose, order, now);
+    return nextAllowedTime === null ? undefined : createLimitWarning(nextAllowedTime, clock);
+  }
+
+  function createPreparation(entry: AsNeededEntry, preparedAt: string): WriteDraft {
+    const body = { ...entry, id: administrationId, orderId: order.id, preparedAt };
+    return { kind: 'prepareAsNeeded', patientId: patient.id, body };
+  }
+
+  function createSignature(flags: ConfirmationFlags | undefined, actedAt: string): WriteDraft {
+    const body = { ...flags, id: createId(), version: 1, action: 'given', actedAt } as const;
+    return { kind: 'act', patientId: patient.id, administrationId, body };
+  }
+
+  async function signDose(entry: AsNeededEntry): Promise<boolean> {
+    const warning = findLimitWarning(getNow());
+    if (warning) {
+      const subject = `${order.drug} ${formatDose(entry.dose, order.unit)} for ${patient.name}`;
+      const question = { title: warning.title, message: `${subject}. ${warning.message}` };
+      if (!(await confirmation.askQuestion(question))) return false;
+    }
+
+    const actedAt = toIsoInstant(getNow());
+    const drafts = [createPreparation(entry, actedAt), createSignature(warning?.flags, actedAt)];
+    if (!(await enqueueWrites(drafts))) return false;
+    void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+    showToast(`${order.drug} signed as given`);
+    return true;
+  }
+
+  async function saveDose(entry: AsNeededEntry): Promise<boolean> {
+    if (isSaved.current) return false;
+    isSaved.current = order.highRisk
+      ? await enqueueWrites([createPreparation(entry, toIsoInstant(getNow()))])
+      : await signDose(entry);
+    return isSaved.current;
+  }
+
+  return {
+    administrationId,
+    summary: summarizeAsNeededOrder(patientBeforeDose, order, clock),
+    limitWarning: findLimitWarning(clock.now),
+    preparedDose: findPreparedDose(patientBeforeDose, order, clock.now),
+    limitDialog: confirmation.dialog,
+    saveDose,
+  };
+}
