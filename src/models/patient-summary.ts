@@ -1,5 +1,6 @@
 import { findCurrentAbsence, getAbsenceLabel } from './absence';
 import { getAllergyBadge } from './allergies';
+import { isUrgentAnnouncement } from './announcements';
 import { getInrNotices } from './anticoagulation-notices';
 import type { Badge } from './badge';
 import {
@@ -34,9 +35,7 @@ function getAbsenceBadge({ absences }: PatientView, now: number): Badge | null {
 
 /** The patient-wide notices that a nurse needs before signing a dose on the Round tab. */
 export function getRoundBadges(patient: PatientView): Badge[] {
-  const hasImportantAnnouncement = patient.announcements.some(
-    ({ priority, isRead }) => priority === 'important' && !isRead,
-  );
+  const hasImportantAnnouncement = patient.announcements.some(isUrgentAnnouncement);
   const badges: (Badge | null)[] = [
     getAllergyBadge(patient.allergies),
     patient.feedRefusals.length > 0 ? PHARMACY_BADGE : null,

@@ -1,8 +1,24 @@
 import type { ComponentType } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import type { ArtworkPalette } from './palette';
-import { DosageFormDisc, TextLines } from './scene-parts';
+import { type ArtworkPalette, useArtworkPalette } from './palette';
+import { AlertDisc, DosageFormDisc, TextLines } from './scene-parts';
+
+function Meter() {
+  const { backdrop, paper, lilac, peach, cream } = useArtworkPalette();
+  return (
+    <>
+      <Circle cx={140} cy={120} r={116} fill={backdrop} stroke="none" opacity={0.45} />
+      <Circle cx={140} cy={120} r={90} fill={backdrop} stroke="none" />
+      <Rect x={130} y={160} width={20} height={44} rx={5} fill={cream} />
+      <Circle cx={140} cy={191} r={4} fill={peach} stroke="none" />
+      <Rect x={100} y={48} width={80} height={122} rx={24} fill={paper} />
+      <Rect x={113} y={64} width={54} height={48} rx={10} fill={lilac} />
+      <Path d="M126 88h9M145 88h9" />
+      <Circle cx={140} cy={140} r={11} fill={peach} />
+    </>
+  );
+}
 
 /** The scenes that lead a screen, each drawn on a 280 by 240 grid. */
 export const featureScenes = {
@@ -26,21 +42,20 @@ export const featureScenes = {
       <DosageFormDisc x={232} y={188} form="injection" />
     </>
   ),
-  meter: ({ backdrop, paper, lilac, peach, cream }) => (
+  meter: ({ lilac }) => (
     <>
-      <Circle cx={140} cy={120} r={116} fill={backdrop} stroke="none" opacity={0.45} />
-      <Circle cx={140} cy={120} r={90} fill={backdrop} stroke="none" />
-      <Rect x={130} y={160} width={20} height={44} rx={5} fill={cream} />
-      <Circle cx={140} cy={191} r={4} fill={peach} stroke="none" />
-      <Rect x={100} y={48} width={80} height={122} rx={24} fill={paper} />
-      <Rect x={113} y={64} width={54} height={48} rx={10} fill={lilac} />
-      <Path d="M126 88h9M145 88h9" />
-      <Circle cx={140} cy={140} r={11} fill={peach} />
+      <Meter />
       <Path
         d="M194 76a22 22 0 0 1 0 26M205 67a37 37 0 0 1 0 44M86 76a22 22 0 0 0 0 26M75 67a37 37 0 0 0 0 44"
         stroke={lilac}
         strokeWidth={4}
       />
+    </>
+  ),
+  meterProblem: () => (
+    <>
+      <Meter />
+      <AlertDisc x={182} y={158} />
     </>
   ),
 } satisfies Record<string, ComponentType<ArtworkPalette>>;

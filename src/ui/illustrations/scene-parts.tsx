@@ -47,6 +47,14 @@ export function CheckDisc(point: Point) {
   );
 }
 
+export function AlertDisc(point: Point) {
+  return (
+    <SymbolDisc {...point}>
+      <Path d="M0-8V2M0 8v.1" />
+    </SymbolDisc>
+  );
+}
+
 export function DosageFormDisc({ x, y, form }: Point & { form: DosageForm }) {
   const palette = useArtworkPalette();
   const Shape = dosageFormShapes[form];

@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import type { ArtworkPalette } from './palette';
-import { CheckDisc, SymbolDisc, TextLines } from './scene-parts';
+import { AlertDisc, CheckDisc, SymbolDisc, TextLines } from './scene-parts';
 
 /** The scenes of empty and error states, each drawn on a 220 by 150 grid. */
 export const stateScenes = {
@@ -113,9 +113,7 @@ export const stateScenes = {
       <Path d="M122 26v16a8 8 0 0 0 8 8h16z" fill={cream} />
       <TextLines x={84} y={66} width={44} />
       <TextLines x={84} y={94} width={30} />
-      <SymbolDisc x={148} y={110}>
-        <Path d="M0-8V2M0 8v.1" />
-      </SymbolDisc>
+      <AlertDisc x={148} y={110} />
     </>
   ),
   mailSent: ({ paper, cream, peach }) => (

@@ -1,3 +1,4 @@
+import { isUrgentAnnouncement } from '@/models/announcements';
 import type { OverviewTab } from '@/models/overview-tab';
 import { countUnreadAnnouncements } from '@/models/patient-summary';
 import type { PatientView } from '@/models/patient-view';
@@ -8,9 +9,7 @@ type Props = { patient: PatientView; tab: OverviewTab; onChange: (tab: OverviewT
 
 export function OverviewTabs({ patient, tab, onChange }: Props) {
   const unreadCount = countUnreadAnnouncements(patient);
-  const important = patient.announcements.find(
-    ({ priority, isRead }) => priority === 'important' && !isRead,
-  );
+  const important = patient.announcements.find(isUrgentAnnouncement);
   return (
     <>
       <SegmentedTabs

@@ -67,7 +67,11 @@ export function BottomSheet({
           </Column>
           <IconButton icon="close" accessibilityLabel="Close" onPress={requestClose} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
         {isConfirmingDiscard ? (

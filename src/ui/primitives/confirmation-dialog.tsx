@@ -55,7 +55,11 @@ export function ConfirmationDialog({
       onHidden={onHidden}
     >
       <View style={[styles.dialog, { marginVertical }]}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {icon && <IconTile icon={icon} tone={tone} />}
           <Column gap="sm">
             <AppText role="heading" variant="title">

@@ -34,7 +34,11 @@ export function ScreenContent({ refresh, hasList, children }: ScreenContentProps
   const scrollProps = useScrollProps(refresh);
   if (hasList) return children;
   return (
-    <ScrollView {...scrollProps} contentContainerStyle={[styles.padded, styles.spaced]}>
+    <ScrollView
+      tabIndex={0}
+      {...scrollProps}
+      contentContainerStyle={[styles.padded, styles.spaced]}
+    >
       {children}
     </ScrollView>
   );
