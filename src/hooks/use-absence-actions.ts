@@ -7,11 +7,13 @@ import { toIsoInstant } from '@/models/time';
 import { createId } from '@/services/ids';
 import { useCreateAbsenceMutation, useEndAbsenceMutation } from '@/store/endpoints/absences';
 
+import { useIsOnline } from './use-is-online';
 import { useToast } from './use-toast';
 
 type AbsenceModal = 'add' | 'return' | 'withdraw';
 
 export function useAbsenceActions(patientId: string) {
+  const isOnline = useIsOnline();
   const showToast = useToast();
   const [createAbsence, creation] = useCreateAbsenceMutation();
   const [endAbsence, ending] = useEndAbsenceMutation();
@@ -39,8 +41,7 @@ export function useAbsenceActions(patientId: string) {
     showModal,
     getModalProps: (modal: AbsenceModal) => ({
       isVisible: openModal === modal,
-      isSaving: creation.isLoading || ending.isLoading,
-      errorText,
+      submission: { isOnline, isLoading: creation.isLoading || ending.isLoading, errorText },
       onClose: () => setOpenModal(null),
     }),
     saveAbsence: (entry: AbsenceEntry) =>

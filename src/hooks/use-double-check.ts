@@ -31,6 +31,7 @@ export function useDoubleCheck({ patient, administration }: AdministrationRecord
     clock,
     showsDose: administration.dose === null,
     isOnline,
+    isSending: administration.isAsNeeded && administration.isUnsent === true,
     onRequest: () =>
       router.push(`/patient/${patient.id}/administration/${administration.id}/request-check`),
     onWithdraw,

@@ -3,7 +3,7 @@ import { isUnusedPreparation } from './as-needed';
 import { type Badge, highRiskBadge } from './badge';
 import { buildChartCell, type ChartCell } from './chart-cell';
 import type { ChartWeek } from './chart-period';
-import { formatDose, formatDrugName, formatUnit } from './dose-format';
+import { formatDose, formatDoseTitle, formatUnit } from './dose-format';
 import type { AdministrationView, PatientView } from './patient-view';
 import { toMilliseconds, type ZonedNow } from './time';
 
@@ -43,12 +43,17 @@ function groupDoses(
 }
 
 /** The snapshot wins over a fetched row, because it includes the user's unsent writes. */
-function listWeekDoses(patient: PatientView, fetchedDoses: Administration[], week: ChartWeek) {
+function listWeekDoses(
+  patient: PatientView,
+  fetchedDoses: Administration[],
+  week: ChartWeek,
+  now: number,
+) {
   const dosesById = new Map(
     [...fetchedDoses, ...patient.administrations].map((dose) => [dose.id, dose]),
   );
   return [...dosesById.values()]
-    .filter((dose) => week.dates.includes(dose.scheduledDate) && !isUnusedPreparation(dose))
+    .filter((dose) => week.dates.includes(dose.scheduledDate) && !isUnusedPreparation(dose, now))
     .sort((a, b) => toMilliseconds(a.dueAt) - toMilliseconds(b.dueAt));
 }
 
@@ -87,14 +92,21 @@ export function buildAdministrationChart(
   week: ChartWeek,
   clock: ZonedNow,
 ): AdministrationChart {
-  const groups = groupDoses(listWeekDoses(patient, fetchedDoses, week), (dose) =>
-    [dose.orderId, dose.drug, dose.strength, dose.unit, dose.route, dose.isAsNeeded].join('|'),
+  const groups = groupDoses(listWeekDoses(patient, fetchedDoses, week, clock.now), (dose) =>
+    [
+      dose.orderId,
+      dose.drug,
+      dose.strength,
+      dose.unit,
+      dose.route,
+      dose.doseSource,
+      dose.isAsNeeded,
+    ].join('|'),
   );
   const blocks = groups.map(([key, doses]): ChartBlock => {
     const [first] = doses;
-    const isAdvised = doses.some(({ doseSource }) => doseSource === 'advice');
-    // Beside an advised dose in mg, a strength in mg could be misread as the dose.
-    const title = isAdvised ? first.drug : formatDrugName(first);
+    const isAdvised = first.doseSource === 'advice';
+    const title = formatDoseTitle(first);
     const fixedDose =
       !isAdvised && doses.every(({ dose }) => dose === first.dose) ? first.dose : null;
     const doseText = fixedDose

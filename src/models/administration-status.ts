@@ -1,5 +1,8 @@
 import type { Administration, AdministrationStatus, NotGivenReason, Schemas } from './api';
-import { toMilliseconds } from './time';
+import { HOUR_MS, toMilliseconds } from './time';
+
+// The server cancels an as-needed dose that stays unsigned for this long.
+const PREPARED_DOSE_LIFETIME_MS = 2 * HOUR_MS;
 
 export const STATUS_LABELS: Record<AdministrationStatus, string> = {
   due: 'Due',
@@ -34,11 +37,12 @@ export const REPORT_WARNINGS: Record<Schemas['ReportKind'], string> = {
 
 /** The status at `now`. A snapshot's own status is as old as the snapshot. */
 export function getCurrentStatus(
-  { status, missedAfter }: Pick<Administration, 'status' | 'missedAfter'>,
+  { status, missedAfter, isAsNeeded, dueAt }: Administration,
   now: number,
 ): AdministrationStatus {
-  const isOverdue = missedAfter !== null && now > toMilliseconds(missedAfter);
-  return isOpenStatus(status) && isOverdue ? 'missed' : status;
+  if (!isOpenStatus(status)) return status;
+  if (isAsNeeded && now >= toMilliseconds(dueAt) + PREPARED_DOSE_LIFETIME_MS) return 'cancelled';
+  return missedAfter !== null && now > toMilliseconds(missedAfter) ? 'missed' : status;
 }
 
 export function isOpenStatus(status: AdministrationStatus): boolean {

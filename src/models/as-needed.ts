@@ -34,8 +34,10 @@ export function listAsNeededOrders({ orders }: PatientView, clock: ZonedNow): As
 }
 
 /** True for a dose that was prepared, and cancelled without anyone reporting it as given. */
-export function isUnusedPreparation({ isAsNeeded, status, reports }: AdministrationView): boolean {
-  return isAsNeeded && status === 'cancelled' && reports.length === 0;
+export function isUnusedPreparation(dose: AdministrationView, now: number): boolean {
+  return (
+    dose.isAsNeeded && getCurrentStatus(dose, now) === 'cancelled' && dose.reports.length === 0
+  );
 }
 
 function isEffectPending({ status, effect }: AdministrationView): boolean {
@@ -46,7 +48,7 @@ function isEffectPending({ status, effect }: AdministrationView): boolean {
 export function listAsNeededDoses(patient: PatientView, clock: ZonedNow): AdministrationView[] {
   const today = getLocalDate(clock.now, clock.timeZone);
   return patient.administrations
-    .filter((dose) => dose.isAsNeeded && !isUnusedPreparation(dose))
+    .filter((dose) => dose.isAsNeeded && !isUnusedPreparation(dose, clock.now))
     .filter((dose) => {
       const isRecent = toMilliseconds(dose.dueAt) >= clock.now - DAY_MS;
       const isUnfinished = isEffectPending(dose) || isOpenStatus(getCurrentStatus(dose, clock.now));

@@ -1,7 +1,7 @@
 import { REPORT_WARNINGS } from './administration-status';
 import type { AttentionItem, AttentionKind } from './attention';
 import type { BadgeIcon, Tone } from './badge';
-import { formatCount, formatDose, formatDrugName, formatInr } from './dose-format';
+import { formatCount, formatDose, formatDoseTitle, formatInr } from './dose-format';
 import { formatDay } from './inr-format';
 import type { AdministrationView, MeasurementView } from './patient-view';
 import { formatDateAndTime, type ZonedNow } from './time';
@@ -71,11 +71,10 @@ export const ACKNOWLEDGEMENT_PRESETS = ['Coordinator informed', 'Doctor informed
 export type AttentionText = { title: string; subject: string; detail?: string };
 
 function describeDose(administration: AdministrationView, clock: ZonedNow): string {
-  const { drug, dose, unit, doseSource, dueAt } = administration;
-  // Beside an advised dose in mg, a strength in mg could be misread as the dose.
-  const name = doseSource === 'advice' ? drug : formatDrugName(administration);
+  const { dose, unit, dueAt } = administration;
+  const name = formatDoseTitle(administration);
   const medication = dose ? `${name}, ${formatDose(dose, unit)}` : name;
-  return `${medication} · ${formatDateAndTime(dueAt, clock)}`;
+  return `${medication}\n${formatDateAndTime(dueAt, clock)}`;
 }
 
 function describeMeasurement({ value, measuredAt }: MeasurementView, clock: ZonedNow): string {

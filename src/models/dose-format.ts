@@ -50,6 +50,13 @@ export function formatDrugName({ drug, strength }: { drug: string; strength: str
   return joinNumbersToUnits(drug.includes(strength) ? drug : `${drug} ${strength}`);
 }
 
+/** An advised dose omits the strength, which could be misread as the dose in mg beside it. */
+export function formatDoseTitle(
+  dose: Pick<Administration, 'drug' | 'strength' | 'doseSource'>,
+): string {
+  return dose.doseSource === 'advice' ? dose.drug : formatDrugName(dose);
+}
+
 /** "half a tablet" or "1.5 tablets"; null unless `doseMg` is an exact multiple of half a tablet. */
 export function formatTabletCount(doseMg: number | null, tabletMg: number | null): string | null {
   if (!doseMg || !tabletMg) return null;

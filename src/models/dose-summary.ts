@@ -13,7 +13,7 @@ import { type Badge, highRiskBadge } from './badge';
 import {
   formatAdministrationDose,
   formatDose,
-  formatDrugName,
+  formatDoseTitle,
   formatTabletCount,
 } from './dose-format';
 import { getCheckStatus } from './double-check';
@@ -139,9 +139,7 @@ export function summarizeDose(
   administration: AdministrationView,
   clock: ZonedNow,
 ): DoseSummary {
-  // Beside an advised dose in mg, a strength in mg could be misread as the dose.
-  const isAdvised = administration.doseSource === 'advice';
-  const title = isAdvised ? administration.drug : formatDrugName(administration);
+  const title = formatDoseTitle(administration);
   const dose = formatAdministrationDose(administration);
   const detail = [describeTablets(administration), administration.route]
     .filter(Boolean)

@@ -6,6 +6,11 @@ export function formatBirthDate(birthDate: LocalDate): string {
   return formatLocalDate(birthDate, 'D MMM YYYY');
 }
 
+/** "Maria Visser, 14 Mar 1941". */
+export function formatPatientLabel(patient: { name: string; birthDate: LocalDate }): string {
+  return `${patient.name}, ${formatBirthDate(patient.birthDate)}`;
+}
+
 export function getAgeInYears(birthDate: LocalDate, { now, timeZone }: ZonedNow): number {
   return moment.utc(getLocalDate(now, timeZone)).diff(moment.utc(birthDate), 'years');
 }

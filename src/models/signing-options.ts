@@ -28,10 +28,11 @@ export function getSigningOptions(
   userId: string,
   now: number,
 ): SigningOptions {
-  const { dose, highRisk, status } = administration;
+  const { dose, highRisk } = administration;
+  const status = getCurrentStatus(administration, now);
   const approval = findApproval(administration, userId, now);
   const isSignableNow = isSignable(administration, now);
-  const isLate = getCurrentStatus(administration, now) === 'missed';
+  const isLate = status === 'missed';
   const canGive = isSignableNow && dose !== 0 && (!highRisk || approval !== undefined);
   const checkedDose = dose === null ? (approval?.dose ?? undefined) : undefined;
   return {

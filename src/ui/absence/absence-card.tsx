@@ -1,16 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getAbsenceLabel } from '@/models/absence';
 import type { Absence } from '@/models/api';
 import { formatDateAndTime, toMilliseconds, type ZonedNow } from '@/models/time';
 import { Button } from '@/ui/primitives/button';
-import { ButtonRow } from '@/ui/primitives/button-row';
+import { CardActions } from '@/ui/primitives/card-actions';
 import { Chip } from '@/ui/primitives/chip';
 import { IconTile } from '@/ui/primitives/icon-tile';
 import { KeyValueRow } from '@/ui/primitives/key-value-row';
 import { ListRow } from '@/ui/primitives/list-row';
 import { RowGroup } from '@/ui/primitives/row-group';
-import { spacing } from '@/ui/tokens/metrics';
 
 type Props = {
   absence: Absence;
@@ -36,12 +35,12 @@ export function AbsenceCard({ absence, clock, isDisabled, onRecordReturn, onWith
         trailing={<Chip label={hasStarted ? 'Now' : 'Planned'} tone={tone} />}
       />
       <KeyValueRow label="Away from" value={startTime} />
-      <KeyValueRow
-        label="Expected back"
-        value={endsAt === null ? 'Not known yet' : formatDateAndTime(endsAt, clock)}
-      />
-      <View style={styles.actions}>
-        <ButtonRow>
+      <View>
+        <KeyValueRow
+          label="Expected back"
+          value={endsAt === null ? 'Not known yet' : formatDateAndTime(endsAt, clock)}
+        />
+        <CardActions>
           <Button
             label="Withdraw"
             accessibilityLabel={`Withdraw: ${label}, from ${startTime}`}
@@ -58,10 +57,8 @@ export function AbsenceCard({ absence, clock, isDisabled, onRecordReturn, onWith
               onPress={onRecordReturn}
             />
           )}
-        </ButtonRow>
+        </CardActions>
       </View>
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({ actions: { padding: spacing.lg } });

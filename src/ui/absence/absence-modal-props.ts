@@ -5,10 +5,9 @@ import type { ZonedNow } from '@/models/time';
 
 export type AbsenceModalProps = {
   isVisible: boolean;
-  isSaving: boolean;
   /** The patient's name and birth date. */
   patientLabel: string;
-  errorText: string | undefined;
+  submission: { isOnline: boolean; isLoading: boolean; errorText: string | undefined };
   onClose: () => void;
 };
 

@@ -9,10 +9,9 @@ import {
 import { CANCELLATION_LABELS } from '@/models/administration-status';
 import { DAY_MS } from '@/models/time';
 import { NoteField } from '@/ui/administration/note-field';
-import { Banner } from '@/ui/primitives/banner';
 import { BottomSheet } from '@/ui/primitives/bottom-sheet';
-import { Button } from '@/ui/primitives/button';
 import { ChoiceChips } from '@/ui/primitives/choice-chips';
+import { OnlineSubmitButton } from '@/ui/primitives/online-submit-button';
 import { RadioList } from '@/ui/primitives/radio-list';
 
 import type { AbsenceModalProps, AbsencePicker } from './absence-modal-props';
@@ -31,18 +30,11 @@ const KIND_OPTIONS = [
 ] as const;
 
 const RETURN_OPTIONS = [
-  { value: 'unknown', label: 'Not known yet' },
+  { value: 'unknown', label: 'Not known' },
   { value: 'known', label: 'Choose a date' },
 ] as const;
 
-export function AddAbsenceSheet({
-  picker,
-  patientLabel,
-  isSaving,
-  errorText,
-  onSave,
-  ...sheet
-}: Props) {
+export function AddAbsenceSheet({ picker, patientLabel, submission, onSave, ...sheet }: Props) {
   const schema = createAbsenceSchema(picker.getNow);
   const form = useForm({
     defaultValues,
@@ -61,14 +53,11 @@ export function AddAbsenceSheet({
       hasUnsavedInput={!isDefaultValue}
       onHidden={() => form.reset()}
       footer={
-        <>
-          {!!errorText && <Banner tone="danger" title="Not saved" message={errorText} />}
-          <Button
-            label="Save"
-            isLoading={isSaving}
-            onPress={() => sheet.isVisible && form.handleSubmit()}
-          />
-        </>
+        <OnlineSubmitButton
+          {...submission}
+          label="Save"
+          onPress={() => sheet.isVisible && form.handleSubmit()}
+        />
       }
     >
       <form.Field name="kind">
@@ -111,6 +100,7 @@ export function AddAbsenceSheet({
               <AbsenceTimeField
                 picker={picker}
                 label="Expected back"
+                hint="Doses are due again from this time."
                 value={state.value}
                 minimum={startsAt}
                 error={state.meta.errors[0]?.message}

@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { getReturnError } from '@/models/absence-forms';
 import type { Absence } from '@/models/api';
 import { toMilliseconds } from '@/models/time';
-import { AppText } from '@/ui/primitives/app-text';
 import { Banner } from '@/ui/primitives/banner';
 import { BottomSheet } from '@/ui/primitives/bottom-sheet';
-import { Button } from '@/ui/primitives/button';
+import { OnlineSubmitButton } from '@/ui/primitives/online-submit-button';
 
 import type { AbsenceModalProps, AbsencePicker } from './absence-modal-props';
 import { AbsenceTimeField } from './absence-time-field';
@@ -21,8 +20,7 @@ export function ReturnSheet({
   absence,
   picker,
   patientLabel,
-  isSaving,
-  errorText,
+  submission,
   onSave,
   ...sheet
 }: Props) {
@@ -36,27 +34,22 @@ export function ReturnSheet({
       subtitle={patientLabel}
       onHidden={() => setEndsAt(null)}
       footer={
-        <>
-          {!!errorText && <Banner tone="danger" title="Not saved" message={errorText} />}
-          <Button
-            label="Save"
-            isLoading={isSaving}
-            isDisabled={error !== undefined}
-            onPress={() => sheet.isVisible && onSave(absence, endsAt ?? picker.getNow())}
-          />
-        </>
+        <OnlineSubmitButton
+          {...submission}
+          label="Save"
+          onPress={() => sheet.isVisible && !error && onSave(absence, endsAt ?? picker.getNow())}
+        />
       }
     >
       <AbsenceTimeField
         picker={picker}
         label="Back at"
-        hint="Choose a later time if the patient is not back yet."
+        hint="Doses are due again from this time. It can be in the future."
         value={endsAt}
         minimum={toMilliseconds(absence.startsAt)}
         error={error}
         onChange={setEndsAt}
       />
-      <AppText color="textSecondary">Doses after this time are scheduled again.</AppText>
       {absence.kind === 'hospital' && (
         <Banner
           tone="warning"

@@ -7,9 +7,8 @@ type Props = AbsenceModalProps & { onConfirm: () => Promise<void> };
 
 export function WithdrawDialog({
   isVisible,
-  isSaving,
   patientLabel,
-  errorText,
+  submission: { isLoading, errorText },
   onConfirm,
   onClose,
 }: Props) {
@@ -20,7 +19,7 @@ export function WithdrawDialog({
       title="Withdraw this absence?"
       message={`${patientLabel}. The doses that are still to come are scheduled again.`}
       confirmLabel="Yes, withdraw it"
-      isLoading={isSaving}
+      isLoading={isLoading}
       onConfirm={onConfirm}
       onCancel={onClose}
     >

@@ -3,7 +3,7 @@ import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 import type { AttentionItem } from '@/models/attention';
 import { acknowledgementSchema } from '@/models/attention-actions';
 import { ACKNOWLEDGEMENT_PRESETS, describeAttentionItem } from '@/models/attention-text';
-import { formatBirthDate } from '@/models/patient-identity';
+import { formatPatientLabel } from '@/models/patient-identity';
 import type { ZonedNow } from '@/models/time';
 import { NoteField } from '@/ui/administration/note-field';
 import { AppText } from '@/ui/primitives/app-text';
@@ -33,7 +33,7 @@ export function AcknowledgeSheet({ item, clock, onSave, ...sheet }: Props) {
     <BottomSheet
       {...sheet}
       title="Acknowledge"
-      subtitle={`${item.patient.name}, ${formatBirthDate(item.patient.birthDate)}`}
+      subtitle={formatPatientLabel(item.patient)}
       hasUnsavedInput={hasUnsavedInput}
       onHidden={() => form.reset()}
       footer={<Button label="Save" onPress={() => sheet.isVisible && form.handleSubmit()} />}

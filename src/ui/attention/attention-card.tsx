@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Profile } from '@/models/api';
 import { type AttentionItem, isHighRiskItem } from '@/models/attention';
@@ -8,12 +8,11 @@ import { highRiskBadge } from '@/models/badge';
 import type { ZonedNow } from '@/models/time';
 import { AppText } from '@/ui/primitives/app-text';
 import { Button } from '@/ui/primitives/button';
-import { ButtonRow } from '@/ui/primitives/button-row';
+import { CardActions } from '@/ui/primitives/card-actions';
 import { ChipList } from '@/ui/primitives/chip-list';
 import { IconTile } from '@/ui/primitives/icon-tile';
 import { ListRow } from '@/ui/primitives/list-row';
 import { RowGroup } from '@/ui/primitives/row-group';
-import { spacing } from '@/ui/tokens/metrics';
 
 import { PatientLine } from './patient-line';
 
@@ -48,32 +47,26 @@ export function AttentionCard({ item, user, clock, onOpen, onAction, onAcknowled
           {!!detail && <AppText variant="caption">{detail}</AppText>}
           <ChipList badges={badges} />
         </ListRow>
-        <View style={styles.actions}>
-          <ButtonRow>
-            {action && (
-              <Button
-                label={action.label}
-                accessibilityLabel={`${action.label}: ${itemLabel}`}
-                icon={'phone' in action ? 'call' : undefined}
-                variant="tonal"
-                size="small"
-                onPress={() => onAction(action)}
-              />
-            )}
+        <CardActions>
+          {action && (
             <Button
-              label="Acknowledge"
-              accessibilityLabel={`Acknowledge: ${itemLabel}`}
-              variant="secondary"
+              label={action.label}
+              accessibilityLabel={`${action.label}: ${itemLabel}`}
+              icon={'phone' in action ? 'call' : undefined}
+              variant="tonal"
               size="small"
-              onPress={() => onAcknowledge(item)}
+              onPress={() => onAction(action)}
             />
-          </ButtonRow>
-        </View>
+          )}
+          <Button
+            label="Acknowledge"
+            accessibilityLabel={`Acknowledge: ${itemLabel}`}
+            variant="secondary"
+            size="small"
+            onPress={() => onAcknowledge(item)}
+          />
+        </CardActions>
       </View>
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-});

@@ -39,7 +39,7 @@ export function WeekHeader({ week, today, onPreviousWeek, onNextWeek }: Props) {
             maxFontSizeMultiplier={1.3}
             style={styles.day}
           >
-            {formatLocalDate(date, 'ddd\nD')}
+            {`${formatLocalDate(date, 'ddd')}\n${formatLocalDate(date, 'D')}`}
           </AppText>
         ))}
       </View>
@@ -49,6 +49,6 @@ export function WeekHeader({ week, today, onPreviousWeek, onNextWeek }: Props) {
 
 const styles = StyleSheet.create({
   stepper: { paddingHorizontal: spacing.sm },
-  days: { flexDirection: 'row', paddingBottom: spacing.xs },
+  days: { flexDirection: 'row', paddingBottom: spacing.sm },
   day: { flex: 1 },
 });

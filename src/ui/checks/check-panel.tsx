@@ -11,6 +11,8 @@ type Props = {
   /** True on a day without advice, where the check holds the only dose. */
   showsDose: boolean;
   isOnline: boolean;
+  /** True while a new as-needed dose has not reached the server, which can't check it yet. */
+  isSending: boolean;
   onRequest: () => void;
   onWithdraw: (checkId: string) => unknown;
   onCallCoordinator?: () => void;
@@ -18,7 +20,7 @@ type Props = {
 
 /** The state of a high-risk dose's double check, with the next step. */
 export function CheckPanel(props: Props) {
-  const { state, isOnline, onRequest, onCallCoordinator } = props;
+  const { state, isOnline, isSending, onRequest, onCallCoordinator } = props;
   if (state.kind === 'approved') return <CheckBanner {...props} />;
 
   return (
@@ -44,6 +46,7 @@ export function CheckPanel(props: Props) {
           label="Request double check"
           icon="checks"
           isDisabled={!isOnline}
+          isLoading={isOnline && isSending}
           onPress={onRequest}
         />
       )}

@@ -7,7 +7,7 @@ import { useServices } from '@/hooks/use-services';
 import { useSync } from '@/hooks/use-sync';
 import { useZonedNow } from '@/hooks/use-zoned-now';
 import { listOpenAbsences } from '@/models/absence';
-import { formatBirthDate } from '@/models/patient-identity';
+import { formatPatientLabel } from '@/models/patient-identity';
 import type { PatientView } from '@/models/patient-view';
 import { RoutePatient } from '@/providers/route-patient';
 import { AbsenceCard } from '@/ui/absence/absence-card';
@@ -34,7 +34,7 @@ function AbsenceScreen({ patient }: { patient: PatientView }) {
     useAbsenceActions(patient.id);
   const picker = { DateTimePicker: useServices().DateTimePicker, clock, getNow: useGetNow() };
   const absences = listOpenAbsences(patient.absences, clock.now);
-  const patientLabel = `${name}, ${formatBirthDate(birthDate)}`;
+  const patientLabel = formatPatientLabel(patient);
 
   return (
     <StackScreen

@@ -7,7 +7,7 @@ import { useGoBack } from '@/hooks/use-go-back';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useSync } from '@/hooks/use-sync';
 import { getMonth } from '@/models/chart-period';
-import { formatBirthDate } from '@/models/patient-identity';
+import { formatPatientLabel } from '@/models/patient-identity';
 import type { PatientView } from '@/models/patient-view';
 import { RoutePatient } from '@/providers/route-patient';
 import { ChartList } from '@/ui/chart/chart-list';
@@ -56,7 +56,7 @@ function ChartScreen({ patient }: { patient: PatientView }) {
       </ChartList>
       <ExportSheet
         {...sheet}
-        subtitle={`${patient.name}, ${formatBirthDate(patient.birthDate)}`}
+        subtitle={formatPatientLabel(patient)}
         currentMonth={getMonth(period.today)}
         hasUnsentRecords={patient.administrations.some(({ isUnsent }) => isUnsent)}
       />

@@ -1,0 +1,203 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  chooseOption,
+  getButton,
+  getRequestBodies,
+  pressButton,
+} from '../support/administration-screen';
+import { buildAsNeededDose, buildAsNeededOrder } from '../support/as-needed-builders';
+import { buildSnapshot, toInstant } from '../support/builders';
+import { renderApp } from '../support/render-app';
+
+const PREPARE = 'POST /as-needed-doses';
+const RECORD_BUTTON = /^Record a dose: Paracetamol/;
+
+function openToday({ order = buildAsNeededOrder(), doses = [], ...patient } = {}) {
+  const snapshots = [buildSnapshot({ orders: [order], administrations: doses, ...patient })];
+  return renderApp({ route: '/patient/patient-maria', snapshots });
+}
+
+async function openForm(options) {
+  const app = await openToday(options);
+  await pressButton(app, RECORD_BUTTON);
+  return app;
+}
+
+async function fillForm(app) {
+  await chooseOption(app, /^2\stablets$/);
+  await chooseOption(app, 'Pain');
+}
+
+async function getSignatures(app) {
+  await app.advanceTime(500);
+  return app.api.getRequests().filter(({ url }) => url.endsWith('/act'));
+}
+
+describe('Today', () => {
+  test('shows when an order was last given and is next allowed', async () => {
+    await openToday({ doses: [buildAsNeededDose()] });
+
+    expect(screen.getByText('Last given 10:00 · Sam de Wit')).toBeOnTheScreen();
+    expect(screen.getByText('Next allowed 14:00')).toBeOnTheScreen();
+  });
+
+  test('opens a dose whose effect is pending', async () => {
+    const app = await openToday({ doses: [buildAsNeededDose()] });
+
+    await pressButton(app, /Effect not noted yet/);
+
+    expect(getButton('Note the effect')).toBeOnTheScreen();
+  });
+
+  test('shows a noted effect', async () => {
+    await openToday({ doses: [buildAsNeededDose({ effect: 'Helped' })] });
+
+    expect(screen.getByText(/Effect: Helped/)).toBeOnTheScreen();
+    expect(screen.queryByText('Effect not noted yet')).toBeNull();
+  });
+});
+
+describe('a normal dose', () => {
+  test('is prepared and then signed at version 1', async () => {
+    const app = await openForm();
+    await fillForm(app);
+
+    await pressButton(app, 'Given');
+
+    const [preparation] = await getRequestBodies(app, PREPARE);
+    expect(preparation).toMatchObject({
+      orderId: 'order-paracetamol',
+      dose: 2,
+      indication: 'Pain',
+    });
+    expect(await getSignatures(app)).toMatchObject([
+      { url: `/administrations/${preparation.id}/act`, body: { action: 'given', version: 1 } },
+    ]);
+  });
+
+  test('that is given offline counts towards the limit at once', async () => {
+    const app = await openForm();
+    await app.goOffline();
+    await fillForm(app);
+
+    await pressButton(app, 'Given');
+
+    expect(await screen.findByText('Next allowed 16:05')).toBeOnTheScreen();
+    expect(app.getPathname()).toBe('/patient/patient-maria');
+  });
+
+  test('takes the order’s quantity if it allows only one', async () => {
+    const app = await openForm({ order: buildAsNeededOrder({ maxDose: null }) });
+    await chooseOption(app, 'Pain');
+
+    await pressButton(app, 'Given');
+
+    expect(await getRequestBodies(app, PREPARE)).toMatchObject([{ dose: 1 }]);
+  });
+
+  test('needs a reason', async () => {
+    const app = await openForm();
+    await chooseOption(app, /^1\stablet$/);
+
+    await pressButton(app, 'Given');
+
+    expect(await screen.findByText('Say why this dose is needed.')).toBeOnTheScreen();
+    expect(await getRequestBodies(app, PREPARE)).toEqual([]);
+  });
+
+  test('is refused above the order’s maximum quantity', async () => {
+    const app = await openForm();
+    await app.user.paste(screen.getByLabelText('Quantity'), '3');
+    await chooseOption(app, 'Pain');
+
+    await pressButton(app, 'Given');
+
+    expect(await screen.findByText(/The order allows 1 to 2\stablets/)).toBeOnTheScreen();
+    expect(await getRequestBodies(app, PREPARE)).toEqual([]);
+  });
+
+  test('keeps the input if the phone cannot store it', async () => {
+    const app = await openForm();
+    await fillForm(app);
+    app.services.bulkStorage.setItem.mockRejectedValue(new Error('disk full'));
+
+    await pressButton(app, 'Given');
+
+    expect(await screen.findByText(/^Not saved: this phone/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Pain');
+  });
+});
+
+describe('a dose past the limit', () => {
+  test('is sent as confirmed after the confirmation', async () => {
+    const app = await openForm({ doses: [buildAsNeededDose()] });
+    await fillForm(app);
+    await pressButton(app, 'Given');
+
+    await pressButton(app, 'Yes, sign as given');
+
+    expect(await getSignatures(app)).toMatchObject([{ body: { isLimitConfirmed: true } }]);
+  });
+
+  test('is not recorded if the confirmation is cancelled', async () => {
+    const app = await openForm({ doses: [buildAsNeededDose()] });
+    await fillForm(app);
+    await pressButton(app, 'Given');
+
+    await pressButton(app, 'Cancel');
+    await app.advanceTime(500);
+
+    expect(await getRequestBodies(app, PREPARE)).toEqual([]);
+  });
+});
+
+describe('a high-risk dose', () => {
+  const order = buildAsNeededOrder({ highRisk: true });
+
+  test('is prepared without a signature and continues to the double check', async () => {
+    const app = await openForm({ order });
+    await fillForm(app);
+
+    await pressButton(app, 'Continue to double check');
+
+    expect(await screen.findByRole('button', { name: 'Request double check' })).toBeEnabled();
+    expect(await getRequestBodies(app, PREPARE)).toMatchObject([{ dose: 2 }]);
+    expect(await getSignatures(app)).toEqual([]);
+  });
+
+  test('cannot be checked before the server has it', async () => {
+    const app = await openForm({ order });
+    app.api.setResponse(PREPARE, () => new Promise(() => {}));
+    await fillForm(app);
+
+    await pressButton(app, 'Continue to double check');
+
+    expect(await screen.findByRole('button', { name: 'Request double check' })).toBeDisabled();
+  });
+
+  test('points to a dose that is already prepared', async () => {
+    const prepared = buildAsNeededDose({ status: 'due', actedAt: null, dueAt: toInstant('12:00') });
+    const app = await openForm({ order, doses: [prepared] });
+
+    await pressButton(app, /^A dose is already prepared/);
+
+    expect(app.getPathname()).toBe('/patient/patient-maria/administration/as-needed-1');
+  });
+});
+
+test('the form shows the patient’s allergies', async () => {
+  await openForm({ allergies: ['penicillin'] });
+
+  expect(screen.getByText('Allergy: penicillin')).toBeOnTheScreen();
+});
+
+test('the form closes when the pharmacy stops the order', async () => {
+  const app = await openForm();
+
+  app.api.setSnapshot(buildSnapshot({ orders: [], administrations: [] }));
+  await app.sync();
+
+  expect(screen.getByText('This order is not active')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Given' })).toBeNull();
+});
