@@ -75,6 +75,12 @@ export function useInrForm(patient: PatientView, meterResult?: MeterResult) {
     router.dismissTo(`/patient/${patient.id}/inr`);
   }
 
+  async function submit(): Promise<void> {
+    // A refused time can have passed since, and submitting alone would keep its error.
+    if (issues?.measuredAt) await form.validateField('measuredAt', 'submit');
+    await form.handleSubmit();
+  }
+
   const state: InrFormState = {
     values,
     errors: {
@@ -88,7 +94,7 @@ export function useInrForm(patient: PatientView, meterResult?: MeterResult) {
   return {
     state,
     isSubmitting,
-    submit: () => form.handleSubmit(),
+    submit,
     confirmationDialog: confirmation.dialog,
     discardDialog: discardGuard.dialog,
   };

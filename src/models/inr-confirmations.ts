@@ -38,7 +38,7 @@ function getTimeConfirmation(entry: Entry, clock: ZonedNow): InrConfirmation | n
   const concern = entry.meterResult && getTimeConcern(entry.meterResult, clock.now);
   if (!concern) return null;
   const time = formatDateAndTime(entry.measuredAt, clock);
-  const question = `Is this the test of ${entry.patientName}, taken ${time}?`;
+  const question = `Is this the test of ${entry.patientName} (${time})?`;
   return {
     title:
       concern === 'old' ? 'This result is over 30 minutes old' : 'Confirm the time of the test',

@@ -1,27 +1,14 @@
-import { useState } from 'react';
-
 import { formatInr } from '@/models/dose-format';
 import { REMARK_LABELS, getMeasurementBadge } from '@/models/inr-format';
 import type { MeasurementView } from '@/models/patient-view';
 import { formatDateAndTime, type ZonedNow } from '@/models/time';
-import { AppText } from '@/ui/primitives/app-text';
 import { Banner } from '@/ui/primitives/banner';
 import { BottomSheet } from '@/ui/primitives/bottom-sheet';
-import { Button } from '@/ui/primitives/button';
 import { Chip } from '@/ui/primitives/chip';
-import { ConfirmationDialog } from '@/ui/primitives/confirmation-dialog';
 import { KeyValueRow } from '@/ui/primitives/key-value-row';
 
+import { RetractionActions, type Retraction } from './retraction-actions';
 import { SheetRows } from './sheet-rows';
-
-type Retraction = {
-  isAllowed: boolean;
-  /** False offline and until the server has the measurement. */
-  isAvailable: boolean;
-  isLoading: boolean;
-  errorText: string | null;
-  retract: () => void;
-};
 
 type Props = {
   isVisible: boolean;
@@ -35,25 +22,11 @@ type Props = {
 
 export function MeasurementSheet(props: Props) {
   const { isVisible, measurement, patientLabel, clock, retraction, onClose } = props;
-  const [isConfirming, setIsConfirming] = useState(false);
   const { measuredAt, sentAt, meterSerial, remarks, note } = measurement;
   const title = `INR ${formatInr(measurement.value)}`;
 
   const footer = retraction.isAllowed && (
-    <>
-      {!retraction.isAvailable && (
-        <AppText variant="caption" color="textSecondary" align="center">
-          Retracting needs a connection.
-        </AppText>
-      )}
-      <Button
-        label="Wrong patient? Retract"
-        variant="danger"
-        isDisabled={!retraction.isAvailable}
-        isLoading={retraction.isLoading}
-        onPress={() => setIsConfirming(true)}
-      />
-    </>
+    <RetractionActions key={measurement.id} valueLabel={title} retraction={retraction} />
   );
 
   return (
@@ -98,19 +71,6 @@ export function MeasurementSheet(props: Props) {
           value={measurement.isSharedWithPharmacy ? 'Shared' : 'Not shared'}
         />
       </SheetRows>
-      <ConfirmationDialog
-        isVisible={isConfirming}
-        title={`Retract ${title}?`}
-        message={`Do this only if the value does not belong to ${patientLabel}. The anticoagulation service is told, and advice based on it stops supplying doses. This cannot be undone.`}
-        icon="warning"
-        confirmLabel="Retract"
-        isDestructive
-        onConfirm={() => {
-          setIsConfirming(false);
-          retraction.retract();
-        }}
-        onCancel={() => setIsConfirming(false)}
-      />
     </BottomSheet>
   );
 }

@@ -1,103 +1,85 @@
 import { getOutOfRangeAdvice } from '@/models/inr-entry';
 import type { MeterProblem } from '@/models/meter-state';
-import type { IllustrationName } from '@/ui/illustrations/illustration';
 import { Button, type ButtonAction } from '@/ui/primitives/button';
-import { StateMessage } from '@/ui/primitives/state-message';
 
-type ProblemText = { illustration: IllustrationName; title: string; message: string };
+import { MeterMessage } from './meter-message';
+
+type ProblemText = { title: string; message: string };
 
 const PROBLEM_TEXTS: Record<MeterProblem, ProblemText> = {
   denied: {
-    illustration: 'meter',
     title: 'Bluetooth is not allowed',
     message:
       'Roundwell needs permission to find the meter. Allow it in the phone’s settings, or enter the value yourself.',
   },
   off: {
-    illustration: 'meter',
     title: 'Bluetooth is off',
     message: 'Switch Bluetooth on. The search then starts by itself.',
   },
   locationOff: {
-    illustration: 'meter',
     title: 'Location is off',
     message:
       'This phone finds meters only while Location is on. Roundwell does not use your location.',
   },
   unsupported: {
-    illustration: 'meter',
     title: 'This phone cannot read meters',
     message: 'It has no Bluetooth Low Energy. Enter the value yourself.',
   },
   scanFailed: {
-    illustration: 'search',
     title: 'The search did not start',
     message: 'Wait half a minute and try again, or enter the value yourself.',
   },
   noMeter: {
-    illustration: 'search',
     title: 'No meter found.',
     message: 'Check that the meter is switched on, close by and not connected to another phone.',
   },
   disconnected: {
-    illustration: 'offline',
     title: 'Connection lost',
     message: 'Nothing was saved. Keep the meter switched on and close by, then try again.',
   },
   timeout: {
-    illustration: 'offline',
     title: 'The meter stopped answering',
     message: 'Nothing was saved. Keep the meter switched on and close by, then try again.',
   },
   notPaired: {
-    illustration: 'offline',
     title: 'The meter is not paired',
     message: 'Try again and accept the phone’s request to pair.',
   },
   operationFailed: {
-    illustration: 'error',
     title: 'The meter could not be read',
     message: 'Wait until the test has finished and try again, or enter the value yourself.',
   },
   malformed: {
-    illustration: 'error',
     title: 'The result did not arrive intact',
     message: 'Nothing was saved. Try again, or enter the value yourself.',
   },
   noRecords: {
-    illustration: 'inr',
     title: 'The meter has no results',
     message: 'Finish a test on the meter, then try again.',
   },
   otherType: {
-    illustration: 'inr',
     title: 'This device has no INR result',
     message: 'Check that you chose the INR meter and that it is set to show INR.',
   },
   controlSolution: {
-    illustration: 'error',
     title: 'This is a control test',
     message:
       'The result is from a control solution and cannot be sent. Test the patient’s blood, then try again.',
   },
   invalid: {
-    illustration: 'error',
     title: 'The result is not valid',
     message: 'It cannot be sent. Repeat the test with a new strip.',
   },
   meterFault: {
-    illustration: 'error',
     title: 'The meter reports a problem',
     message:
       'Check its display. If it says that the result is too high or too low, call the anticoagulation service now.',
   },
   aboveRange: {
-    illustration: 'error',
     title: 'The INR is above 8.0',
     message: 'It cannot be sent.',
   },
   belowRange: {
-    illustration: 'error',
     title: 'The INR is below 0.8',
     message: 'It cannot be sent.',
   },
@@ -111,15 +93,14 @@ type Props = {
 };
 
 export function MeterProblemMessage({ problem, servicePhone, callAction, onOpenSettings }: Props) {
-  const { illustration, title, message } = PROBLEM_TEXTS[problem];
+  const { title, message } = PROBLEM_TEXTS[problem];
   const isOutOfRange = problem === 'aboveRange' || problem === 'belowRange';
   const needsCall = isOutOfRange || problem === 'meterFault';
   return (
-    <StateMessage
-      illustration={illustration}
+    <MeterMessage
+      illustration="meterProblem"
       title={title}
       message={isOutOfRange ? `${message} ${getOutOfRangeAdvice(servicePhone)}` : message}
-      isPlain
     >
       {needsCall && callAction && (
         <Button {...callAction} variant={isOutOfRange ? 'destructive' : 'tonal'} size="medium" />
@@ -133,6 +114,6 @@ export function MeterProblemMessage({ problem, servicePhone, callAction, onOpenS
           onPress={onOpenSettings}
         />
       )}
-    </StateMessage>
+    </MeterMessage>
   );
 }

@@ -3,8 +3,9 @@ import { ActivityIndicator } from 'react-native';
 import { describeSignal, type MeterState, type NearbyMeter } from '@/models/meter-state';
 import { ListRow } from '@/ui/primitives/list-row';
 import { RowGroup } from '@/ui/primitives/row-group';
-import { StateMessage } from '@/ui/primitives/state-message';
 import { useTheme } from '@/ui/tokens/theme';
+
+import { MeterMessage } from './meter-message';
 
 type ProgressState = Extract<
   MeterState,
@@ -36,7 +37,7 @@ type Props = { state: ProgressState; onSelectMeter: (meter: NearbyMeter) => void
 export function MeterProgress({ state, onSelectMeter }: Props) {
   const { colors } = useTheme();
   return (
-    <StateMessage illustration="meter" {...getProgressText(state)} isPlain>
+    <MeterMessage illustration="meter" {...getProgressText(state)}>
       {state.kind === 'scanning' && state.meters.length === 0 && (
         <ActivityIndicator aria-label="Searching" color={colors.accent} />
       )}
@@ -63,6 +64,6 @@ export function MeterProgress({ state, onSelectMeter }: Props) {
           />
         </RowGroup>
       )}
-    </StateMessage>
+    </MeterMessage>
   );
 }

@@ -29,7 +29,7 @@ export function MeterResultCard({ result, clock }: Props) {
           <AppText>It is sent as {formatInr(roundInr(value))}.</AppText>
         )}
         <AppText variant="label">
-          {measuredAt === null ? 'Time unknown' : `Taken ${formatDateAndTime(measuredAt, clock)}`}
+          {measuredAt === null ? 'Time unknown' : formatDateAndTime(measuredAt, clock)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {serialNumber === null ? 'No serial number' : `Serial number ${serialNumber}`}
