@@ -31,10 +31,9 @@ export function InputDateTimePicker(props: DateTimePickerProps) {
       style={{
         minWidth: 0,
         minHeight: 48,
-        padding: '0 16px',
+        padding: 0,
         border: 0,
-        borderRadius: 16,
-        background: colors.surfaceVariant,
+        background: 'none',
         color: colors.textPrimary,
         colorScheme: isDark ? 'dark' : 'light',
         font: '15px Inter_400Regular, sans-serif',

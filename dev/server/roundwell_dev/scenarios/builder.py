@@ -67,7 +67,6 @@ class PatientBuilder:
             )
 
         await self.sign_history(patient, until=self.now, skips_last=self.spec.has_missed_dose)
-        await catch_up_administrations(self.session, patient=patient, now=self.now)
         await self.add_announcements(patient)
         await self.add_pending_work(patient)
         return patient
