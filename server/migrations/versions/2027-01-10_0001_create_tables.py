@@ -187,7 +187,6 @@ def upgrade() -> None:
         sa.Column("anticoagulant", sa.Boolean(), nullable=False),
         sa.Column("allergies", sa.ARRAY(sa.Text()), nullable=True),
         sa.Column("details_issued_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("allergies_issued_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("team_id", sa.Uuid(), nullable=True),
         sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("generated_through", sa.Date(), nullable=True),
@@ -293,6 +292,20 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_acknowledgement_subject_id"), "acknowledgement", ["subject_id"], unique=False
+    )
+    op.create_table(
+        "allergy_list",
+        sa.Column("patient_id", sa.Uuid(), nullable=False),
+        sa.Column("pharmacy_id", sa.Uuid(), nullable=False),
+        sa.Column("allergies", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["patient_id"], ["patient.id"], name=op.f("fk_allergy_list_patient_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["pharmacy_id"], ["provider.id"], name=op.f("fk_allergy_list_pharmacy_id")
+        ),
+        sa.PrimaryKeyConstraint("patient_id", "pharmacy_id", name=op.f("pk_allergy_list")),
     )
     op.create_table(
         "announcement",
@@ -460,6 +473,22 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_patient_link_patient_id"), "patient_link", ["patient_id"], unique=False
+    )
+    op.create_table(
+        "stopped_request",
+        sa.Column("patient_id", sa.Uuid(), nullable=False),
+        sa.Column("pharmacy_id", sa.Uuid(), nullable=False),
+        sa.Column("request_ref", sa.String(), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["patient_id"], ["patient.id"], name=op.f("fk_stopped_request_patient_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["pharmacy_id"], ["provider.id"], name=op.f("fk_stopped_request_pharmacy_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "patient_id", "pharmacy_id", "request_ref", name=op.f("pk_stopped_request")
+        ),
     )
     op.create_table(
         "administration",
@@ -902,6 +931,7 @@ def downgrade() -> None:
         ),
     )
     op.drop_table("administration")
+    op.drop_table("stopped_request")
     op.drop_index(op.f("ix_patient_link_patient_id"), table_name="patient_link")
     op.drop_table("patient_link")
     op.drop_index(op.f("ix_medication_order_patient_id"), table_name="medication_order")
@@ -922,6 +952,7 @@ def downgrade() -> None:
     op.drop_table("feed_refusal")
     op.drop_index(op.f("ix_announcement_patient_id"), table_name="announcement")
     op.drop_table("announcement")
+    op.drop_table("allergy_list")
     op.drop_index(op.f("ix_acknowledgement_subject_id"), table_name="acknowledgement")
     op.drop_index(
         op.f("ix_acknowledgement_patient_id_acknowledged_at"), table_name="acknowledgement"

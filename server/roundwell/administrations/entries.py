@@ -14,6 +14,12 @@ from roundwell.rows import ColumnValues
 EVENT_COLUMNS = ("acted_at", "dose", "reason", "note", "double_check_id")
 
 
+async def synchronize_after_write(session: AsyncSession, write: Write) -> None:
+    patient = await session.get_one(Patient, write.row["patient_id"], populate_existing=True)
+    await synchronize_administrations(session, patient=patient, now=write.now)
+    await reload_row(session, write)
+
+
 async def record_entry(
     session: AsyncSession, write: Write, *, changes: ColumnValues, event: ColumnValues
 ) -> AdministrationReceipt:
@@ -36,7 +42,5 @@ async def record_entry(
         )
     # A reopened dose follows its order again, and a given one is compared with the current advice.
     if entry["status"] is AdministrationStatus.DUE or entry["dose_source"] is DoseSource.ADVICE:
-        patient = await session.get_one(Patient, entry["patient_id"], populate_existing=True)
-        await synchronize_administrations(session, patient=patient, now=write.now)
-        await reload_row(session, write)
+        await synchronize_after_write(session, write)
     return await build_receipt(session, write, event_version=version)

@@ -20,6 +20,7 @@ from roundwell.rows import ColumnValues, select_differences
 
 MAX_POSTPONEMENT = timedelta(minutes=60)
 MIN_POSTPONEMENT = timedelta(minutes=1)
+ABSENCE_CAUSES = (CancellationCause.HOSPITAL, CancellationCause.LEAVE)
 MEDICATION_COLUMNS = tuple(Medication.model_fields)
 
 
@@ -102,6 +103,16 @@ def get_scheduled_values(
     }
 
 
+def collides_with_next_dose(
+    order: MedicationOrder, day: date, local_time: time, state: PatientState
+) -> bool:
+    """Tell whether a dose that moves to this past time would be open together with the next."""
+    if state.now <= convert_to_instant(day, local_time, state.time_zone) + LATE_WINDOW:
+        return False
+    next_dose_at = find_next_dose(order, day, local_time, state.time_zone)
+    return next_dose_at is not None and next_dose_at <= state.now + LATE_WINDOW
+
+
 def get_open_values(
     row: Administration, order: MedicationOrder, paired_time: time | None, state: PatientState
 ) -> ColumnValues:
@@ -115,6 +126,8 @@ def get_open_values(
 
     values = get_scheduled_values(order, day, paired_time, state)
     is_moved = paired_time != row.scheduled_time
+    if is_moved and collides_with_next_dose(order, day, paired_time, state):
+        return get_cancelled_values(CancellationCause.SCHEDULE_CHANGED)
     if is_moved:
         values |= {"acted_at": None, "acted_by": None, "recorded_at": None}
     elif row.due_at != values["due_at"]:
@@ -123,8 +136,6 @@ def get_open_values(
             "due_at": row.due_at,
             "postpone_until": None,
         }
-    if cause := find_absence_cause(state, values["due_at"]):
-        return get_cancelled_values(cause)
 
     if values["dose"] != 0:
         # A dose that becomes due in the past gets the full late window from now.
@@ -134,7 +145,20 @@ def get_open_values(
     values["is_scheduled_before_link"] |= row.is_scheduled_before_link
     if is_moved or select_differences(row, get_medication(order, day, state)):
         values["is_changed"] = True
+    # The row still follows its order, because the absence can turn out to have ended earlier.
+    if cause := find_absence_cause(state, values["due_at"]):
+        values |= get_cancelled_values(cause)
     return values
+
+
+def is_missed_after_return(row: Administration, state: PatientState) -> bool:
+    """Tell whether a past row was cancelled for an absence that no longer covers it."""
+    return (
+        row.cancellation_cause in ABSENCE_CAUSES
+        and row.paired_time == row.scheduled_time
+        and find_absence_cause(state, row.due_at) is None
+        and is_overdue(row, state)
+    )
 
 
 def get_reopened_values(
@@ -143,6 +167,9 @@ def get_reopened_values(
     """Return the values of a cancelled row, which reopens unless its time has passed."""
     if row.has_reports:
         return {}
+    if is_missed_after_return(row, state):
+        reopened = {"status": AdministrationStatus.DUE, "cancellation_cause": None}
+        return reopened | get_overdue_values(row, order, state)
     values = get_open_values(row, order, paired_time, state)
     is_relinked = (
         state.is_newly_linked

@@ -1,7 +1,7 @@
 """Brings a patient's administrations in line with the orders, advice, link and absences."""
 
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -44,10 +44,10 @@ async def load_patient_states(
 
 
 async def load_adjustable_rows(
-    session: AsyncSession, *, patient_id: UUID, state: PatientState
+    session: AsyncSession, *, patient_id: UUID, first_day: date
 ) -> Sequence[Administration]:
-    """Return the rows from yesterday on, and the earlier ones that were never signed."""
-    is_recent = col(Administration.scheduled_date) >= state.today - ONE_DAY
+    """Return the rows from `first_day` on, and the earlier ones that were never signed."""
+    is_recent = col(Administration.scheduled_date) >= first_day
     result = await session.exec(
         select(Administration)
         .where(Administration.patient_id == patient_id, or_(is_recent, IS_UNSIGNED))
@@ -65,16 +65,21 @@ async def insert_rows(session: AsyncSession, rows: list[ColumnValues]) -> None:
 
 
 async def synchronize_administrations(
-    session: AsyncSession, *, patient: Patient, now: datetime
+    session: AsyncSession, *, patient: Patient, now: datetime, changed_from: datetime | None = None
 ) -> None:
-    """Create, update, cancel and reopen the rows of the locked `patient`. Idempotent."""
+    """Create, update, cancel and reopen the rows of the locked `patient`. Idempotent.
+
+    `changed_from` is the instant from which a backdated change applies.
+    """
     time_zone = await get_time_zone(session, organisation_id=patient.organisation_id)
     states = await load_patient_states(session, patients=[patient], time_zone=time_zone, now=now)
     state = states[patient.id]
     orders = (
         await session.exec(select(MedicationOrder).where(MedicationOrder.patient_id == patient.id))
     ).all()
-    rows = await load_adjustable_rows(session, patient_id=patient.id, state=state)
+    # The day before is included, because a dose stays open past midnight.
+    first_day = min(changed_from or now, now).astimezone(time_zone).date() - ONE_DAY
+    rows = await load_adjustable_rows(session, patient_id=patient.id, first_day=first_day)
 
     plan = plan_administrations(orders, rows, state)
 

@@ -9,8 +9,6 @@ from roundwell.administrations.generation import (
     catch_up_administrations,
     synchronize_administrations,
 )
-from roundwell.audit.models import AuditAction
-from roundwell.audit.service import record_audit_entry
 from roundwell.clock import check_not_in_future
 from roundwell.orders.input import OrderMessage
 from roundwell.orders.patient_details import update_patient_details
@@ -39,16 +37,9 @@ async def apply_order_message(
         birth_date=message.patient.birth_date,
     )
     await catch_up_administrations(session, patient=patient, now=now)
-    changes = update_patient_details(patient, message.patient, issued_at=message.issued_at, now=now)
-    if changes:
-        await record_audit_entry(
-            session,
-            action=AuditAction.PATIENT_CHANGED,
-            now=now,
-            provider_id=pharmacy_id,
-            patient_id=patient.id,
-            detail=", ".join(f"{column}={getattr(patient, column)}" for column in changes),
-        )
+    await update_patient_details(
+        session, patient=patient, pharmacy_id=pharmacy_id, message=message, now=now
+    )
     await upsert_orders(
         session,
         patient=patient,

@@ -15,10 +15,8 @@ from roundwell.administrations.expected_values import (
     get_expected_values,
     get_scheduled_values,
 )
-from roundwell.administrations.models import (
-    Administration,
-    CancellationCause,
-)
+from roundwell.administrations.models import Administration, CancellationCause
+from roundwell.administrations.request_pairing import iterate_given_keys
 from roundwell.administrations.row_pairing import is_reported_as_given, pair_rows
 from roundwell.administrations.status import LATE_WINDOW, UNSIGNED_STATUSES
 from roundwell.orders.models import DoseSource, MedicationOrder, OrderStatus
@@ -139,6 +137,7 @@ def plan_administrations(
 
     days = list_generation_days(state, rows)
     existing_keys = {(row.order_id, row.scheduled_date, paired_times[row.id]) for row in rows}
+    existing_keys.update(iterate_given_keys(orders, rows, paired_times, days))
     new_rows = [
         new_row
         for order in orders

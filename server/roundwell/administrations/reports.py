@@ -2,6 +2,7 @@
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from roundwell.administrations.entries import synchronize_after_write
 from roundwell.administrations.models import EventKind, ReportKind
 from roundwell.administrations.refusals import Refusal
 from roundwell.administrations.requests import ActRequest, CorrectionRequest
@@ -10,6 +11,7 @@ from roundwell.administrations.rules import classify_report
 from roundwell.administrations.writes import Write, build_conflict, record_event
 from roundwell.deliveries.schemas import PushData, PushKind
 from roundwell.errors import ConflictError
+from roundwell.orders.models import DoseSource
 from roundwell.patients.pushes import enqueue_team_push
 
 
@@ -40,6 +42,9 @@ async def record_report(
             "refusal_code": refusal,
         },
     )
+    # An order that replaced this one must not offer the day's advised dose again.
+    if administration.dose_source is DoseSource.ADVICE:
+        await synchronize_after_write(session, write)
     if kind is ReportKind.POSSIBLE_DOUBLE_DOSE:
         data = PushData(
             kind=PushKind.ATTENTION_NEEDED,

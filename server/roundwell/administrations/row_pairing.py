@@ -8,7 +8,7 @@ from uuid import UUID
 from roundwell.administrations.models import Administration, AdministrationStatus
 from roundwell.administrations.pairing import PreviousDose, pair_doses
 from roundwell.orders.models import MedicationOrder
-from roundwell.orders.schedule import parse_schedule
+from roundwell.orders.schedule import ONE_DAY, parse_schedule
 
 # Administration id -> the time in its order's schedule that it accounts for.
 PairedTimes = dict[UUID, time | None]
@@ -57,11 +57,13 @@ def pair_day(order: MedicationOrder, rows: Sequence[Administration]) -> PairedTi
 def pair_rows(
     orders: Sequence[MedicationOrder], rows: Sequence[Administration], today: date
 ) -> PairedTimes:
-    """Earlier days, and orders whose schedule is unchanged, keep their pairing."""
-    changed_orders = {o.id: o for o in orders if o.schedule != o.paired_schedule}
+    """Pair from yesterday on, because a dose stays open past midnight."""
+    changed_orders = {
+        order.id: order for order in orders if order.schedule != order.paired_schedule
+    }
     days: defaultdict[tuple[UUID, date], list[Administration]] = defaultdict(list)
     for row in rows:
-        if row.order_id in changed_orders and row.scheduled_date >= today:
+        if row.order_id in changed_orders and row.scheduled_date >= today - ONE_DAY:
             days[row.order_id, row.scheduled_date].append(row)
     paired_times = {row.id: row.paired_time for row in rows}
     for (order_id, _), day_rows in days.items():

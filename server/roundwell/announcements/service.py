@@ -19,7 +19,7 @@ from roundwell.deliveries.schemas import PushData, PushKind
 from roundwell.errors import ConflictError, ForbiddenError, InvalidFieldError, NotFoundError
 from roundwell.patients.models import Patient
 from roundwell.patients.pushes import enqueue_team_push
-from roundwell.patients.records import get_team_patient_id
+from roundwell.patients.records import lock_owning_patient
 from roundwell.patients.service import lock_team_patient
 from roundwell.schemas import WriteReceipt
 
@@ -27,13 +27,12 @@ from roundwell.schemas import WriteReceipt
 async def lock_announcement(
     session: AsyncSession, *, actor: Actor, announcement_id: UUID
 ) -> tuple[Announcement, Patient]:
-    patient_id = await get_team_patient_id(
+    patient = await lock_owning_patient(
         session,
         actor=actor,
         statement=select(Announcement.patient_id).where(Announcement.id == announcement_id),
         record_name=f"announcement {announcement_id}",
     )
-    patient = await lock_team_patient(session, actor=actor, patient_id=patient_id)
     return await session.get_one(Announcement, announcement_id), patient
 
 

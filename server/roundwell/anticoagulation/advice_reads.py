@@ -10,20 +10,18 @@ from roundwell.anticoagulation.schemas import AdviceReceipt
 from roundwell.audit.models import AuditAction
 from roundwell.audit.service import record_audit_entry
 from roundwell.auth.dependencies import Actor
-from roundwell.patients.records import get_team_patient_id
-from roundwell.patients.service import lock_team_patient
+from roundwell.patients.records import lock_owning_patient
 
 
 async def mark_advice_read(
     session: AsyncSession, *, actor: Actor, advice_id: UUID, now: datetime
 ) -> AdviceReceipt:
-    patient_id = await get_team_patient_id(
+    patient = await lock_owning_patient(
         session,
         actor=actor,
         statement=select(DosingAdvice.patient_id).where(DosingAdvice.id == advice_id),
         record_name=f"advice {advice_id}",
     )
-    patient = await lock_team_patient(session, actor=actor, patient_id=patient_id)
 
     if await session.get(AdviceRead, (advice_id, actor.id)) is None:
         session.add(AdviceRead(advice_id=advice_id, user_id=actor.id, read_at=now))
@@ -36,7 +34,7 @@ async def mark_advice_read(
             action=AuditAction.ADVICE_READ,
             now=now,
             user_id=actor.id,
-            patient_id=patient_id,
+            patient_id=patient.id,
             subject_id=advice_id,
         )
     response = await get_advice_response(session, advice_id=advice_id, user_id=actor.id)

@@ -19,7 +19,7 @@ from roundwell.clock import check_not_in_future
 from roundwell.deliveries.models import SendStatus
 from roundwell.errors import ConflictError, InvalidFieldError
 from roundwell.patients.models import Patient
-from roundwell.patients.records import get_team_patient_id
+from roundwell.patients.records import lock_owning_patient
 from roundwell.patients.service import lock_team_patient
 
 MAX_UNCONFIRMED_VALUE = Decimal("4.5")
@@ -28,13 +28,12 @@ MAX_UNCONFIRMED_VALUE = Decimal("4.5")
 async def lock_measurement(
     session: AsyncSession, *, actor: Actor, measurement_id: UUID
 ) -> tuple[InrMeasurement, Patient]:
-    patient_id = await get_team_patient_id(
+    patient = await lock_owning_patient(
         session,
         actor=actor,
         statement=select(InrMeasurement.patient_id).where(InrMeasurement.id == measurement_id),
         record_name=f"measurement {measurement_id}",
     )
-    patient = await lock_team_patient(session, actor=actor, patient_id=patient_id)
     return await session.get_one(InrMeasurement, measurement_id), patient
 
 

@@ -14,5 +14,8 @@ async def list_account_requests() -> None:
         requests = await service.list_account_requests(session)
     print_table(
         ("Received", "Name", "Email", "Organisation", "Team"),
-        ((r.created_at, r.name, r.email, r.organisation, r.team) for r in requests),
+        (
+            (request.created_at, request.name, request.email, request.organisation, request.team)
+            for request in requests
+        ),
     )

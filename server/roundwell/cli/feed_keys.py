@@ -32,7 +32,9 @@ async def list_feed_keys(provider_name: ProviderName, organisation_name: Organis
     async with open_session() as session:
         provider = await get_provider(session, organisation_name, provider_name)
         keys = await feed_keys.list_feed_keys(session, provider_id=provider.id)
-    print_table(("Id", "Created", "Revoked"), ((k.id, k.created_at, k.revoked_at) for k in keys))
+    print_table(
+        ("Id", "Created", "Revoked"), ((key.id, key.created_at, key.revoked_at) for key in keys)
+    )
 
 
 @app.command("revoke")

@@ -47,8 +47,14 @@ async def list_organisations() -> None:
     print_table(
         ("Name", "Time zone", "Administrator email", "Care-number system", "Push relay"),
         (
-            (o.name, o.time_zone, o.administrator_email, o.care_number_system, o.push_relay_url)
-            for o in organisations
+            (
+                organisation.name,
+                organisation.time_zone,
+                organisation.administrator_email,
+                organisation.care_number_system,
+                organisation.push_relay_url,
+            )
+            for organisation in organisations
         ),
     )
 

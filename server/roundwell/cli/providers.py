@@ -79,7 +79,16 @@ async def list_providers(organisation_name: OrganisationName) -> None:
         providers = (await session.exec(statement.order_by(Provider.name))).all()
     print_table(
         ("Name", "Kind", "Phone", "Delivery URL", "Cut-off"),
-        ((p.name, p.kind, p.phone, p.delivery_url, p.cut_off_time) for p in providers),
+        (
+            (
+                provider.name,
+                provider.kind,
+                provider.phone,
+                provider.delivery_url,
+                provider.cut_off_time,
+            )
+            for provider in providers
+        ),
     )
 
 

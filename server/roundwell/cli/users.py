@@ -29,11 +29,12 @@ async def get_team_ids(
 
 async def audit_user_access(session: AsyncSession, action: AuditAction, user: User) -> None:
     teams = await lookup.list_user_teams(session, user_id=user.id)
+    team_names = ", ".join(team.name for team in teams)
     await record_audit_entry(
         session,
         action=action,
         subject_id=user.id,
-        detail=f"coordinator: {user.is_coordinator}; teams: {', '.join(t.name for t in teams)}",
+        detail=f"coordinator: {user.is_coordinator}; teams: {team_names}",
         now=read_system_clock(),
     )
 

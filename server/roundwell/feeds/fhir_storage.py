@@ -16,6 +16,7 @@ from roundwell.feeds.fhir.orders import MappedRequest
 from roundwell.feeds.fhir.patient import Subject, map_patient
 from roundwell.feeds.fhir.references import assign_pharmacy_refs
 from roundwell.feeds.schemas import OrderFeedReceipt
+from roundwell.orders.allergies import find_pharmacy_allergies
 from roundwell.orders.input import OrderMessage
 from roundwell.orders.models import MedicationOrder
 from roundwell.orders.service import RequestRefs
@@ -51,7 +52,9 @@ async def store_fhir_message(
 
     pharmacy_refs = []
     for group in group_requests(requests):
-        orders = {r.request_ref: assign_pharmacy_refs(r, stored_orders) for r in group}
+        orders = {
+            request.request_ref: assign_pharmacy_refs(request, stored_orders) for request in group
+        }
         order_message = OrderMessage(
             patient=details,
             issued_at=group[0].issued_at,
@@ -63,7 +66,10 @@ async def store_fhir_message(
 
     if message.list_entries("AllergyIntolerance"):
         # Without issuedAt, so that an old request in the same Bundle can't hold back an allergy.
-        allergies = merge_allergies(message, patient.allergies)
+        stored_allergies = await find_pharmacy_allergies(
+            session, patient_id=patient.id, pharmacy_id=pharmacy.id
+        )
+        allergies = merge_allergies(message, stored_allergies)
         allergy_details = details.model_copy(update={"allergies": allergies, "name": patient.name})
         allergy_message = OrderMessage(patient=allergy_details, orders=[])
         await apply_message(session, pharmacy, allergy_message, {}, "Bundle", now)

@@ -14,7 +14,7 @@ from roundwell.patients.models import Patient
 
 async def list_order_owners(
     session: AsyncSession, *, pharmacy: FeedProvider, refs: list[str]
-) -> list[str]:
+) -> set[str]:
     """Return the care numbers of the patients who have one of these orders or requests."""
     care_numbers = await session.exec(
         select(Patient.care_number)
@@ -27,16 +27,15 @@ async def list_order_owners(
             ),
         )
     )
-    return sorted(set(care_numbers))
+    return set(care_numbers)
 
 
 async def record_refusals(
     session: AsyncSession, *, pharmacy: FeedProvider, mentions: Mentions, now: datetime
 ) -> None:
-    care_numbers = mentions.care_numbers or await list_order_owners(
-        session, pharmacy=pharmacy, refs=mentions.refs
-    )
-    for care_number in care_numbers:
+    # The care number can be the very field that is wrong or missing.
+    owners = await list_order_owners(session, pharmacy=pharmacy, refs=mentions.refs)
+    for care_number in sorted(owners.union(mentions.care_numbers)):
         await record_feed_refusal(
             session,
             pharmacy_id=pharmacy.id,

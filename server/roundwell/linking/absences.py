@@ -11,10 +11,11 @@ from roundwell.administrations.writes import build_reused_id_error
 from roundwell.audit.models import AuditAction
 from roundwell.audit.service import record_audit_entry
 from roundwell.auth.dependencies import Actor
-from roundwell.errors import ConflictError, InvalidFieldError, NotFoundError
+from roundwell.errors import ConflictError, InvalidFieldError
 from roundwell.linking.schemas import AbsenceRequest
 from roundwell.patients.models import Absence, Patient
-from roundwell.patients.service import IS_TEAM_PATIENT, lock_team_patient
+from roundwell.patients.records import lock_owning_patient
+from roundwell.patients.service import lock_team_patient
 from roundwell.schemas import MAX_INSTANT
 
 # A mistyped month or year must not cancel the missed doses of that whole period.
@@ -22,8 +23,8 @@ MAX_BACKDATING = timedelta(days=14)
 
 
 def has_overlap(first: Absence, second: Absence) -> bool:
-    first_end = min(first.ends_at or MAX_INSTANT, second.ends_at or MAX_INSTANT)
-    return max(first.starts_at, second.starts_at) < first_end
+    earliest_end = min(first.ends_at or MAX_INSTANT, second.ends_at or MAX_INSTANT)
+    return max(first.starts_at, second.starts_at) < earliest_end
 
 
 def check_period(request: AbsenceRequest, now: datetime) -> None:
@@ -52,7 +53,9 @@ async def apply_absence(
     )
     if any(has_overlap(absence, other) for other in others):
         raise ConflictError("absence_overlaps", "the period overlaps another absence")
-    await synchronize_administrations(session, patient=patient, now=now)
+    await synchronize_administrations(
+        session, patient=patient, now=now, changed_from=absence.ends_at
+    )
     end = absence.ends_at.isoformat() if absence.ends_at else "further notice"
     await record_audit_entry(
         session,
@@ -86,14 +89,12 @@ async def end_absence(
     session: AsyncSession, *, actor: Actor, absence_id: UUID, ends_at: datetime, now: datetime
 ) -> Absence:
     """An end at or before the start withdraws the absence."""
-    result = await session.exec(
-        select(Absence.patient_id).join(Patient).where(Absence.id == absence_id, IS_TEAM_PATIENT),
-        params={"team_ids": actor.team_ids},
+    patient = await lock_owning_patient(
+        session,
+        actor=actor,
+        statement=select(Absence.patient_id).where(Absence.id == absence_id),
+        record_name=f"absence {absence_id}",
     )
-    patient_id = result.first()
-    if patient_id is None:
-        raise NotFoundError(f"absence {absence_id} was not found")
-    patient = await lock_team_patient(session, actor=actor, patient_id=patient_id)
     absence = await session.get_one(Absence, absence_id)
     absence.ends_at = max(ends_at, absence.starts_at)
     await apply_absence(

@@ -79,6 +79,28 @@ class MedicationOrder(Medication, table=True):
     issued_at: datetime
 
 
+class StoppedRequest(Table, table=True):
+    """The stop of a FHIR request that had no orders, kept so that a delayed version adds none."""
+
+    __tablename__ = "stopped_request"
+
+    patient_id: UUID = Field(foreign_key="patient.id", primary_key=True)
+    pharmacy_id: UUID = Field(foreign_key="provider.id", primary_key=True)
+    request_ref: str = Field(primary_key=True)
+    issued_at: datetime
+
+
+class AllergyList(Table, table=True):
+    """A patient's allergies as one pharmacy knows them."""
+
+    __tablename__ = "allergy_list"
+
+    patient_id: UUID = Field(foreign_key="patient.id", primary_key=True)
+    pharmacy_id: UUID = Field(foreign_key="provider.id", primary_key=True)
+    allergies: list[str] = Field(sa_type=TEXT_ARRAY)
+    issued_at: datetime
+
+
 class FeedRefusal(Table, table=True):
     """A pharmacy message about a known patient that could not be processed."""
 

@@ -78,12 +78,16 @@ async def resolve_feed_refusals(
     accepted_refs: Collection[str],
     now: datetime,
 ) -> None:
-    """Resolve each refusal once all the orders that it named have been accepted."""
+    """Resolve each refusal once all the orders that it named have been accepted.
+
+    One that named no order stays until the team acknowledges it.
+    """
     refusals = await list_pharmacy_refusals(session, patient_id=patient_id, pharmacy_id=pharmacy_id)
     for refusal in refusals:
-        refusal.pharmacy_refs = [ref for ref in refusal.pharmacy_refs if ref not in accepted_refs]
-        if not refusal.pharmacy_refs:
+        outstanding_refs = [ref for ref in refusal.pharmacy_refs if ref not in accepted_refs]
+        if refusal.pharmacy_refs and not outstanding_refs:
             refusal.resolved_at = now
+        refusal.pharmacy_refs = outstanding_refs
 
 
 async def list_refusals_by_patient(

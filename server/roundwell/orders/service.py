@@ -12,9 +12,10 @@ from roundwell.audit.service import record_audit_entry
 from roundwell.errors import InvalidFieldError
 from roundwell.orders.input import AsNeededInput, OrderInput, OrderMessage
 from roundwell.orders.models import DoseSource, MedicationOrder, OrderStatus
-from roundwell.orders.patient_details import is_superseded
 from roundwell.orders.queries import IS_ACTIVE
 from roundwell.orders.refusals import resolve_feed_refusals
+from roundwell.orders.stopped_requests import list_later_stops, record_stops
+from roundwell.orders.versions import is_superseded
 from roundwell.patients.models import Patient
 from roundwell.patients.service import get_time_zone
 from roundwell.rows import ColumnValues, apply_values
@@ -65,7 +66,10 @@ def list_superseded_refs(stored: Sequence[MedicationOrder], issued_at: datetime 
 
 
 def plan_order_values(
-    stored: Sequence[MedicationOrder], message: OrderMessage, request_refs: RequestRefs
+    stored: Sequence[MedicationOrder],
+    message: OrderMessage,
+    request_refs: RequestRefs,
+    later_stops: set[str],
 ) -> dict[str, ColumnValues]:
     """Return the values to store, by pharmacyRef. A request stops the orders that it dropped."""
     request_by_ref = {ref: request for request, refs in request_refs.items() for ref in refs}
@@ -77,7 +81,7 @@ def plan_order_values(
     for order in message.orders:
         request_ref = request_by_ref.get(order.pharmacy_ref)
         values_by_ref[order.pharmacy_ref] = convert_to_columns(order) | {"request_ref": request_ref}
-    superseded_refs = list_superseded_refs(stored, message.issued_at)
+    superseded_refs = list_superseded_refs(stored, message.issued_at) | later_stops
     return {
         ref: values
         for ref, values in values_by_ref.items()
@@ -122,23 +126,41 @@ async def upsert_orders(
         message=message,
         request_refs=request_refs,
     )
+    later_stops = await list_later_stops(
+        session,
+        patient_id=patient.id,
+        pharmacy_id=pharmacy_id,
+        request_refs=request_refs,
+        issued_at=message.issued_at,
+    )
+    values_by_ref = plan_order_values(list(stored.values()), message, request_refs, later_stops)
     accepted_refs = set()
     changes = []
-    for ref, values in plan_order_values(list(stored.values()), message, request_refs).items():
+    for ref, values in values_by_ref.items():
         accepted_refs |= {ref, values["request_ref"] or ref}
         if ref not in stored:
             stored[ref] = MedicationOrder(patient_id=patient.id, pharmacy_id=pharmacy_id, **values)
             session.add(stored[ref])
             changes.append(f"{ref} created")
         elif changed_columns := apply_values(stored[ref], values):
-            changes.append(f"{ref}: " + ", ".join(f"{c}={values[c]}" for c in changed_columns))
+            changes.append(
+                f"{ref}: " + ", ".join(f"{name}={values[name]}" for name in changed_columns)
+            )
         # Also without a difference, so that a version issued in between stays superseded.
         stored[ref].issued_at = message.issued_at or now
 
     time_zone = await get_time_zone(session, organisation_id=patient.organisation_id)
     await check_advice_orders(session, patient=patient, today=now.astimezone(time_zone).date())
-    empty_requests = set(request_refs) - {order.request_ref for order in stored.values()}
-    if resolved_refs := accepted_refs | empty_requests:
+    stored_request_refs = {order.request_ref for order in stored.values()}
+    stops_without_orders = set(request_refs) - stored_request_refs - later_stops
+    await record_stops(
+        session,
+        patient_id=patient.id,
+        pharmacy_id=pharmacy_id,
+        request_refs=stops_without_orders,
+        issued_at=message.issued_at or now,
+    )
+    if resolved_refs := accepted_refs | stops_without_orders:
         await resolve_feed_refusals(
             session,
             patient_id=patient.id,

@@ -25,11 +25,10 @@ class Patient(Table, table=True):
     name: str
     birth_date: date
     anticoagulant: bool = False
-    # Null means not recorded; an empty list means no known allergies.
+    # The union of the pharmacies' lists. Null means not recorded; empty means none known.
     allergies: list[str] | None = Field(default=None, sa_type=TEXT_ARRAY)
-    # The `issuedAt` of the messages that last set these, so that a delayed one can't undo them.
+    # The `issuedAt` of the message that last set the details, so that a delayed one can't undo them.
     details_issued_at: datetime | None = None
-    allergies_issued_at: datetime | None = None
     team_id: UUID | None = Field(default=None, foreign_key="team.id", index=True)
     # Incremented by every write, so that the app can tell which snapshots are outdated.
     revision: int = 1

@@ -9,6 +9,7 @@ from sqlmodel.sql.expression import SelectOfScalar
 from roundwell.auth.dependencies import Actor
 from roundwell.errors import NotFoundError
 from roundwell.patients.models import Patient
+from roundwell.patients.service import lock_team_patient
 
 
 async def get_team_patient_id(
@@ -25,3 +26,13 @@ async def get_team_patient_id(
     if patient_id is None:
         raise NotFoundError(f"{record_name} was not found")
     return patient_id
+
+
+async def lock_owning_patient(
+    session: AsyncSession, *, actor: Actor, statement: SelectOfScalar[UUID], record_name: str
+) -> Patient:
+    """Lock the patient whose id `get_team_patient_id` finds."""
+    patient_id = await get_team_patient_id(
+        session, actor=actor, statement=statement, record_name=record_name
+    )
+    return await lock_team_patient(session, actor=actor, patient_id=patient_id)

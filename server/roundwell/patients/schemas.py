@@ -4,13 +4,14 @@ from uuid import UUID
 
 from pydantic import AfterValidator, StringConstraints
 
+from roundwell.feed_spellings import fold_code
 from roundwell.organisations.models import ProviderKind
 from roundwell.patients.models import AbsenceKind
 from roundwell.schemas import ApiResponse, NormalizedText
 
 
 def normalize_care_number(care_number: str) -> str:
-    return "".join(care_number.split()).upper()
+    return fold_code(care_number).replace(" ", "").upper()
 
 
 CareNumber = Annotated[

@@ -26,7 +26,11 @@ class Note:
 def list_notes(records: ChartRecords) -> list[Note]:
     notes = []
     for dose in sorted(records.administrations, key=lambda dose: (dose.due_at, dose.drug)):
-        events = [e for e in records.events.get(dose.id, []) if e.kind is not EventKind.PREPARED]
+        events = [
+            event
+            for event in records.events.get(dose.id, [])
+            if event.kind is not EventKind.PREPARED
+        ]
         dose_notes = list_rejection_notes(dose)
         if dose_notes or list_flags(dose) or not all(map(is_routine, events)):
             dose_notes += [build_note(dose, event, records.state.time_zone) for event in events]

@@ -30,7 +30,11 @@ RENDER_LOCK = Lock()
 
 def build_story(records: ChartRecords) -> list[Flowable]:
     time_zone = records.state.time_zone
-    names = collect_names(records.administrations)
+    # Marked before abbreviating, so that the initials are printable and still unique.
+    names = {
+        user_id: style.mark_missing_glyphs(name)
+        for user_id, name in collect_names(records.administrations).items()
+    }
     initials = assign_initials(names)
     notes = list_notes(records)
     builder = BlockBuilder(records, initials, {note.administration_id for note in notes})

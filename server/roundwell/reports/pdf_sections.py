@@ -29,6 +29,7 @@ KEY_ENTRIES = [
     (Cell(has_note=True), "See the notes"),
     (Cell(text=NO_ADVICE_TEXT), "No dosing advice: call the anticoagulation service"),
     (Cell(text="0"), "Advice is 0 mg: do not give"),
+    (Cell(text=style.MISSING_GLYPH_MARK), "A character that can't be printed: see the app"),
     *((Cell(code=code), label) for code, label in CODE_LABELS.items()),
 ]
 

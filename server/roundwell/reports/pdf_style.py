@@ -27,6 +27,7 @@ PALE_RED = HexColor("#FCE9E6")
 
 REGULAR_FONT = "Chart"
 BOLD_FONT = "Chart-Bold"
+MISSING_GLYPH_MARK = "[?]"
 
 BODY = ParagraphStyle("body", fontName=REGULAR_FONT, fontSize=8, leading=10.5, textColor=INK)
 MUTED = ParagraphStyle("muted", BODY, fontSize=7.5, textColor=MUTED_INK)
@@ -48,9 +49,23 @@ def register_fonts(regular_path: Path, bold_path: Path) -> None:
     pdfmetrics.registerFontFamily(REGULAR_FONT, normal=REGULAR_FONT, bold=BOLD_FONT)
 
 
+def has_glyph(character: str) -> bool:
+    fonts = map(pdfmetrics.getFont, (REGULAR_FONT, BOLD_FONT))
+    return all(ord(character) in font.face.charToGlyph for font in fonts)
+
+
+def mark_missing_glyphs(text: str) -> str:
+    """Replace each character that the registered fonts lack, and that would print as nothing."""
+    return "".join(
+        character if character.isspace() or has_glyph(character) else MISSING_GLYPH_MARK
+        for character in text
+    )
+
+
 def escape_text(text: str) -> str:
     """Make `text` safe inside a Paragraph, which reads markup, and keep its lines apart."""
-    return escape(" · ".join(line for line in text.splitlines() if line.strip()))
+    lines = (line for line in text.splitlines() if line.strip())
+    return escape(mark_missing_glyphs(" · ".join(lines)))
 
 
 def build_paragraph(text: str, style: ParagraphStyle = BODY) -> Paragraph:

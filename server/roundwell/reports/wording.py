@@ -46,7 +46,7 @@ CODE_LABELS = {
 
 COUNTED_UNITS = (
     *("ampoule", "application", "capsule", "dose", "drop", "inhalation", "injection"),
-    *("lozenge", "puff", "sachet", "spray", "syringe", "tablet", "vial"),
+    *("lozenge", "piece", "puff", "sachet", "spray", "syringe", "tablet", "vial"),
 )
 PLURAL_UNITS = {
     **{unit: f"{unit}s" for unit in COUNTED_UNITS},

@@ -173,3 +173,19 @@ async def test_dose_synced_after_a_replacing_order_cancels_the_repeat(
 
     expected = [("08:00", "given"), ("18:00", "cancelled")]
     assert await list_statuses(nurse_client, patient) == expected
+
+
+async def test_dose_reported_on_a_replaced_order_cancels_the_repeat(
+    patient, advise_doses, get_dose, post_action, send_orders, nurse_client
+):
+    await advise_doses(patient, {MONDAY: 3})
+    administration = await get_dose()
+    await send_orders(
+        build_advice_order(status="stopped"),
+        build_advice_order(pharmacyRef="RX-2", schedule=["08:30"]),
+    )
+
+    await post_action(administration)
+
+    expected = [("08:00", "cancelled"), ("08:30", "cancelled")]
+    assert await list_statuses(nurse_client, patient) == expected

@@ -140,3 +140,49 @@ async def test_removed_time_is_not_moved_onto_a_past_time_without_a_row(
     await send_schedules(["08:00", "20:00"], ["08:00"])
 
     assert await list_statuses(nurse_client, patient) == [("20:00", "cancelled")]
+
+
+async def test_dose_that_is_open_past_midnight_survives_a_move(
+    create_linked_patient, send_schedules, nurse_client, clock
+):
+    patient = await create_linked_patient(build_order(schedule=["23:30"]))
+    clock.set_local_time("2027-01-12 00:10")
+
+    await send_schedules(["23:00"])
+
+    assert await list_statuses(nurse_client, patient, "2027-01-11") == [("23:00", "due")]
+
+
+@pytest.mark.parametrize("changed_at", ["2027-01-11 23:40", "2027-01-12 00:10"])
+async def test_move_across_midnight_does_not_offer_two_doses_at_once(
+    create_linked_patient, send_schedules, nurse_client, clock, changed_at
+):
+    patient = await create_linked_patient(build_order(schedule=["23:30"]))
+    clock.set_local_time(changed_at)
+
+    await send_schedules(["00:30"], ["00:30"])
+
+    assert await list_statuses(nurse_client, patient, "2027-01-11") == [("23:30", "cancelled")]
+    assert await list_statuses(nurse_client, patient, "2027-01-12") == [("00:30", "due")]
+
+
+async def test_only_the_last_of_two_doses_moved_into_the_past_is_offered(
+    create_linked_patient, send_schedules, nurse_client, clock
+):
+    patient = await create_linked_patient(build_order(schedule=["14:00", "20:00"]))
+    clock.set_local_time("2027-01-11 13:30")
+
+    await send_schedules(["08:00", "12:00"], ["08:00", "12:00"])
+
+    assert await list_statuses(nurse_client, patient) == [("12:00", "due"), ("14:00", "cancelled")]
+
+
+async def test_hourly_dose_that_moves_a_little_stays_due(
+    create_linked_patient, send_schedules, nurse_client, clock
+):
+    patient = await create_linked_patient(build_order(schedule=["08:00", "09:00"]))
+    clock.set_local_time("2027-01-11 08:15")
+
+    await send_schedules(["08:10", "09:10"])
+
+    assert await list_statuses(nurse_client, patient) == [("08:10", "due"), ("09:10", "due")]

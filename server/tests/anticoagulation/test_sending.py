@@ -1,4 +1,6 @@
 import asyncio
+from contextlib import asynccontextmanager
+from unittest.mock import Mock
 from uuid import uuid4
 
 import httpx
@@ -254,3 +256,29 @@ async def test_answer_of_the_pharmacy_does_not_mark_the_value_as_sent(
 
     measurement = await get_measurement()
     assert (measurement["sendStatus"], measurement["sentAt"]) == ("failed", None)
+
+
+async def test_worker_does_not_requeue_a_value_that_was_sent_since_its_query(
+    nurse_client,
+    anticoagulated_patient,
+    create_service,
+    session_factory,
+    clock,
+    send_deliveries,
+    get_measurement,
+):
+    measurement = await record_measurement(nurse_client, anticoagulated_patient)
+    await create_service()
+
+    @asynccontextmanager
+    async def begin_after_sending():
+        await post_resend(nurse_client, measurement)
+        await send_deliveries()
+        async with session_factory.begin() as session:
+            yield session
+
+    delayed_factory = Mock(side_effect=session_factory, begin=begin_after_sending)
+
+    await send_unaddressed_measurements(delayed_factory, now=clock.now)
+
+    assert (await get_measurement())["sendStatus"] == "sent"

@@ -1,10 +1,8 @@
 import json
 
 import pytest
-from sqlmodel import update
 
-from roundwell.orders.models import FeedRefusal, MedicationOrder
-from roundwell.organisations.models import Organisation
+from roundwell.orders.models import FeedRefusal
 from roundwell.patients.models import Patient
 from tests.support.fhir import (
     CARE_NUMBER_SYSTEM,
@@ -15,6 +13,7 @@ from tests.support.fhir import (
     build_frequency,
     build_patient,
     build_request,
+    post_bundle,
 )
 
 MORNING = build_dosage({"timeOfDay": ["08:00"]})
@@ -22,32 +21,7 @@ EVENING = build_dosage({"timeOfDay": ["20:00"]}, dose=250)
 BY_CARE_NUMBER = {"identifier": {"system": CARE_NUMBER_SYSTEM, "value": "c 1001"}}
 
 
-@pytest.fixture
-def update_organisations(session_factory, organisation, other_organisation):
-    async def apply(**values):
-        async with session_factory.begin() as session:
-            ids = [organisation.id, other_organisation.id]
-            await session.exec(update(Organisation).where(Organisation.id.in_(ids)).values(values))
-
-    return apply
-
-
-@pytest.fixture(autouse=True)
-async def care_number_system(update_organisations):
-    await update_organisations(care_number_system=CARE_NUMBER_SYSTEM)
-
-
-@pytest.fixture
-def list_orders(list_rows):
-    async def list_summaries():
-        orders = await list_rows(MedicationOrder)
-        return sorted((order.pharmacy_ref, order.schedule, order.status) for order in orders)
-
-    return list_summaries
-
-
-async def post_bundle(client, *resources):
-    return await client.post("/feed/fhir", json=build_bundle(build_patient(), *resources))
+pytestmark = pytest.mark.usefixtures("care_number_system")
 
 
 def get_expressions(response):

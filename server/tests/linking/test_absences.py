@@ -146,3 +146,57 @@ async def test_outsider_cannot_end_an_absence(patient, post_absence, outsider_cl
     absence = read_json(await post_absence(patient))
 
     assert read_error(await post_end(outsider_client, absence, NOON)) == (404, "not_found")
+
+
+async def test_return_entered_late_shows_the_doses_since_as_missed(
+    patient, post_absence, run_generation, nurse_client, clock
+):
+    absence = read_json(await post_absence(patient))
+    clock.advance(days=3)
+    await run_generation()
+
+    await post_end(nurse_client, absence, NOON)
+
+    expected = [("08:00", "cancelled"), ("12:00", "missed"), ("18:00", "missed")]
+    assert await list_statuses(nurse_client, patient, "2027-01-11") == expected
+
+
+async def test_withdrawn_absence_restores_the_missed_dose_that_it_cancelled(
+    patient, post_absence, nurse_client, clock
+):
+    starts_at = clock.now
+    clock.set_local_time("2027-01-11 10:00")
+    absence = read_json(await post_absence(patient, starts_at=starts_at))
+
+    await post_end(nurse_client, absence, starts_at)
+
+    expected = [("08:00", "missed"), ("12:00", "due"), ("18:00", "due")]
+    assert await list_statuses(nurse_client, patient) == expected
+
+
+async def test_dose_restored_as_missed_has_the_amount_that_was_ordered_for_it(
+    patient, post_absence, send_orders, nurse_client, clock
+):
+    absence = read_json(await post_absence(patient))
+    await send_orders(build_order(schedule=["08:00", "12:00", "18:00"], dose=2))
+    clock.set_local_time("2027-01-11 14:00")
+
+    await post_end(nurse_client, absence, NOON)
+
+    _, noon, _ = await list_administrations(nurse_client, patient)
+    assert (noon["status"], noon["dose"], noon["isOutdated"]) == ("missed", 2, False)
+
+
+async def test_dose_moved_into_an_absence_is_not_missed_at_its_earlier_time(
+    create_linked_patient, post_absence, send_orders, nurse_client, clock
+):
+    patient = await create_linked_patient(build_order(schedule=["18:00"]))
+    absence = read_json(await post_absence(patient))
+    clock.set_local_time("2027-01-11 15:00")
+    await send_orders(build_order(schedule=["12:00"]))
+    returned_at = clock.now
+    clock.set_local_time("2027-01-11 20:00")
+
+    await post_end(nurse_client, absence, returned_at)
+
+    assert await list_statuses(nurse_client, patient) == [("18:00", "cancelled")]

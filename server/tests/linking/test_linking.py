@@ -174,3 +174,9 @@ async def test_linking_and_unlinking_are_audited(
 
     actions = sorted(entry.action for entry in entries if entry.patient_id)
     assert actions == ["patient_linked", "patient_unlinked"]
+
+
+async def test_care_number_pasted_with_an_invisible_character_is_found(send_orders, link_patient):
+    await send_orders()
+
+    assert (await link_patient("C\u200b1001"))["careNumber"] == "C1001"

@@ -74,3 +74,24 @@ async def test_superseded_order_resolves_no_refusal(
     await send_orders(build_order(), issued_at=clock.now - timedelta(days=1))
 
     assert len(await list_refusals()) == 1
+
+
+async def test_refusal_that_names_no_order_is_not_resolved_by_another_order(
+    pharmacy_client, send_orders, list_refusals
+):
+    message = build_message(build_order(pharmacyRef=None, status="stopped"))
+    await pharmacy_client.post("/feed/orders", json=message)
+
+    await send_orders(build_order(pharmacyRef="RX-2"))
+
+    assert len(await list_refusals()) == 1
+
+
+async def test_stop_with_a_mistyped_care_number_is_shown_to_the_team_of_the_order(
+    pharmacy_client, list_refusals
+):
+    message = build_message(build_order(status="stopped"), careNumber="C1010")
+
+    await pharmacy_client.post("/feed/orders", json=message)
+
+    assert len(await list_refusals()) == 1

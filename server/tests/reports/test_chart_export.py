@@ -183,3 +183,28 @@ async def test_other_team_and_organisation_get_nothing(due_administration, outsi
     response = await get_chart(outsider_client, due_administration["patientId"])
 
     assert response.status_code == 404
+
+
+async def test_character_that_the_font_lacks_is_marked_in_the_name(
+    create_linked_patient, read_text
+):
+    patient = await create_linked_patient(name="Wei 李")
+
+    assert "Wei [?]" in await read_text(patient["id"])
+
+
+async def test_character_that_the_font_lacks_is_marked_in_a_note(
+    due_administration, record_action, read_text
+):
+    await record_action(due_administration, note="Said 不 twice")
+
+    assert "Said [?] twice" in await read_text(due_administration["patientId"])
+
+
+async def test_initials_use_only_letters_that_the_font_has(
+    due_administration, record_action, create_user, create_user_client, team, read_text
+):
+    client = await create_user_client(await create_user("Mei 王", team))
+    await record_action(due_administration, client=client)
+
+    assert "ME Mei [?]" in await read_text(due_administration["patientId"])

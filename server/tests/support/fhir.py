@@ -11,8 +11,8 @@ from roundwell.organisations.round_times import DEFAULT_ROUND_TIMES
 from tests.support.clock import TIME_ZONE
 
 CARE_NUMBER_SYSTEM = "https://linden.example/care-number"
-HIGH_RISK_URL = "https://roundwell.app/fhir/StructureDefinition/high-risk"
-DOSE_SOURCE_URL = "https://roundwell.app/fhir/StructureDefinition/dose-source"
+HIGH_RISK_URL = "https://roundwell.invalid/fhir/StructureDefinition/high-risk"
+DOSE_SOURCE_URL = "https://roundwell.invalid/fhir/StructureDefinition/dose-source"
 DOSAGE_PATH = "MedicationRequest.dosageInstruction[0]"
 REPEAT_PATH = f"{DOSAGE_PATH}.timing.repeat"
 CONTEXT = MappingContext(TIME_ZONE, DEFAULT_ROUND_TIMES, received_on=date(2027, 1, 11))
@@ -91,3 +91,7 @@ def get_refused_element(document):
     with pytest.raises(ElementError) as refusal:
         map_orders(document)
     return refusal.value.issues[0].expression
+
+
+async def post_bundle(client, *resources):
+    return await client.post("/feed/fhir", json=build_bundle(build_patient(), *resources))

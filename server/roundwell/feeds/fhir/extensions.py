@@ -6,7 +6,8 @@ from roundwell.feeds.fhir.datatypes import Extension, Period
 from roundwell.feeds.fhir.errors import ElementError, prefix_errors, validate_element
 from roundwell.orders.models import DoseSource
 
-OWN_URL_PREFIX = "https://roundwell.app/fhir/StructureDefinition/"
+# FHIR requires a URL here, not a URN. The reserved top-level domain belongs to nobody (RFC 2606).
+OWN_URL_PREFIX = "https://roundwell.invalid/fhir/StructureDefinition/"
 HIGH_RISK_URL = f"{OWN_URL_PREFIX}high-risk"
 DOSE_SOURCE_URL = f"{OWN_URL_PREFIX}dose-source"
 # R5's elements as R4 extensions, and the Dutch period of use.

@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 
-from roundwell.feed_spellings import fold_code
 from roundwell.feeds.fhir.datatypes import FhirModel, Reference
 from roundwell.feeds.fhir.errors import ElementError, prefix_errors, validate_element
 from roundwell.feeds.fhir.message import Entry, Message
@@ -40,7 +39,7 @@ def read_subject(entry: Entry, message: Message, care_number_system: str | None)
     patient_entry = message.resolve(reference, entry, "Patient")
     identifiers = patient_entry.parse(Identified).identifier if patient_entry else []
     care_numbers = {
-        normalize_care_number(fold_code(identifier.value))
+        normalize_care_number(identifier.value)
         for identifier in filter(None, [reference.identifier, *identifiers])
         if identifier.value
         and identifier.use != "old"

@@ -13,9 +13,9 @@ from roundwell.feeds.fhir.quantities import TimeSpan
 from roundwell.feeds.fhir.timing import get_period
 from roundwell.orders.input import MAX_INTERVAL_DAYS, MINUTES_PER_DAY
 from roundwell.orders.models import Weekday
+from roundwell.orders.schedule import WEEKDAYS
 from roundwell.organisations.round_times import RoundName, RoundTimes
 
-WEEKDAYS = list(Weekday)
 ONE_DAY = TimeSpan(Decimal(1), "d")
 ONE_WEEK = TimeSpan(Decimal(1), "wk")
 ROUNDS_BY_FREQUENCY = {

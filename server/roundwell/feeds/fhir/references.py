@@ -31,8 +31,12 @@ def assign_pharmacy_refs(
     )
     used_refs = {order.pharmacy_ref for order in unmatched}
     refs: dict[int, str] = {}
+    # Sorted like `unmatched`, so that the earliest dosage continues the earliest order.
+    indexed_orders = sorted(
+        enumerate(request.orders), key=lambda item: (item[1].start_date, item[1].schedule)
+    )
     for get_key in MATCH_KEYS:
-        for index, order in enumerate(request.orders):
+        for index, order in indexed_orders:
             matches = [stored for stored in unmatched if get_key(stored) == get_key(order)]
             if matches and index not in refs:
                 refs[index] = matches[0].pharmacy_ref

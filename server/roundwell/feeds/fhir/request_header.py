@@ -3,6 +3,8 @@
 from roundwell.feeds.fhir.errors import ElementError
 from roundwell.feeds.fhir.resources import Identified, RequestHeader
 
+# Leaves room for the suffix that makes it a pharmacyRef.
+MAX_REQUEST_REF_LENGTH = 190
 STOP_STATUSES = ("on-hold", "stopped", "cancelled", "completed", "entered-in-error")
 ORDER_INTENTS = ("order", "original-order", "reflex-order", "filler-order", "instance-order")
 
@@ -23,9 +25,16 @@ def is_stop_request(header: RequestHeader) -> bool:
 
 def read_request_ref(request: Identified) -> str:
     """Return what later versions of this request are recognised by."""
-    if request.id:
-        return request.id
-    for identifier in request.identifier:
-        if identifier.value:
-            return f"{identifier.system or ''}|{identifier.value}"
-    raise ElementError("id", "id or identifier is required, to recognise later versions")
+    identifier_refs = (
+        f"{identifier.system or ''}|{identifier.value}"
+        for identifier in request.identifier
+        if identifier.value
+    )
+    request_ref = request.id or next(identifier_refs, None)
+    if request_ref is None:
+        raise ElementError("id", "id or identifier is required, to recognise later versions")
+    if len(request_ref) > MAX_REQUEST_REF_LENGTH:
+        raise ElementError(
+            "id" if request.id else "identifier", f"exceeds {MAX_REQUEST_REF_LENGTH} characters"
+        )
+    return request_ref

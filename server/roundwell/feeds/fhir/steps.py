@@ -9,8 +9,9 @@ from roundwell.feeds.fhir.course import ONE_MINUTE, CourseDefaults
 from roundwell.feeds.fhir.dosage import Regimen, read_regimen
 from roundwell.feeds.fhir.dosage_types import Dosage
 from roundwell.feeds.fhir.errors import ElementError, prefix_errors
-from roundwell.feeds.fhir.recurrence import WEEKDAYS, Recurrence
+from roundwell.feeds.fhir.recurrence import Recurrence
 from roundwell.orders.models import DoseSource
+from roundwell.orders.schedule import WEEKDAYS
 from roundwell.organisations.round_times import RoundTimes
 
 
