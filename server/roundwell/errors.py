@@ -8,6 +8,7 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import BaseModel, Field
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 MAX_FIELD_ERRORS = 100
@@ -29,6 +30,10 @@ class ErrorResponse(BaseModel):
 
 ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
     "4XX": {"model": ErrorResponse, "description": "The request was refused; `code` says why."},
+    503: {
+        "model": ErrorResponse,
+        "description": "`database_unavailable`. A write may be stored; repeat it with its `id`.",
+    },
     "5XX": {"model": ErrorResponse, "description": "The request failed and can be repeated."},
 }
 
@@ -93,6 +98,13 @@ class RateLimitedError(ApiError):
         self.headers["Retry-After"] = str(retry_after_seconds)
 
 
+class DatabaseUnavailableError(Exception):
+    """Not an ApiError, so that no service mistakes it for a refusal of the request."""
+
+    def __init__(self, cause: Exception) -> None:
+        super().__init__(f"the database connection failed with {type(cause).__name__}")
+
+
 def build_field_error(location: Sequence[int | str], message: str) -> FieldError:
     """Convert a pydantic error location and message, giving a field such as `orders[0].dose`."""
     path = "".join(f"[{part}]" if isinstance(part, int) else f".{part}" for part in location)
@@ -118,6 +130,14 @@ def convert_http_exception(exception: HTTPException) -> ApiError:
     return error
 
 
+def convert_database_error(exception: DatabaseUnavailableError | PoolTimeoutError) -> ApiError:
+    is_pool_timeout = isinstance(exception, PoolTimeoutError)
+    message = "every database connection is in use" if is_pool_timeout else str(exception)
+    error = ApiError(503, "database_unavailable", message)
+    error.headers["Retry-After"] = "1"
+    return error
+
+
 async def handle_error(_request: Request, exception: Exception) -> JSONResponse:
     match exception:
         case ApiError():
@@ -127,9 +147,17 @@ async def handle_error(_request: Request, exception: Exception) -> JSONResponse:
             return InvalidFieldsError(errors).to_response()
         case HTTPException():
             return convert_http_exception(exception).to_response()
+        case DatabaseUnavailableError() | PoolTimeoutError():
+            return convert_database_error(exception).to_response()
     raise exception
 
 
 def register_error_handler(app: FastAPI) -> None:
-    for exception_class in (ApiError, RequestValidationError, HTTPException):
+    for exception_class in (
+        ApiError,
+        RequestValidationError,
+        HTTPException,
+        DatabaseUnavailableError,
+        PoolTimeoutError,
+    ):
         app.add_exception_handler(exception_class, handle_error)

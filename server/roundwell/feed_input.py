@@ -21,7 +21,12 @@ from pydantic import (
 )
 from pydantic_core import InitErrorDetails
 
-from roundwell.errors import InvalidFieldError, InvalidFieldsError, build_field_error
+from roundwell.errors import (
+    MAX_FIELD_ERRORS,
+    InvalidFieldError,
+    InvalidFieldsError,
+    build_field_error,
+)
 from roundwell.feed_spellings import (
     collapse_white_space,
     fold_code,
@@ -158,8 +163,9 @@ def validate_feed_document(model: type[Model], document: object) -> Model:
     try:
         return model.model_validate(document)
     except ValidationError as error:
+        first_errors = error.errors()[:MAX_FIELD_ERRORS]
         raise InvalidFieldsError(
-            [build_field_error(details["loc"], details["msg"]) for details in error.errors()]
+            [build_field_error(details["loc"], details["msg"]) for details in first_errors]
         ) from error
 
 
@@ -167,10 +173,13 @@ def describe_request_body(
     model: type[BaseModel], media_type: str = "application/json"
 ) -> dict[str, Any]:
     """Return the `openapi_extra` of a route that reads `model` from its raw body."""
+    return {"requestBody": {"required": True, "content": describe_content(model, media_type)}}
+
+
+def describe_content(model: type[BaseModel], media_type: str) -> dict[str, Any]:
     schema = model.model_json_schema()
     definitions = schema.pop("$defs", {})
-    content = {media_type: {"schema": inline_references(schema, definitions)}}
-    return {"requestBody": {"required": True, "content": content}}
+    return {media_type: {"schema": inline_references(schema, definitions)}}
 
 
 def inline_references(node: object, definitions: Mapping[str, object]) -> object:

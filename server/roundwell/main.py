@@ -7,12 +7,17 @@ from fastapi import FastAPI
 
 from roundwell.auth.identity_provider import IdentityProvider
 from roundwell.clock import Clock, read_system_clock
-from roundwell.database import create_engine, create_session_factory
+from roundwell.database import (
+    create_autocommit_session_factory,
+    create_engine,
+    create_session_factory,
+)
 from roundwell.errors import register_error_handler
 from roundwell.live.hub import LiveHub
 from roundwell.logs import configure_logging
 from roundwell.middleware.body_limits import BodyLimitMiddleware
 from roundwell.middleware.request_context import RequestContextMiddleware
+from roundwell.reports.service import check_fonts
 from roundwell.routes import create_api
 from roundwell.settings import Settings
 
@@ -30,6 +35,7 @@ def create_app(settings: Settings, clock: Clock = read_system_clock) -> FastAPI:
     app.state.clock = clock
     app.state.engine = create_engine(settings)
     app.state.session_factory = create_session_factory(app.state.engine)
+    app.state.autocommit_session_factory = create_autocommit_session_factory(app.state.engine)
     app.state.identity_provider = IdentityProvider(settings)
     app.state.live_hub = LiveHub(settings.database_url)
     register_error_handler(app)
@@ -41,4 +47,5 @@ def create_app(settings: Settings, clock: Clock = read_system_clock) -> FastAPI:
 def create_production_app() -> FastAPI:
     settings = Settings()
     configure_logging(settings.log_level)
+    check_fonts(settings)
     return create_app(settings)

@@ -49,6 +49,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         lifespan=lifespan,
         responses=ERROR_RESPONSES,
         generate_unique_id_function=lambda route: route.name,
+        redirect_slashes=False,
         # The interactive pages load scripts from a third-party host.
         docs_url=None,
         redoc_url=None,

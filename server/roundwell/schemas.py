@@ -15,17 +15,27 @@ from pydantic import (
     PlainSerializer,
     StringConstraints,
     WithJsonSchema,
+    model_validator,
 )
 from pydantic.alias_generators import to_camel
 
 MIN_INSTANT = datetime(2000, 1, 1, tzinfo=UTC)
 MAX_INSTANT = datetime(2200, 1, 1, tzinfo=UTC)
+MAX_FIELD_COUNT = 100
 
 
 class ApiRequest(BaseModel):
     """A request body: camelCase on the wire, with unknown fields refused."""
 
     model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, extra="forbid")
+
+    @model_validator(mode="before")
+    @classmethod
+    def check_field_count(cls, document: object) -> object:
+        """Each unknown field costs an error object, and 1 MB of them would block the process."""
+        if isinstance(document, dict) and len(document) > MAX_FIELD_COUNT:
+            raise ValueError(f"must have at most {MAX_FIELD_COUNT} fields, got {len(document)}")
+        return document
 
 
 class ApiResponse(BaseModel):

@@ -85,3 +85,15 @@ def test_field_is_named_by_its_path():
     error = build_field_error(("orders", 0, "dose"), "Value error, must be positive")
 
     assert (error.field, error.message) == ("orders[0].dose", "must be positive")
+
+
+async def test_object_with_more_than_100_fields_gets_one_error(nurse_client):
+    response = await nurse_client.patch("/me", json=dict.fromkeys(range(101), 0))
+
+    assert response.json()["errors"] == [
+        {"field": "body", "message": "must have at most 100 fields, got 101"}
+    ]
+
+
+async def test_trailing_slash_is_not_redirected(nurse_client):
+    assert (await nurse_client.get("/patients/")).status_code == 404

@@ -7,13 +7,12 @@ from contextlib import asynccontextmanager
 from datetime import datetime
 from typing import ParamSpec
 
-import asyncpg
 import typer
 from pydantic import ValidationError
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from roundwell.database import create_engine, create_session_factory
-from roundwell.errors import ApiError
+from roundwell.errors import ApiError, DatabaseUnavailableError
 from roundwell.settings import DatabaseSettings
 
 Parameters = ParamSpec("Parameters")
@@ -48,11 +47,9 @@ async def open_session() -> AsyncIterator[AsyncSession]:
         raise CommandError("DATABASE_URL must be set to a postgresql:// address") from error
     try:
         async with create_session_factory(engine).begin() as session:
-            try:
-                await session.connection()
-            except (OSError, asyncpg.PostgresError) as error:
-                raise CommandError(f"can't connect to DATABASE_URL: {error}") from error
             yield session
+    except DatabaseUnavailableError as error:
+        raise CommandError(f"can't connect to DATABASE_URL: {error.__cause__}") from error
     finally:
         await engine.dispose()
 

@@ -10,6 +10,11 @@ from roundwell.deliveries import queue
 from roundwell.deliveries.models import Delivery, DeliveryTopic, SendStatus
 from roundwell.deliveries.sender import Sender, SendFailure
 from roundwell.deliveries.service import DeliveryListener
+from roundwell.errors import DatabaseUnavailableError
+
+# Together shorter than what an attempt leaves of its lease.
+RECORD_RETRY_COUNT = 30
+RECORD_RETRY_DELAY_SECONDS = 1
 
 logger = structlog.get_logger()
 
@@ -61,7 +66,7 @@ class Dispatcher:
         )
         try:
             failure = await self.sender.send_delivery(delivery)
-            await self.record_attempt(delivery, failure)
+            await self.record_attempt_with_retries(delivery, failure)
         except Exception:
             # The delivery is due again when its lease ends.
             log.exception("delivery_interrupted")
@@ -70,6 +75,17 @@ class Dispatcher:
             log.warning("delivery_failed", reason=failure.reason)
         else:
             log.info("delivery_sent")
+
+    async def record_attempt_with_retries(
+        self, delivery: Delivery, failure: SendFailure | None
+    ) -> None:
+        """Outlast a database restart, because a message without a result is sent again."""
+        for _ in range(RECORD_RETRY_COUNT):
+            try:
+                return await self.record_attempt(delivery, failure)
+            except DatabaseUnavailableError:
+                await asyncio.sleep(RECORD_RETRY_DELAY_SECONDS)
+        return await self.record_attempt(delivery, failure)
 
     async def record_attempt(self, delivery: Delivery, failure: SendFailure | None) -> None:
         now = self.clock()

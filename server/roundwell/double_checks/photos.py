@@ -2,6 +2,7 @@
 
 import asyncio
 import shutil
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
 from datetime import UTC, date, datetime, time, timedelta
 from pathlib import Path
@@ -24,6 +25,8 @@ from roundwell.patients.models import Patient
 
 MAX_PHOTO_BYTES = 5 * 1024 * 1024
 DATE_DIRECTORY_PATTERN = "[0-9][0-9][0-9][0-9]-[0-9][0-9]-[0-9][0-9]"
+# One image at a time, because the largest allowed takes several hundred MB to decode.
+IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=1)
 
 
 def get_photo_path(photo_directory: Path, photo: Photo) -> Path:
@@ -46,7 +49,9 @@ async def store_photo(
     if len(content) > MAX_PHOTO_BYTES:
         raise PayloadTooLargeError(f"file must be at most 5 MB ({MAX_PHOTO_BYTES} bytes)")
     try:
-        jpeg = await asyncio.to_thread(reencode_image, content)
+        jpeg = await asyncio.get_running_loop().run_in_executor(
+            IMAGE_EXECUTOR, reencode_image, content
+        )
     except ImageDecodeError as error:
         raise InvalidFieldError("file", str(error), code="invalid_image") from error
 
@@ -79,8 +84,12 @@ async def read_photo(
     photo = photos.first()
     if photo is None:
         raise NotFoundError(f"photo {photo_id} was not found")
-    async with aiofiles.open(get_photo_path(photo_directory, photo), "rb") as file:
-        content: bytes = await file.read()
+    try:
+        async with aiofiles.open(get_photo_path(photo_directory, photo), "rb") as file:
+            content: bytes = await file.read()
+    # A restored database can be older or newer than the photo directory.
+    except FileNotFoundError as error:
+        raise NotFoundError(f"the file of photo {photo_id} was not found") from error
     return content
 
 

@@ -6,8 +6,8 @@ from fastapi.responses import JSONResponse
 from roundwell.auth.dependencies import CurrentPharmacy
 from roundwell.clock import Now
 from roundwell.database import Database
-from roundwell.errors import ApiError
-from roundwell.feed_input import FeedBody, describe_request_body
+from roundwell.errors import ApiError, ErrorResponse
+from roundwell.feed_input import FeedBody, describe_content, describe_request_body
 from roundwell.feeds.fhir.errors import ElementError
 from roundwell.feeds.fhir_intake import preview_fhir_message, receive_fhir_message
 from roundwell.feeds.order_intake import receive_order_message
@@ -23,7 +23,13 @@ from roundwell.orders.input import OrderMessage
 FHIR_MEDIA_TYPE = "application/fhir+json"
 FHIR_ROUTE_OPTIONS: dict[str, Any] = {
     "openapi_extra": describe_request_body(FhirBody, FHIR_MEDIA_TYPE),
-    "responses": {422: {"model": OperationOutcome, "description": "The message was refused."}},
+    "responses": {
+        422: {
+            "description": "An OperationOutcome; plain JSON only for a body nested too deeply.",
+            "content": describe_content(OperationOutcome, FHIR_MEDIA_TYPE),
+            "model": ErrorResponse,
+        }
+    },
 }
 
 router = APIRouter(prefix="/feed", tags=["feeds"])

@@ -4,10 +4,11 @@ import asyncio
 
 from fastapi import WebSocket, WebSocketDisconnect, WebSocketException, status
 from pydantic import BaseModel, ValidationError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from roundwell.auth.dependencies import Actor, load_actor
 from roundwell.auth.tokens import TokenClaims, decode_session_token
-from roundwell.errors import UnauthenticatedError
+from roundwell.errors import DatabaseUnavailableError, UnauthenticatedError
 from roundwell.live.events import AccessChanged, LiveEvent, PatientChanged
 from roundwell.live.hub import LiveHub
 
@@ -45,7 +46,7 @@ class LiveConnection:
             pass
         except* (UnauthenticatedError, ValidationError):
             raise WebSocketException(SESSION_ENDED_CODE) from None
-        except* ConnectionError:
+        except* (ConnectionError, DatabaseUnavailableError, PoolTimeoutError):
             raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER) from None
 
     def receive_event(self, event: LiveEvent | None) -> None:

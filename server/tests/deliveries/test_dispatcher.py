@@ -3,8 +3,9 @@ from uuid import uuid4
 
 import httpx
 import pytest
-from sqlmodel import select
+from sqlmodel import select, text
 
+from roundwell.deliveries import dispatcher as dispatcher_module
 from roundwell.deliveries.models import Delivery, DeliveryTopic
 from roundwell.deliveries.queue import claim_deliveries
 from roundwell.deliveries.service import retry_deliveries_now
@@ -206,3 +207,21 @@ async def test_result_is_not_stored_when_its_listener_fails(
     await send_deliveries(listeners={DeliveryTopic.ANNOUNCEMENT: raise_error})
 
     assert [delivery.status for delivery in await list_rows(Delivery)] == ["queued"]
+
+
+async def test_message_is_not_sent_again_after_a_lost_database_connection(
+    enqueue_message, send_deliveries, send_messages, provider_endpoints, clock, monkeypatch
+):
+    monkeypatch.setattr(dispatcher_module, "RECORD_RETRY_DELAY_SECONDS", 0)
+    statements = iter(["SELECT pg_terminate_backend(pg_backend_pid())", "SELECT 1"])
+
+    async def lose_connection_once(session, **_arguments):
+        await session.exec(text(next(statements)))
+
+    await enqueue_message()
+    await send_deliveries(listeners={DeliveryTopic.ANNOUNCEMENT: lose_connection_once})
+    clock.advance(minutes=2)
+
+    await send_messages()
+
+    assert provider_endpoints["pharmacy"].call_count == 1

@@ -1,3 +1,4 @@
+import shutil
 from io import BytesIO
 
 import pytest
@@ -164,3 +165,9 @@ async def test_outsider_cannot_upload(outsider_client, high_risk_dose):
 
 async def test_outsider_cannot_download(outsider_client, photo_id):
     assert (await outsider_client.get(f"/photos/{photo_id}")).status_code == 404
+
+
+async def test_photo_whose_file_is_missing_is_not_found(checker_client, photo_id, settings):
+    shutil.rmtree(settings.photo_directory)
+
+    assert read_error(await checker_client.get(f"/photos/{photo_id}")) == (404, "not_found")

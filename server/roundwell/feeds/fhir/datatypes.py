@@ -78,7 +78,7 @@ class Extension(FhirModel):
 class OpenElement(FhirModel):
     """An element of which only the declared children matter, unless it is modified."""
 
-    extension: list[Extension] = Field(default_factory=list)
+    extension: list[Extension] = Field(default_factory=list, fail_fast=True)
     modifier_extension: list[object] = Field(default_factory=list)
 
     @field_validator("modifier_extension")
@@ -107,7 +107,7 @@ class Coding(OpenElement):
 
 
 class CodeableConcept(OpenElement):
-    coding: list[Coding] = Field(default_factory=list)
+    coding: list[Coding] = Field(default_factory=list, fail_fast=True)
     text: Text | None = None
 
     @property

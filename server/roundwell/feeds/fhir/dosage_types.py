@@ -68,7 +68,7 @@ class DoseAndRate(Element):
 class Dosage(Element):
     sequence: Annotated[int, LenientNumber] | None = None
     text: Text | None = None
-    additional_instruction: list[CodeableConcept] = Field(default_factory=list)
+    additional_instruction: list[CodeableConcept] = Field(default_factory=list, fail_fast=True)
     patient_instruction: Text | None = None
     timing: Timing = Field(default_factory=Timing)
     as_needed_boolean: FeedBoolean | None = None
@@ -76,7 +76,7 @@ class Dosage(Element):
     site: CodeableConcept | None = None
     route: CodeableConcept | None = None
     method: CodeableConcept | None = None
-    dose_and_rate: list[DoseAndRate] = Field(default_factory=list)
+    dose_and_rate: list[DoseAndRate] = Field(default_factory=list, fail_fast=True)
     max_dose_per_period: Ratio | None = None
     max_dose_per_administration: Quantity | None = None
     max_dose_per_lifetime: Quantity | None = None

@@ -62,7 +62,7 @@ class Bundle(Resource):
 class Identified(FhirModel):
     """Reads the identifiers of a resource that may be invalid in every other respect."""
 
-    identifier: list[Identifier] = Field(default_factory=list)
+    identifier: list[Identifier] = Field(default_factory=list, fail_fast=True)
 
 
 class RequestHeader(Resource, Identified):
@@ -88,7 +88,7 @@ class MedicationRequest(RequestHeader):
     medication_codeable_concept: CodeableConcept | None = None
     medication_reference: Reference | None = None
     authored_on: DateOrInstant | None = None
-    note: list[Annotation] = Field(default_factory=list)
+    note: list[Annotation] = Field(default_factory=list, fail_fast=True)
     dosage_instruction: Annotated[
         list[Dosage], Field(min_length=1, max_length=MAX_DOSAGES_PER_REQUEST)
     ]
@@ -111,11 +111,11 @@ class HumanName(OpenElement):
     use: Code | None = None
     text: Text | None = None
     family: Text | None = None
-    given: list[Text | None] = Field(default_factory=list)
+    given: list[Text | None] = Field(default_factory=list, fail_fast=True)
 
 
 class Patient(Resource):
-    name: list[HumanName] = Field(default_factory=list)
+    name: list[HumanName] = Field(default_factory=list, fail_fast=True)
     birth_date: FeedDate | None = None
 
 

@@ -1,0 +1,1 @@
+"""Fault runs against production processes on loopback: `npm run faults`."""

@@ -1,0 +1,44 @@
+"""Opens database connections and reports their loss as DatabaseUnavailableError."""
+
+import asyncpg
+from sqlalchemy import event
+from sqlalchemy.engine import ExceptionContext
+from sqlalchemy.exc import DisconnectionError
+from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlalchemy.pool import ConnectionPoolEntry
+
+from roundwell.errors import DatabaseUnavailableError
+
+CONNECT_TIMEOUT_SECONDS = 5
+# PostgreSQL's classes for a broken connection and for a session that the server ended.
+DISCONNECT_SQLSTATE_PREFIXES = ("08", "57P")
+
+
+async def open_connection(database_url: str) -> asyncpg.Connection:
+    try:
+        return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+    except (OSError, asyncpg.PostgresError) as error:
+        raise DatabaseUnavailableError(error) from error
+
+
+def discard_closed_connection(
+    _dbapi_connection: object, entry: ConnectionPoolEntry, _proxy: object
+) -> None:
+    """Unlike `pool_pre_ping`, this costs no round trip: asyncpg notices a closed socket itself."""
+    if entry.driver_connection is not None and entry.driver_connection.is_closed():
+        raise DisconnectionError
+
+
+def convert_disconnect(context: ExceptionContext) -> None:
+    error = context.original_exception
+    sqlstate = getattr(error, "sqlstate", None) or ""
+    if isinstance(error, OSError) or sqlstate.startswith(DISCONNECT_SQLSTATE_PREFIXES):
+        context.is_disconnect = True  # type: ignore[misc]  # Documented as writable.
+    # SQLAlchemy also counts a task's cancellation as a disconnect, and that must propagate.
+    if context.is_disconnect and isinstance(error, Exception):
+        raise DatabaseUnavailableError(error) from error
+
+
+def register_disconnect_handlers(engine: AsyncEngine) -> None:
+    event.listen(engine.sync_engine, "checkout", discard_closed_connection)
+    event.listen(engine.sync_engine, "handle_error", convert_disconnect)
