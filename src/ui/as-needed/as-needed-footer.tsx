@@ -3,9 +3,11 @@ import { useStore } from '@tanstack/react-form';
 import { AppText } from '@/ui/primitives/app-text';
 import { Button } from '@/ui/primitives/button';
 
-import type { AsNeededForm } from './use-as-needed-form';
+import type { AsNeededForm, SaveAsNeededEntry } from './use-as-needed-form';
 
-export function AsNeededFooter({ form, isHighRisk }: { form: AsNeededForm; isHighRisk: boolean }) {
+type Props = { form: AsNeededForm; isHighRisk: boolean; onSave: SaveAsNeededEntry };
+
+export function AsNeededFooter({ form, isHighRisk, onSave }: Props) {
   const isValid = useStore(form.store, (state) => state.isValid);
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
   return (
@@ -20,7 +22,7 @@ export function AsNeededFooter({ form, isHighRisk }: { form: AsNeededForm; isHig
         label={isHighRisk ? 'Continue to double check' : 'Given'}
         icon={isHighRisk ? 'checks' : 'check'}
         isLoading={isSubmitting}
-        onPress={() => form.handleSubmit()}
+        onPress={() => form.handleSubmit({ onSave })}
       />
     </>
   );

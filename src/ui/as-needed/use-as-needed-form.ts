@@ -12,15 +12,16 @@ export type AsNeededForm = ReturnType<typeof useAsNeededForm>;
 // The quantity has no default, so that nobody signs for one that they did not choose.
 const defaultValues: AsNeededValues = { reason: '', quantity: '' };
 
-export function useAsNeededForm(
-  order: AsNeededOrder,
-  onSubmit: (entry: AsNeededEntry) => Promise<void>,
-) {
+export type SaveAsNeededEntry = (entry: AsNeededEntry) => Promise<void>;
+
+/** Submit with `handleSubmit({ onSave })`. */
+export function useAsNeededForm(order: AsNeededOrder) {
   const schema = createAsNeededSchema(order);
   return useForm({
     defaultValues,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: schema },
-    onSubmit: ({ value }) => onSubmit(schema.parse(value)),
+    onSubmitMeta: {} as { onSave: SaveAsNeededEntry },
+    onSubmit: ({ value, meta }) => meta.onSave(schema.parse(value)),
   });
 }

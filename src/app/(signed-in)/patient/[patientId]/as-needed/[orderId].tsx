@@ -9,6 +9,7 @@ import { useMarkAnnouncementRead } from '@/hooks/use-mark-announcement-read';
 import { usePhoneCall } from '@/hooks/use-phone-call';
 import { useZonedNow } from '@/hooks/use-zoned-now';
 import { type AsNeededOrder, listAsNeededOrders } from '@/models/as-needed';
+import type { AsNeededEntry } from '@/models/as-needed-form';
 import type { PatientView } from '@/models/patient-view';
 import { RoutePatient } from '@/providers/route-patient';
 import { ImportantAnnouncements } from '@/ui/administration/important-announcements';
@@ -55,21 +56,23 @@ function AsNeededScreen({ patient, order }: { patient: PatientView; order: AsNee
   const { administrationId, summary, limitWarning, preparedDose, limitDialog, saveDose } =
     useAsNeededDose(patient, order);
   const getDoseRoute = (id: string) => `/patient/${patient.id}/administration/${id}`;
-  const form = useAsNeededForm(order, async (entry) => {
+  const form = useAsNeededForm(order);
+  const isDefaultValue = useStore(form.store, (state) => state.isDefaultValue);
+  const { dialog, allowLeaving } = useDiscardGuard(!isDefaultValue);
+
+  async function saveAndLeave(entry: AsNeededEntry) {
     if (!(await saveDose(entry))) return;
     allowLeaving();
     if (order.highRisk) router.replace(getDoseRoute(administrationId));
     else goBack();
-  });
-  const isDefaultValue = useStore(form.store, (state) => state.isDefaultValue);
-  const { dialog, allowLeaving } = useDiscardGuard(!isDefaultValue);
+  }
 
   return (
     <StackScreen
       title={TITLE}
       onBack={goBack}
       header={<PatientHeader patient={patient} />}
-      footer={<AsNeededFooter form={form} isHighRisk={order.highRisk} />}
+      footer={<AsNeededFooter form={form} isHighRisk={order.highRisk} onSave={saveAndLeave} />}
     >
       <ConnectionBanner {...useConnectionStatus()} />
       <OverviewBanners
