@@ -1,7 +1,7 @@
-"""The connection pool and the transaction of a request."""
+"""The connection pools and the transaction of a request."""
 
 from collections.abc import AsyncIterator
-from typing import Annotated
+from typing import Annotated, Any
 
 from fastapi import Depends, Request
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
@@ -15,7 +15,7 @@ POOL_TIMEOUT_SECONDS = 10
 SessionFactory = async_sessionmaker[AsyncSession]
 
 
-def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+def create_engine(settings: DatabaseSettings, **options: Any) -> AsyncEngine:
     # asyncpg parses the URL itself, because SQLAlchemy refuses libpq options such as sslmode.
     engine = create_async_engine(
         "postgresql+asyncpg://",
@@ -24,29 +24,27 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
+        **options,
     )
     register_disconnect_handlers(engine)
     return engine
+
+
+def create_read_engine(settings: DatabaseSettings) -> AsyncEngine:
+    """A pool without the round trips of BEGIN and COMMIT, for the most frequent reads.
+
+    They see the same as in a transaction, where each statement also takes its own snapshot.
+    """
+    return create_engine(settings, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True)
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
 
 
-def create_autocommit_session_factory(engine: AsyncEngine) -> SessionFactory:
-    return create_session_factory(engine.execution_options(isolation_level="AUTOCOMMIT"))
-
-
 async def open_transaction(request: Request) -> AsyncIterator[AsyncSession]:
-    """Commit when the route returns; roll back when it raises.
-
-    A GET writes at most one audit entry, so it omits the round trips of BEGIN and COMMIT. It reads
-    the same either way, because under READ COMMITTED each statement has its own snapshot.
-    """
-    state = request.app.state
-    session_factory: SessionFactory = (
-        state.autocommit_session_factory if request.method == "GET" else state.session_factory
-    )
+    """Commit when the route returns; roll back when it raises."""
+    session_factory: SessionFactory = request.app.state.session_factory
     async with session_factory.begin() as session:
         yield session
 

@@ -8,8 +8,8 @@ from fastapi import FastAPI
 from roundwell.auth.identity_provider import IdentityProvider
 from roundwell.clock import Clock, read_system_clock
 from roundwell.database import (
-    create_autocommit_session_factory,
     create_engine,
+    create_read_engine,
     create_session_factory,
 )
 from roundwell.errors import register_error_handler
@@ -22,11 +22,16 @@ from roundwell.routes import create_api
 from roundwell.settings import Settings
 
 
+async def dispose_engines(app: FastAPI) -> None:
+    await app.state.engine.dispose()
+    await app.state.read_engine.dispose()
+
+
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     async with app.state.live_hub.run_in_background():
         yield
-    await app.state.engine.dispose()
+    await dispose_engines(app)
 
 
 def create_app(settings: Settings, clock: Clock = read_system_clock) -> FastAPI:
@@ -35,7 +40,7 @@ def create_app(settings: Settings, clock: Clock = read_system_clock) -> FastAPI:
     app.state.clock = clock
     app.state.engine = create_engine(settings)
     app.state.session_factory = create_session_factory(app.state.engine)
-    app.state.autocommit_session_factory = create_autocommit_session_factory(app.state.engine)
+    app.state.read_engine = create_read_engine(settings)
     app.state.identity_provider = IdentityProvider(settings)
     app.state.live_hub = LiveHub(settings.database_url)
     register_error_handler(app)

@@ -6,13 +6,15 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import ColumnElement, Executable
+from sqlalchemy import ColumnElement, CursorResult, Executable
+from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import class_mapper
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from roundwell.tables import Table
 
 ColumnValues = dict[str, Any]
+Executor = AsyncSession | AsyncConnection
 Item = TypeVar("Item")
 
 
@@ -21,12 +23,18 @@ def list_columns(table: type[Table], schema: type[BaseModel]) -> list[ColumnElem
     return [column for column in class_mapper(table).columns if column.name in schema.model_fields]
 
 
+async def execute_statement(
+    executor: Executor, statement: Executable, params: Mapping[str, Any] | None = None
+) -> CursorResult[Any]:
+    """A session runs `statement` on its connection, which does not flush pending entities."""
+    connection = await executor.connection() if isinstance(executor, AsyncSession) else executor
+    return await connection.execute(statement, params)
+
+
 async def fetch_rows(
-    session: AsyncSession, statement: Executable, params: Mapping[str, Any] | None = None
+    executor: Executor, statement: Executable, params: Mapping[str, Any] | None = None
 ) -> list[ColumnValues]:
-    """Run `statement` on the session's connection, which does not flush pending entities."""
-    connection = await session.connection()
-    result = await connection.execute(statement, params)
+    result = await execute_statement(executor, statement, params)
     names = list(result.keys())
     return [dict(zip(names, row, strict=True)) for row in result.all()]
 

@@ -5,7 +5,7 @@ import shutil
 import pytest
 from sqlmodel import select
 
-from roundwell.main import create_app
+from roundwell.main import create_app, dispose_engines
 from roundwell.settings import Settings
 from tests.support.clients import create_client
 from tests.support.clock import START_TIME, FixedClock
@@ -17,6 +17,7 @@ pytest_plugins = [
     "tests.support.rounds",
     "tests.support.patients",
     "tests.support.servers",
+    "tests.support.statements",
 ]
 
 
@@ -44,7 +45,7 @@ def shared_clock():
 async def shared_app(settings, shared_clock):
     app = create_app(settings, shared_clock)
     yield app
-    await app.state.engine.dispose()
+    await dispose_engines(app)
 
 
 @pytest.fixture
@@ -71,7 +72,7 @@ async def create_configured_app(app, clock):
 
     yield create
     for configured_app in apps:
-        await configured_app.state.engine.dispose()
+        await dispose_engines(configured_app)
 
 
 @pytest.fixture

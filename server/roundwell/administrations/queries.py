@@ -12,10 +12,11 @@ from roundwell.administrations.models import Administration, AdministrationEvent
 from roundwell.administrations.responses import ADMINISTRATIONS, fetch_administrations
 from roundwell.administrations.schemas import AdministrationResponse, EventResponse
 from roundwell.auth.dependencies import Actor
+from roundwell.bodies import Body, BodyQuery
 from roundwell.errors import InvalidFieldError, NotFoundError
 from roundwell.patients.models import Patient
-from roundwell.patients.service import IS_TEAM_PATIENT, get_team_patient
-from roundwell.rows import fetch_rows
+from roundwell.patients.service import IS_TEAM_PATIENT, SELECT_TEAM_PATIENT
+from roundwell.rows import Executor, fetch_rows
 
 MAX_RANGE_DAYS = 93
 
@@ -27,6 +28,8 @@ SELECT_BY_DATES = TEAM_ADMINISTRATIONS.where(
     col(Administration.patient_id) == bindparam("patient_id"),
     col(Administration.scheduled_date).between(bindparam("from_date"), bindparam("to_date")),
 )
+BY_ID_QUERY = BodyQuery(AdministrationResponse, SELECT_BY_ID)
+BY_DATES_QUERY = BodyQuery(AdministrationResponse, SELECT_BY_DATES)
 SELECT_EVENTS = EVENTS.where(
     col(AdministrationEvent.administration_id) == bindparam("administration_id")
 )
@@ -43,14 +46,14 @@ def check_date_range(from_date: date, to_date: date) -> None:
 
 
 async def list_administrations(
-    session: AsyncSession,
+    executor: Executor,
     *,
     actor: Actor,
     patient_id: UUID,
     from_date: date | None,
     to_date: date | None,
     now: datetime,
-) -> list[AdministrationResponse]:
+) -> list[Body]:
     """Both local dates are inclusive and default to today."""
     today = now.astimezone(actor.time_zone).date()
     from_date, to_date = from_date or today, to_date or today
@@ -61,10 +64,10 @@ async def list_administrations(
         "from_date": from_date,
         "to_date": to_date,
     }
-    administrations = await fetch_administrations(session, SELECT_BY_DATES, params, now)
-    if not administrations:
-        # Tells another team's patient from an empty day without a second query on other days.
-        await get_team_patient(session, actor=actor, patient_id=patient_id)
+    administrations = await fetch_administrations(executor, BY_DATES_QUERY, params, now)
+    # Tells another team's patient from an empty day without a second query on other days.
+    if not administrations and not await fetch_rows(executor, SELECT_TEAM_PATIENT, params):
+        raise NotFoundError(f"patient {patient_id} was not found")
     return administrations
 
 
@@ -72,10 +75,10 @@ async def get_team_administration(
     session: AsyncSession, *, actor: Actor, administration_id: UUID, now: datetime
 ) -> AdministrationResponse:
     params = {"team_ids": actor.team_ids, "administration_id": administration_id}
-    administrations = await fetch_administrations(session, SELECT_BY_ID, params, now)
+    administrations = await fetch_administrations(session, BY_ID_QUERY, params, now)
     if not administrations:
         raise NotFoundError(f"administration {administration_id} was not found")
-    return administrations[0]
+    return AdministrationResponse.model_validate(administrations[0])
 
 
 async def list_events(

@@ -2,20 +2,25 @@
 
 from collections.abc import Mapping, Sequence
 from datetime import datetime
+from types import SimpleNamespace
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Executable, Uuid, any_, bindparam, select
 from sqlmodel import col
-from sqlmodel.ext.asyncio.session import AsyncSession
 
 from roundwell.administrations.checks import CHECKS, build_check_response
 from roundwell.administrations.events import REPORTS
 from roundwell.administrations.models import Administration, AdministrationEvent, DoubleCheck
-from roundwell.administrations.schemas import AdministrationResponse, ReportResponse
+from roundwell.administrations.schemas import (
+    AdministrationResponse,
+    DoubleCheckResponse,
+    ReportResponse,
+)
 from roundwell.administrations.status import EARLY_WINDOW, derive_status
+from roundwell.bodies import Body, BodyQuery
 from roundwell.organisations.models import User
-from roundwell.rows import ColumnValues, fetch_rows, group_rows, list_columns
+from roundwell.rows import ColumnValues, Executor, fetch_rows, group_rows, list_columns
 
 ADMINISTRATIONS = (
     select(
@@ -33,47 +38,63 @@ SELECT_REPORTS = REPORTS.where(col(AdministrationEvent.administration_id) == ANY
 
 
 async def fetch_related_rows(
-    session: AsyncSession, statement: Executable, administration_ids: list[UUID]
+    executor: Executor, statement: Executable, administration_ids: list[UUID]
 ) -> list[ColumnValues]:
     if not administration_ids:
         return []
-    return await fetch_rows(session, statement, {"administration_ids": administration_ids})
+    return await fetch_rows(executor, statement, {"administration_ids": administration_ids})
+
+
+async def fetch_checks(
+    executor: Executor, administration_ids: list[UUID], now: datetime
+) -> dict[UUID, list[DoubleCheckResponse]]:
+    rows = await fetch_related_rows(executor, SELECT_CHECKS, administration_ids)
+    return group_rows(rows, "administration_id", lambda row: build_check_response(row, now))
+
+
+async def fetch_reports(
+    executor: Executor, administration_ids: list[UUID]
+) -> dict[UUID, list[ReportResponse]]:
+    rows = await fetch_related_rows(executor, SELECT_REPORTS, administration_ids)
+    return group_rows(rows, "administration_id", ReportResponse.model_validate)
 
 
 async def attach_checks_and_reports(
-    session: AsyncSession, rows: Sequence[ColumnValues], now: datetime
+    executor: Executor, rows: Sequence[ColumnValues], now: datetime
 ) -> None:
-    """Takes one query for each of the two, and none if no row can have any."""
-    high_risk_ids = [row["id"] for row in rows if row["high_risk"]]
-    reported_ids = [row["id"] for row in rows if row["has_reports"]]
-    check_rows = await fetch_related_rows(session, SELECT_CHECKS, high_risk_ids)
-    report_rows = await fetch_related_rows(session, SELECT_REPORTS, reported_ids)
-    checks = group_rows(check_rows, "administration_id", lambda row: build_check_response(row, now))
-    reports = group_rows(report_rows, "administration_id", ReportResponse.model_validate)
+    checks = await fetch_checks(executor, [row["id"] for row in rows if row["high_risk"]], now)
+    reports = await fetch_reports(executor, [row["id"] for row in rows if row["has_reports"]])
     for row in rows:
         row["double_checks"] = checks.get(row["id"], [])
         row["reports"] = reports.get(row["id"], [])
 
 
-def derive_fields(row: ColumnValues, now: datetime) -> ColumnValues:
-    """Return the fields of the response as they read at `now`."""
-    status = derive_status(
-        row["status"],
-        due_at=row["due_at"],
-        missed_after=row["missed_after"],
-        is_as_needed=row["is_as_needed"],
+def derive_fields(administration: Body, now: datetime) -> Body:
+    """Set the fields that follow from the stored ones, as they read at `now`."""
+    administration.early_before = administration.due_at - EARLY_WINDOW
+    administration.status = derive_status(
+        administration.status,
+        due_at=administration.due_at,
+        missed_after=administration.missed_after,
+        is_as_needed=administration.is_as_needed,
         now=now,
     )
-    return row | {"status": status, "early_before": row["due_at"] - EARLY_WINDOW}
+    return administration
 
 
 def build_response(row: ColumnValues, now: datetime) -> AdministrationResponse:
-    return AdministrationResponse.model_validate(derive_fields(row, now))
+    return AdministrationResponse.model_validate(derive_fields(SimpleNamespace(**row), now))
 
 
 async def fetch_administrations(
-    session: AsyncSession, statement: Executable, params: Mapping[str, Any], now: datetime
-) -> list[AdministrationResponse]:
-    rows = await fetch_rows(session, statement, params)
-    await attach_checks_and_reports(session, rows, now)
-    return [build_response(row, now) for row in rows]
+    executor: Executor, query: BodyQuery, params: Mapping[str, Any], now: datetime
+) -> list[Body]:
+    """Checks and reports take one further query each, and none if no row can have any."""
+    rows = await query.fetch_rows(executor, params)
+    bodies = [derive_fields(query.build_body(row), now) for row in rows]
+    checks = await fetch_checks(executor, [body.id for body in bodies if body.high_risk], now)
+    reports = await fetch_reports(executor, [row.id for row in rows if row.has_reports])
+    for body in bodies:
+        body.double_checks = checks.get(body.id, [])
+        body.reports = reports.get(body.id, [])
+    return bodies

@@ -17,7 +17,8 @@ from roundwell.administrations.schemas import (
     EventResponse,
 )
 from roundwell.administrations.writes import WriteResult
-from roundwell.auth.dependencies import CurrentUser
+from roundwell.auth.dependencies import CurrentReader, CurrentUser
+from roundwell.bodies import encode_response
 from roundwell.clock import Now
 from roundwell.database import Database
 from roundwell.errors import ConflictError
@@ -29,19 +30,23 @@ def convert_to_response(result: WriteResult) -> AdministrationReceipt | Response
     return result.to_response() if isinstance(result, ConflictError) else result
 
 
-@router.get("/patients/{patient_id}/administrations")
+@router.get("/patients/{patient_id}/administrations", response_model=list[AdministrationResponse])
 async def list_administrations(
     patient_id: UUID,
-    actor: CurrentUser,
-    session: Database,
-    now: Now,
+    reader: CurrentReader,
     from_date: Annotated[date | None, Query(alias="from")] = None,
     to_date: Annotated[date | None, Query(alias="to")] = None,
-) -> list[AdministrationResponse]:
+) -> Response:
     """`from` and `to` are inclusive local dates, today by default, at most 93 days in all."""
-    return await queries.list_administrations(
-        session, actor=actor, patient_id=patient_id, from_date=from_date, to_date=to_date, now=now
+    administrations = await queries.list_administrations(
+        reader.connection,
+        actor=reader.actor,
+        patient_id=patient_id,
+        from_date=from_date,
+        to_date=to_date,
+        now=reader.now,
     )
+    return encode_response(administrations)
 
 
 @router.get("/administrations/{administration_id}")

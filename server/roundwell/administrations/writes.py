@@ -2,9 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from functools import cache
+from types import SimpleNamespace
 from uuid import UUID
 
-from sqlalchemy import Update, bindparam, exists, or_, select
+from sqlalchemy import Insert, Update, bindparam, exists, or_, select
 from sqlmodel import col, insert, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -22,7 +24,7 @@ from roundwell.errors import ConflictError, NotFoundError
 from roundwell.orders.models import MedicationOrder
 from roundwell.patients.models import Patient, PatientLink
 from roundwell.patients.service import ANY_TEAM_ID, INCREMENT_REVISION, IS_TEAM_PATIENT
-from roundwell.rows import ColumnValues, fetch_rows
+from roundwell.rows import ColumnValues, execute_statement, fetch_rows
 
 # A refusal that stored a report is returned instead of raised, so that the report commits.
 WriteResult = AdministrationReceipt | ConflictError
@@ -46,8 +48,10 @@ SELECT_LOCKED_ROW = ADMINISTRATIONS.add_columns(
     col(Administration.is_dose_phoned),
     exists().where(col(AdministrationEvent.id) == bindparam("request_id")).label("is_replay"),
 ).where(col(Administration.id) == bindparam("administration_id"))
-UPDATE_ROW = update(Administration).where(col(Administration.id) == bindparam("administration_id"))
-INSERT_EVENT = insert(AdministrationEvent)
+SELECT_LATER_EVENTS = select(col(AdministrationEvent.id)).where(
+    col(AdministrationEvent.administration_id) == bindparam("administration_id"),
+    col(AdministrationEvent.sequence_number) > bindparam("after"),
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -111,29 +115,40 @@ async def reload_row(session: AsyncSession, write: Write) -> None:
     write.row.update(row)
 
 
+@cache
+def build_event_statement(row_columns: tuple[str, ...], event_columns: tuple[str, ...]) -> Insert:
+    """One round trip for both tables. The parameters are `row_<column>` and `event_<column>`."""
+    insert_event = insert(AdministrationEvent).values(
+        {column: bindparam(f"event_{column}") for column in event_columns}
+    )
+    if not row_columns:
+        return insert_event
+    update_row = (
+        update(Administration)
+        .where(col(Administration.id) == bindparam("event_administration_id"))
+        .values({column: bindparam(f"row_{column}") for column in row_columns})
+    )
+    return insert_event.add_cte(update_row.cte())
+
+
 async def record_event(
     session: AsyncSession, write: Write, *, changes: ColumnValues, event: ColumnValues
 ) -> None:
     """Update the row and append the event that explains it."""
-    connection = await session.connection()
-    administration_id = write.row["id"]
-    if changes:
-        await connection.execute(UPDATE_ROW, changes | {"administration_id": administration_id})
-        write.row.update(changes)
+    write.row.update(changes)
     if "acted_by" in changes:
         write.row["acted_by_name"] = write.actor.name if changes["acted_by"] else None
-    await connection.execute(
-        INSERT_EVENT,
-        event
-        | {
-            "id": write.request_id,
-            "administration_id": administration_id,
-            "user_id": write.actor.id,
-            "recorded_at": write.now,
-            "status": write.row["status"],
-            "version": write.row["version"],
-        },
-    )
+    event = event | {
+        "id": write.request_id,
+        "administration_id": write.row["id"],
+        "user_id": write.actor.id,
+        "recorded_at": write.now,
+        "status": write.row["status"],
+        "version": write.row["version"],
+    }
+    params = {f"row_{column}": value for column, value in changes.items()}
+    params |= {f"event_{column}": value for column, value in event.items()}
+    await execute_statement(session, build_event_statement(tuple(changes), tuple(event)), params)
 
 
 async def build_receipt(
@@ -141,7 +156,8 @@ async def build_receipt(
 ) -> AdministrationReceipt:
     await attach_checks_and_reports(session, [write.row], write.now)
     receipt = {"patient_revision": write.lock.revision, "event_version": event_version}
-    return AdministrationReceipt.model_validate(derive_fields(write.row, write.now) | receipt)
+    fields = derive_fields(SimpleNamespace(**write.row, **receipt), write.now)
+    return AdministrationReceipt.model_validate(fields)
 
 
 def build_conflict(write: Write, refusal: Refusal) -> ConflictError:
@@ -153,6 +169,16 @@ def build_reused_id_error(request_id: UUID) -> ConflictError:
     return ConflictError("id_already_used", f"id {request_id} belongs to another request")
 
 
+async def has_changed_since(
+    session: AsyncSession, write: Write, event: AdministrationEvent
+) -> bool:
+    if write.row["version"] != event.version:
+        return True
+    # A report or an effect leaves the version as it is.
+    params = {"administration_id": event.administration_id, "after": event.sequence_number}
+    return bool(await fetch_rows(session, SELECT_LATER_EVENTS, params))
+
+
 async def replay_write(session: AsyncSession, write: Write) -> AdministrationReceipt:
     """Give the answer that the first request with this id received."""
     event = await session.get(AdministrationEvent, write.request_id)
@@ -161,4 +187,7 @@ async def replay_write(session: AsyncSession, write: Write) -> AdministrationRec
         raise build_reused_id_error(write.request_id)
     if event.refusal_code is not None:
         raise build_conflict(write, Refusal(event.refusal_code))
+    # The receipt is the row as it is now, and a former team must not see what happened later.
+    if not write.is_team_patient and await has_changed_since(session, write, event):
+        raise build_conflict(write, Refusal.PATIENT_UNLINKED)
     return await build_receipt(session, write, event_version=event.version)

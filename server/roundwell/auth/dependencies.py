@@ -1,6 +1,8 @@
 """Who is calling: a signed-in user, a pharmacy or an anticoagulation service."""
 
+from collections.abc import AsyncIterator
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -8,8 +10,8 @@ from zoneinfo import ZoneInfo
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import col
-from sqlmodel.ext.asyncio.session import AsyncSession
 
 from roundwell.auth.feed_keys import hash_feed_key
 from roundwell.auth.models import SignInSession
@@ -24,6 +26,7 @@ from roundwell.organisations.models import (
     TeamMembership,
     User,
 )
+from roundwell.rows import Executor, execute_statement
 
 
 @dataclass(frozen=True, slots=True)
@@ -35,6 +38,13 @@ class Actor:
     team_ids: list[UUID]
     is_coordinator: bool
     session_id: UUID
+
+
+@dataclass(frozen=True, slots=True)
+class Reader:
+    actor: Actor
+    connection: AsyncConnection
+    now: datetime
 
 
 @dataclass(frozen=True, slots=True)
@@ -92,9 +102,8 @@ def get_bearer_token(credentials: HTTPAuthorizationCredentials | None) -> str:
     return credentials.credentials
 
 
-async def load_actor(session: AsyncSession, *, session_id: UUID) -> Actor:
-    connection = await session.connection()
-    row = (await connection.execute(ACTOR_QUERY, {"session_id": session_id})).first()
+async def load_actor(executor: Executor, *, session_id: UUID) -> Actor:
+    row = (await execute_statement(executor, ACTOR_QUERY, {"session_id": session_id})).first()
     if row is None:
         raise UnauthenticatedError("the sign-in session has ended")
     user_id, name, organisation_id, time_zone, team_ids, is_coordinator = row
@@ -103,18 +112,34 @@ async def load_actor(session: AsyncSession, *, session_id: UUID) -> Actor:
     )
 
 
-async def authenticate_user(
-    request: Request, credentials: SessionCredentials, session: Database
-) -> Actor:
+def read_session_id(request: Request, credentials: HTTPAuthorizationCredentials | None) -> UUID:
     # Reads the state directly, because each further dependency slows down every request.
     state = request.app.state
     claims = decode_session_token(
         get_bearer_token(credentials), secret=state.settings.session_secret, now=state.clock()
     )
-    return await load_actor(session, session_id=claims.session_id)
+    return claims.session_id
+
+
+async def authenticate_user(
+    request: Request, credentials: SessionCredentials, session: Database
+) -> Actor:
+    return await load_actor(session, session_id=read_session_id(request, credentials))
 
 
 CurrentUser = Annotated[Actor, Depends(authenticate_user)]
+
+
+async def open_reader(request: Request, credentials: SessionCredentials) -> AsyncIterator[Reader]:
+    session_id = read_session_id(request, credentials)
+    state = request.app.state
+    async with state.read_engine.connect() as connection:
+        yield Reader(await load_actor(connection, session_id=session_id), connection, state.clock())
+
+
+# Replaces CurrentUser, Database and Now on the most frequent reads, to which an ORM session and its
+# transaction would add half again. The function scope frees the connection before the response.
+CurrentReader = Annotated[Reader, Depends(open_reader, scope="function")]
 
 
 async def require_coordinator(actor: CurrentUser) -> Actor:
@@ -132,8 +157,7 @@ class FeedAuthentication:
 
     async def __call__(self, credentials: FeedCredentials, session: Database) -> FeedProvider:
         key_hash = hash_feed_key(get_bearer_token(credentials))
-        connection = await session.connection()
-        row = (await connection.execute(PROVIDER_QUERY, {"key_hash": key_hash})).first()
+        row = (await execute_statement(session, PROVIDER_QUERY, {"key_hash": key_hash})).first()
         if row is None:
             raise UnauthenticatedError("the feed key is unknown or revoked")
         if row.kind != self.kind:

@@ -8,11 +8,12 @@ from sqlalchemy import bindparam, or_, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from roundwell.bodies import Body, BodyQuery
 from roundwell.orders.models import MedicationOrder, OrderStatus
 from roundwell.orders.schemas import OrderResponse
 from roundwell.organisations.models import Provider
 from roundwell.patients.service import ANY_PATIENT_ID
-from roundwell.rows import fetch_rows, group_rows, list_columns
+from roundwell.rows import list_columns
 
 # An order stays active through its whole last day. Takes the parameter `today`.
 IS_ACTIVE = (col(MedicationOrder.status) == OrderStatus.ACTIVE) & or_(
@@ -28,12 +29,11 @@ SELECT_ACTIVE_ORDERS = (
     .where(col(MedicationOrder.patient_id) == ANY_PATIENT_ID, IS_ACTIVE)
     .order_by(col(MedicationOrder.drug), col(MedicationOrder.start_date), col(MedicationOrder.id))
 )
+ACTIVE_ORDERS_QUERY = BodyQuery(OrderResponse, SELECT_ACTIVE_ORDERS)
 
 
 async def list_active_orders_by_patient(
     session: AsyncSession, *, patient_ids: Sequence[UUID], today: date
-) -> dict[UUID, list[OrderResponse]]:
-    rows = await fetch_rows(
-        session, SELECT_ACTIVE_ORDERS, {"patient_ids": patient_ids, "today": today}
-    )
-    return group_rows(rows, "patient_id", OrderResponse.model_validate)
+) -> dict[UUID, list[Body]]:
+    params = {"patient_ids": patient_ids, "today": today}
+    return await ACTIVE_ORDERS_QUERY.fetch_bodies_by_patient(session, params)

@@ -9,16 +9,18 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from roundwell.auth.dependencies import Actor
+from roundwell.bodies import Body, BodyQuery
 from roundwell.patients.models import Absence, Patient
 from roundwell.patients.schemas import AbsenceResponse, PatientResponse
 from roundwell.patients.service import ANY_PATIENT_ID, IS_TEAM_PATIENT
-from roundwell.rows import fetch_rows, group_rows, list_columns
+from roundwell.rows import Executor, fetch_rows, group_rows, list_columns
 
 SELECT_TEAM_PATIENTS = (
     select(*list_columns(Patient, PatientResponse))
     .where(IS_TEAM_PATIENT)
     .order_by(col(Patient.name), col(Patient.id))
 )
+TEAM_PATIENTS_QUERY = BodyQuery(PatientResponse, SELECT_TEAM_PATIENTS)
 SELECT_ABSENCES = (
     select(col(Absence.patient_id), *list_columns(Absence, AbsenceResponse))
     .where(
@@ -31,9 +33,8 @@ SELECT_ABSENCES = (
 )
 
 
-async def list_team_patients(session: AsyncSession, *, actor: Actor) -> list[PatientResponse]:
-    rows = await fetch_rows(session, SELECT_TEAM_PATIENTS, {"team_ids": actor.team_ids})
-    return [PatientResponse.model_validate(row) for row in rows]
+async def list_team_patients(executor: Executor, *, actor: Actor) -> list[Body]:
+    return await TEAM_PATIENTS_QUERY.fetch_bodies(executor, {"team_ids": actor.team_ids})
 
 
 async def list_absences_by_patient(

@@ -11,16 +11,16 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from roundwell.administrations.events import EVENTS
 from roundwell.administrations.expected_values import PatientState
+from roundwell.administrations.generation import load_patient_states
 from roundwell.administrations.models import Administration, AdministrationEvent
 from roundwell.administrations.queries import list_administrations
 from roundwell.administrations.schemas import AdministrationResponse, EventResponse
-from roundwell.anticoagulation.advice import get_current_advice
 from roundwell.anticoagulation.models import InrMeasurement
 from roundwell.auth.dependencies import Actor
 from roundwell.orders.models import MedicationOrder
 from roundwell.orders.schedule import convert_to_instant
 from roundwell.organisations.models import Organisation, Provider, Team, User
-from roundwell.patients.models import Absence, Patient
+from roundwell.patients.models import Patient
 from roundwell.patients.service import get_team_patient
 from roundwell.rows import fetch_rows, group_rows
 
@@ -50,7 +50,13 @@ async def load_chart_records(
     days = [month.replace(day=day) for day in range(1, day_count + 1)]
     organisation = await session.get_one(Organisation, actor.organisation_id)
     team = await session.get_one(Team, patient.team_id)
-    state = await load_patient_state(session, actor=actor, patient=patient, now=now)
+    states = await load_patient_states(
+        session, patients=[patient], time_zone=actor.time_zone, now=now
+    )
+    state = states[patient_id]
+    bodies = await list_administrations(
+        session, actor=actor, patient_id=patient_id, from_date=month, to_date=days[-1], now=now
+    )
     return ChartRecords(
         days=days,
         patient=patient,
@@ -59,9 +65,7 @@ async def load_chart_records(
         team_name=team.name,
         exported_by=actor.name,
         orders=await list_orders(session, patient_id=patient_id),
-        administrations=await list_administrations(
-            session, actor=actor, patient_id=patient_id, from_date=month, to_date=days[-1], now=now
-        ),
+        administrations=[AdministrationResponse.model_validate(body) for body in bodies],
         events=await list_events_by_administration(session, patient_id=patient_id, days=days),
         measurements=await list_measurements(
             session,
@@ -70,20 +74,6 @@ async def load_chart_records(
             end=convert_to_instant(days[-1], time.max, actor.time_zone),
         ),
         has_inr_after_advice=await has_inr_after_advice(session, state=state),
-    )
-
-
-async def load_patient_state(
-    session: AsyncSession, *, actor: Actor, patient: Patient, now: datetime
-) -> PatientState:
-    absences = await session.exec(select(Absence).where(Absence.patient_id == patient.id))
-    return PatientState(
-        now=now,
-        time_zone=actor.time_zone,
-        is_linked=True,
-        generated_through=patient.generated_through,
-        advice=await get_current_advice(session, patient_id=patient.id),
-        absences=absences.all(),
     )
 
 

@@ -22,6 +22,7 @@ from roundwell.administrations.responses import ADMINISTRATIONS, fetch_administr
 from roundwell.administrations.schemas import AdministrationResponse
 from roundwell.attention.models import Acknowledgement, AttentionKind
 from roundwell.auth.dependencies import Actor
+from roundwell.bodies import Body, BodyQuery
 from roundwell.orders.schedule import ONE_DAY
 from roundwell.patients.service import ANY_PATIENT_ID
 
@@ -80,11 +81,12 @@ SNAPSHOT_IDS = union_all(RECENT_IDS, MISSED_IDS, FLAGGED_IDS, REPORTED_IDS, CHEC
 SELECT_SNAPSHOT_ROWS = ADMINISTRATIONS.where(
     col(Administration.id) == any_(func.array(select(SNAPSHOT_IDS.c.id).scalar_subquery()))
 )
+SNAPSHOT_ROWS_QUERY = BodyQuery(AdministrationResponse, SELECT_SNAPSHOT_ROWS)
 
 
 async def list_administrations_by_patient(
     session: AsyncSession, *, actor: Actor, patient_ids: Sequence[UUID], now: datetime
-) -> dict[UUID, list[AdministrationResponse]]:
+) -> dict[UUID, list[Body]]:
     window_start = now - RECENT_PERIOD
     params: dict[str, Any] = {
         "patient_ids": patient_ids,
@@ -93,7 +95,7 @@ async def list_administrations_by_patient(
         "first_date": window_start.astimezone(actor.time_zone).date() - ONE_DAY,
         "user_id": actor.id,
     }
-    by_patient: dict[UUID, list[AdministrationResponse]] = {key: [] for key in patient_ids}
-    for administration in await fetch_administrations(session, SELECT_SNAPSHOT_ROWS, params, now):
+    by_patient: dict[UUID, list[Body]] = {key: [] for key in patient_ids}
+    for administration in await fetch_administrations(session, SNAPSHOT_ROWS_QUERY, params, now):
         by_patient[administration.patient_id].append(administration)
     return by_patient

@@ -11,10 +11,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from roundwell.administrations.events import IS_REPORT
 from roundwell.administrations.models import IS_GIVEN, Administration, AdministrationEvent
 from roundwell.administrations.schemas import LastGiven
+from roundwell.bodies import Body, BodyQuery
 from roundwell.orders.models import MedicationOrder
 from roundwell.organisations.models import User
 from roundwell.patients.service import ANY_PATIENT_ID
-from roundwell.rows import fetch_rows, group_rows
 from roundwell.snapshots.administrations import RECENT_PERIOD
 
 ROW_COLUMNS = (
@@ -55,11 +55,11 @@ SELECT_LAST_GIVEN = (
     .distinct(DOSES.c.order_id)
     .order_by(DOSES.c.order_id, DOSES.c.acted_at.desc())
 )
+LAST_GIVEN_QUERY = BodyQuery(LastGiven, SELECT_LAST_GIVEN)
 
 
 async def list_last_given_by_patient(
     session: AsyncSession, *, patient_ids: Sequence[UUID], now: datetime
-) -> dict[UUID, list[LastGiven]]:
+) -> dict[UUID, list[Body]]:
     params = {"patient_ids": patient_ids, "window_start": now - RECENT_PERIOD}
-    rows = await fetch_rows(session, SELECT_LAST_GIVEN, params)
-    return group_rows(rows, "patient_id", LastGiven.model_validate)
+    return await LAST_GIVEN_QUERY.fetch_bodies_by_patient(session, params)

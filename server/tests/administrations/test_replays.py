@@ -1,6 +1,12 @@
 import asyncio
 
-from tests.support.rounds import build_order, list_administrations, list_events, read_error
+from tests.support.rounds import (
+    CARE_NUMBER,
+    build_order,
+    list_administrations,
+    list_events,
+    read_error,
+)
 
 REQUEST_ID = "7b0c1f0e-5d0a-4c56-9a52-0d1f4c6e8a11"
 
@@ -83,3 +89,35 @@ async def test_id_used_for_another_dose_is_refused(
     response = await post_action(second, id=REQUEST_ID)
 
     assert read_error(response) == (409, "id_already_used")
+
+
+async def test_replay_shows_a_former_team_no_later_entry(
+    due_administration,
+    record_action,
+    post_action,
+    coordinator_client,
+    other_team_client,
+    other_team,
+):
+    given = await record_action(due_administration, id=REQUEST_ID)
+    await coordinator_client.post(f"/patients/{given['patientId']}/unlink")
+    link = {"careNumber": CARE_NUMBER, "teamId": str(other_team.id)}
+    await other_team_client.post("/patients/link", json=link)
+    await post_action(given, client=other_team_client, note="Written by the new team")
+
+    response = await post_action(due_administration, id=REQUEST_ID)
+
+    assert read_error(response) == (409, "patient_unlinked")
+    assert "current" not in response.json()
+
+
+async def test_replay_shows_a_former_team_no_later_order_change(
+    due_administration, record_action, post_action, coordinator_client, send_orders
+):
+    await record_action(due_administration, "postpone", postponeMinutes=30, id=REQUEST_ID)
+    await send_orders(build_order(dose=2))
+    await coordinator_client.post(f"/patients/{due_administration['patientId']}/unlink")
+
+    response = await post_action(due_administration, "postpone", postponeMinutes=30, id=REQUEST_ID)
+
+    assert read_error(response) == (409, "patient_unlinked")
