@@ -27,7 +27,14 @@ const releaseZone = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['**/.expo', '**/dist', '.artifacts', 'coverage', 'server', '**/*.generated.ts']),
+  globalIgnores([
+    '**/.expo',
+    '**/dist',
+    '.artifacts',
+    'coverage',
+    'server/.venv',
+    '**/*.generated.ts',
+  ]),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },

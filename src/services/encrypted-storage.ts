@@ -9,7 +9,7 @@ export type StorageServices = Pick<Services, 'secureStorage' | 'bulkStorage'>;
 
 export type EncryptedStorage = {
   listNames(): Promise<string[]>;
-  /** Null if the entry is absent, damaged or in an unknown format. Rejects if storage fails. */
+  /** Null if the entry is absent, unreadable or in an unknown format. Rejects if the key is locked. */
   read<Value>(name: string): Promise<Value | null>;
   write(name: string, value: unknown): Promise<void>;
   remove(name: string): Promise<void>;
@@ -64,10 +64,10 @@ export function createEncryptedStorage(
   }
 
   async function read<Value>(name: string): Promise<Value | null> {
-    const stored = await bulkStorage.getItem(entryPrefix + name);
-    if (!stored?.startsWith(FORMAT_PREFIX)) return null;
     const key = await getKey();
     try {
+      const stored = await bulkStorage.getItem(entryPrefix + name);
+      if (!stored?.startsWith(FORMAT_PREFIX)) return null;
       const sealed = AESSealedData.fromCombined(decodeBase64(stored.slice(FORMAT_PREFIX.length)));
       const plaintext = await aesDecryptAsync(sealed, key, { additionalData: encodeText(name) });
       return JSON.parse(new TextDecoder().decode(plaintext)) as Value;

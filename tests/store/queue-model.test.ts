@@ -1,5 +1,5 @@
 /** Drives the real store through random actions and failures, against a model of the server. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { WriteDraft } from '@/models/queued-write';
 import { MINUTE_MS, toIsoInstant } from '@/models/time';

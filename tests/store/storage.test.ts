@@ -105,6 +105,17 @@ test('leaves a record in an unknown format on disk and reports it', async () => 
   expect(services.bulkStorage.items.get('queue/user-sam/newer')).toBe('v2:AAAA');
 });
 
+test('reports a record whose read fails, without locking its author out', async () => {
+  const { services, phone } = await startStoreWithUnsentRecord();
+  const { items, getItem } = services.bulkStorage;
+  getItem.mockImplementation(async (key) => {
+    if (key.startsWith('queue/')) throw new Error('I/O error');
+    return items.get(key) ?? null;
+  });
+
+  expect((await restartStore(phone)).getState().queue.unreadableEntryIds).toHaveLength(1);
+});
+
 test('does not replace the queue’s key while the keychain is unavailable', async () => {
   const { services, phone } = await startStoreWithUnsentRecord();
   const { items, getItem } = services.secureStorage;

@@ -74,7 +74,7 @@ export function SignInView(props: Props) {
                 message="Signing in needs a connection."
               />
             )}
-            {!!explanation && (
+            {!!explanation && !hasFailed && (
               <Banner tone="info" icon="locked" title="You were signed out" message={explanation} />
             )}
           </Column>

@@ -21,7 +21,8 @@ export function SwitchRow({ label, description, value, onChange, isDisabled }: P
       subtitle={description}
       trailing={
         <Switch
-          aria-label={label}
+          // The native Switch does not map aria-label, as View does.
+          accessibilityLabel={label}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}

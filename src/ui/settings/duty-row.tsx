@@ -1,4 +1,4 @@
-import { formatRecentTime, type ZonedNow } from '@/models/time';
+import { formatClockTime, type ZonedNow } from '@/models/time';
 import { SwitchRow } from '@/ui/primitives/switch-row';
 
 type Props = {
@@ -13,8 +13,8 @@ type Props = {
 function describeDuty({ isOnDuty, onDutyUntil, isOnline, clock }: Props): string {
   if (!isOnline) return 'Changing this needs a connection.';
   if (!isOnDuty) return 'Turn on so that colleagues can ask you for a double check.';
-  const endText = onDutyUntil ? ` Ends: ${formatRecentTime(onDutyUntil, clock)}.` : '';
-  return `Colleagues can ask you for a double check.${endText}`;
+  const endText = onDutyUntil ? ` until ${formatClockTime(onDutyUntil, clock.timeZone)}` : '';
+  return `Colleagues can ask you for a double check${endText}.`;
 }
 
 export function DutyRow(props: Props) {

@@ -12,6 +12,7 @@ import { SectionHeading } from '@/ui/primitives/section-heading';
 import { StackScreen } from '@/ui/primitives/stack-screen';
 import { StateMessage } from '@/ui/primitives/state-message';
 import { VirtualRow } from '@/ui/primitives/virtual-row';
+import { spacing } from '@/ui/tokens/metrics';
 
 import { RefusedRecordCard } from './refused-record-card';
 
@@ -103,6 +104,7 @@ export function SyncView({
         data={waitingItems}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={header}
+        ListHeaderComponentStyle={{ marginBottom: spacing.md }}
         renderItem={({ item, index }) => (
           <VirtualRow isFirst={index === 0} isLast={index === waitingItems.length - 1}>
             <ListRow icon="unsent" title={item.patientName} subtitle={item.doseName ?? undefined}>
