@@ -33,7 +33,7 @@ from roundwell.administrations.writes import (
 from roundwell.auth.dependencies import Actor
 from roundwell.clock import check_not_in_future
 from roundwell.orders.models import MedicationOrder
-from roundwell.rows import ColumnValues
+from roundwell.rows import ColumnValues, select_differences
 
 
 def build_prepared_row(
@@ -46,7 +46,9 @@ def build_prepared_row(
     """
     local_prepared_at = request.prepared_at.astimezone(actor.time_zone)
     day = local_prepared_at.date()
+    shown_values = request.model_dump(include={"strength", "unit"}, exclude_none=True)
     row = copy_medication(order) | {
+        **shown_values,
         "id": request.id,
         "order_id": order.id,
         "patient_id": order.patient_id,
@@ -61,6 +63,8 @@ def build_prepared_row(
         return row | get_cancelled_values(CancellationCause.UNLINKED)
     if cause := find_as_needed_cause(order, request.dose, local_prepared_at):
         return row | get_cancelled_values(cause)
+    if select_differences(order, shown_values):
+        return row | get_cancelled_values(CancellationCause.SCHEDULE_CHANGED)
     return row
 
 

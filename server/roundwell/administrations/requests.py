@@ -7,6 +7,7 @@ from uuid import UUID
 from pydantic import Field
 
 from roundwell.administrations.models import NotGivenReason
+from roundwell.orders.input import Strength
 from roundwell.schemas import (
     ApiRequest,
     Instant,
@@ -16,6 +17,8 @@ from roundwell.schemas import (
     ShortText,
     Version,
 )
+
+SHOWN_VALUE_DESCRIPTION = "As the phone showed it. The dose is cancelled if the order differs."
 
 
 class Action(StrEnum):
@@ -61,6 +64,8 @@ class AsNeededDoseRequest(ApiRequest):
     id: UUID
     order_id: UUID
     dose: Quantity
+    strength: Strength | None = Field(default=None, description=SHOWN_VALUE_DESCRIPTION)
+    unit: ShortText | None = Field(default=None, description=SHOWN_VALUE_DESCRIPTION)
     indication: ShortText
     prepared_at: Instant
 

@@ -198,3 +198,38 @@ async def test_effect_is_noted_without_a_new_version(prepare_dose, record_action
 
 async def test_effect_needs_a_given_dose(prepare_dose, post_effect):
     assert read_error(await post_effect(await prepare_dose())) == (409, "not_signed")
+
+
+@pytest.mark.parametrize("change", [{"strength": "1000 mg"}, {"unit": "sachet"}])
+async def test_dose_from_an_outdated_order_is_reported_as_the_phone_showed_it(
+    prepare_dose, send_orders, post_action, change
+):
+    await send_orders(ORDER | change)
+
+    response = await post_action(await prepare_dose(strength="500 mg", unit="tablet"))
+
+    current = response.json()["current"]
+    assert (current["strength"], current["unit"], len(current["reports"])) == (
+        "500 mg",
+        "tablet",
+        1,
+    )
+
+
+async def test_dose_with_the_current_strength_and_unit_is_due(prepare_dose):
+    assert (await prepare_dose(strength="500 mg", unit="tablet"))["status"] == "due"
+
+
+async def test_dose_after_the_end_of_the_order_is_cancelled(prepare_dose, send_orders):
+    await send_orders(ORDER | {"endDate": "2027-01-11", "endTime": "07:59"})
+
+    assert (await prepare_dose())["cancellationCause"] == "order_stopped"
+
+
+async def test_earlier_team_cannot_note_an_effect(
+    prepare_dose, record_action, post_effect, coordinator_client
+):
+    given = await record_action(await prepare_dose())
+    await coordinator_client.post(f"/patients/{given['patientId']}/unlink")
+
+    assert read_error(await post_effect(given)) == (409, "patient_unlinked")

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.clock import parse_local_time
 from tests.support.rounds import (
     build_order,
     list_events,
@@ -102,3 +103,15 @@ async def test_reopened_dose_follows_the_current_order(
 
     assert (reopened["status"], reopened["dose"]) == expected
     assert (reopened["eventVersion"], reopened["version"]) == (3, 4)
+
+
+async def test_correction_cannot_date_an_entry_on_the_day_before(given, post_correction):
+    response = await post_correction(given, "given", acted_at=parse_local_time("2027-01-10 08:02"))
+
+    assert read_error(response) == (409, "not_signable_yet")
+
+
+async def test_earlier_team_cannot_correct(given, post_correction, coordinator_client):
+    await coordinator_client.post(f"/patients/{given['patientId']}/unlink")
+
+    assert read_error(await post_correction(given, "due")) == (409, "patient_unlinked")

@@ -11,7 +11,7 @@ from tests.support.anticoagulation import (
     post_retraction,
     record_measurement,
 )
-from tests.support.rounds import read_error, read_invalid_fields
+from tests.support.rounds import CARE_NUMBER, build_message, read_error, read_invalid_fields
 
 pytestmark = pytest.mark.usefixtures("anticoagulation_service")
 
@@ -186,3 +186,20 @@ async def test_outsider_cannot_list(outsider_client, anticoagulated_patient, pat
 
 async def test_outsider_cannot_resend(outsider_client, measurement):
     assert (await post_resend(outsider_client, measurement)).status_code == 404
+
+
+async def test_meter_result_of_another_organisation_blocks_nothing(
+    nurse_client,
+    anticoagulated_patient,
+    other_organisation_pharmacy_client,
+    other_organisation_client,
+    other_organisation_team,
+):
+    await record_measurement(nurse_client, anticoagulated_patient, **METER_RESULT)
+    await other_organisation_pharmacy_client.post("/feed/orders", json=build_message())
+    link = {"careNumber": CARE_NUMBER, "teamId": str(other_organisation_team.id)}
+    patient = (await other_organisation_client.post("/patients/link", json=link)).json()
+
+    response = await post_measurement(other_organisation_client, patient, **METER_RESULT)
+
+    assert response.status_code == 200

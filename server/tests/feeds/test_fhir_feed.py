@@ -3,6 +3,7 @@ import json
 import pytest
 
 from roundwell.orders.models import FeedRefusal
+from roundwell.organisations.models import ProviderKind
 from roundwell.patients.models import Patient
 from tests.support.fhir import (
     CARE_NUMBER_SYSTEM,
@@ -208,3 +209,16 @@ async def test_anticoagulation_key_is_refused(anticoagulation_client, path):
     response = await anticoagulation_client.post(path, json=build_request())
 
     assert response.status_code == 403
+
+
+async def test_allergy_of_another_pharmacy_stays_that_pharmacys_to_withdraw(
+    pharmacy_client, create_provider, create_provider_client, organisation, list_rows
+):
+    provider = await create_provider(organisation, ProviderKind.PHARMACY, "Hospital Pharmacy")
+    await post_bundle(pharmacy_client, build_allergy("Penicillin"))
+    await post_bundle(await create_provider_client(provider), build_allergy("Latex"))
+    refuted = build_allergy("Penicillin", verificationStatus={"coding": [{"code": "refuted"}]})
+
+    await post_bundle(pharmacy_client, refuted)
+
+    assert [patient.allergies for patient in await list_rows(Patient)] == [["Latex"]]

@@ -180,3 +180,15 @@ async def test_care_number_pasted_with_an_invisible_character_is_found(send_orde
     await send_orders()
 
     assert (await link_patient("C\u200b1001"))["careNumber"] == "C1001"
+
+
+async def test_unlinking_during_downtime_keeps_the_missed_doses_of_earlier_days(
+    create_linked_patient, link_patient, coordinator_client, clock
+):
+    patient = await create_linked_patient(build_order())
+    clock.advance(days=3)
+
+    await coordinator_client.post(f"/patients/{patient['id']}/unlink")
+
+    await link_patient()
+    assert await list_statuses(coordinator_client, patient, "2027-01-13") == [("08:00", "missed")]
