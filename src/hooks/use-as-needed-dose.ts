@@ -40,7 +40,9 @@ export function useAsNeededDose(patient: PatientView, order: AsNeededOrder) {
   }
 
   function createPreparation(entry: AsNeededEntry, preparedAt: string): WriteDraft {
-    const body = { ...entry, id: administrationId, orderId: order.id, preparedAt };
+    // The pharmacy can change the order while this write waits, so it names what the nurse saw.
+    const { id: orderId, strength, unit } = order;
+    const body = { ...entry, id: administrationId, orderId, strength, unit, preparedAt };
     return { kind: 'prepareAsNeeded', patientId: patient.id, body };
   }
 

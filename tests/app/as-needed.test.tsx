@@ -76,6 +76,17 @@ describe('a normal dose', () => {
     ]);
   });
 
+  test('is sent with the strength and unit that the screen showed', async () => {
+    const app = await openForm();
+    await fillForm(app);
+
+    await pressButton(app, 'Given');
+
+    expect(await getRequestBodies(app, PREPARE)).toMatchObject([
+      { strength: '500 mg', unit: 'tablet' },
+    ]);
+  });
+
   test('that is given offline counts towards the limit at once', async () => {
     const app = await openForm();
     await app.goOffline();
