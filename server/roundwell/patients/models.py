@@ -27,7 +27,7 @@ class Patient(Table, table=True):
     anticoagulant: bool = False
     # The union of the pharmacies' lists. Null means not recorded; empty means none known.
     allergies: list[str] | None = Field(default=None, sa_type=TEXT_ARRAY)
-    # The `issuedAt` of the message that last set the details, so that a delayed one can't undo them.
+    # The `issuedAt` of the last message that set the details, which a delayed one must not undo.
     details_issued_at: datetime | None = None
     team_id: UUID | None = Field(default=None, foreign_key="team.id", index=True)
     # Incremented by every write, so that the app can tell which snapshots are outdated.
