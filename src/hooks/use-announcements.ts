@@ -4,8 +4,8 @@ import type { Announcement } from '@/models/api';
 import type { PatientView } from '@/models/patient-view';
 
 import { useCurrentUser } from './use-current-user';
+import { useListClock } from './use-list-clock';
 import { useMarkAnnouncementRead } from './use-mark-announcement-read';
-import { useZonedNow } from './use-zoned-now';
 
 export function useAnnouncements({ id, announcements }: PatientView) {
   const user = useCurrentUser();
@@ -13,7 +13,7 @@ export function useAnnouncements({ id, announcements }: PatientView) {
   return {
     announcements,
     userId: user.id,
-    clock: useZonedNow(),
+    clock: useListClock(),
     onRead: useMarkAnnouncementRead(),
     onCreate: user.isCoordinator ? () => router.navigate(editorRoute) : undefined,
     onEdit: (announcement: Announcement) =>

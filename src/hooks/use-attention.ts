@@ -3,14 +3,14 @@ import { useMemo } from 'react';
 import { listAttentionItems, listHandoverNotes } from '@/models/attention';
 
 import { useAllPatients } from './use-all-patients';
+import { useListClock } from './use-list-clock';
 import { useSelectedTeam } from './use-selected-team';
-import { useZonedNow } from './use-zoned-now';
 
 /** The selected team's items and notes, and the items of the user's other teams. */
 export function useAttention() {
   const patients = useAllPatients();
   const { team, teams } = useSelectedTeam();
-  const clock = useZonedNow();
+  const clock = useListClock();
 
   return useMemo(() => {
     const listPatients = (id: string | undefined) => patients.filter(({ teamId }) => teamId === id);

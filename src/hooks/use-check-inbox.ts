@@ -1,15 +1,16 @@
-import { getInboxChecks, getPendingChecks } from '@/models/check-inbox';
+import { isAwaitingDecision } from '@/models/check-inbox';
+import { selectInboxChecks } from '@/store/check-selectors';
 
-import { useAllPatients } from './use-all-patients';
 import { useCurrentUser } from './use-current-user';
 import { useNow } from './use-now';
+import { useAppSelector } from './use-store';
 
 export function useCheckInbox() {
-  const patients = useAllPatients();
-  const user = useCurrentUser();
-  const pendingItems = getPendingChecks(patients, user.id, useNow());
-  const earlierItems = getInboxChecks(patients, user.id)
-    .filter(({ check }) => !pendingItems.some((pending) => pending.check.id === check.id))
-    .reverse();
-  return { pendingItems, earlierItems, isOnDuty: user.onDuty };
+  const items = useAppSelector(selectInboxChecks);
+  const now = useNow();
+  return {
+    pendingItems: items.filter((item) => isAwaitingDecision(item, now)),
+    earlierItems: items.filter((item) => !isAwaitingDecision(item, now)).reverse(),
+    isOnDuty: useCurrentUser().onDuty,
+  };
 }

@@ -1,13 +1,19 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { useRouter } from 'expo-router';
 
 import type { ConnectionSummary } from '@/models/connection-notice';
-import { formatRecentTime } from '@/models/time';
-import { selectRefusedEntries, selectWaitingEntries } from '@/store/selectors';
+import { formatInlineRecentTime } from '@/models/time';
+import {
+  selectProfile,
+  selectRefusedEntries,
+  selectRenderTime,
+  selectWaitingEntries,
+} from '@/store/selectors';
+import type { RootState } from '@/store/state';
 
 import { useIsOnline } from './use-is-online';
 import { useAppSelector } from './use-store';
 import { useSync } from './use-sync';
-import { useZonedNow } from './use-zoned-now';
 
 type ConnectionStatus = ConnectionSummary & {
   refusedCount: number;
@@ -16,12 +22,18 @@ type ConnectionStatus = ConnectionSummary & {
   onOpen(): void;
 };
 
+// Selecting the text, and not the clock, keeps a tick or a poll from rendering every screen.
+const selectLastUpdated = createSelector(
+  [(state: RootState) => state.connection.lastSyncedAt, selectRenderTime, selectProfile],
+  (lastSyncedAt, now, { timeZone }) =>
+    lastSyncedAt === null ? null : formatInlineRecentTime(lastSyncedAt, { now, timeZone }),
+  { memoize: lruMemoize },
+);
+
 /** The props of `ConnectionBanner`. */
 export function useConnectionStatus(): ConnectionStatus {
   const router = useRouter();
-  const clock = useZonedNow();
   const sync = useSync();
-  const lastSyncedAt = useAppSelector((state) => state.connection.lastSyncedAt);
   return {
     isOnline: useIsOnline(),
     hasSyncFailed: sync.hasFailed,
@@ -29,7 +41,7 @@ export function useConnectionStatus(): ConnectionStatus {
     refusedCount: useAppSelector(
       (state) => selectRefusedEntries(state).length + state.queue.unreadableEntryIds.length,
     ),
-    lastUpdated: lastSyncedAt === null ? null : formatRecentTime(lastSyncedAt, clock),
+    lastUpdated: useAppSelector(selectLastUpdated),
     isRetrying: sync.isRefreshing,
     onRetry: sync.refresh,
     onOpen: () => router.navigate('/sync'),

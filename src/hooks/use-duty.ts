@@ -1,11 +1,11 @@
 import { getErrorText } from '@/models/error-text';
 import { toMilliseconds } from '@/models/time';
 import { useUpdateProfileMutation } from '@/store/endpoints/account';
+import { selectRenderTime } from '@/store/selectors';
 import { dutyOfferDismissed } from '@/store/slices/session';
 
 import { useCurrentUser } from './use-current-user';
-import { useNow } from './use-now';
-import { useAppDispatch } from './use-store';
+import { useAppDispatch, useAppSelector } from './use-store';
 import { useToast } from './use-toast';
 
 type Duty = {
@@ -18,8 +18,10 @@ type Duty = {
 export function useDuty(): Duty {
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const now = useNow();
   const { onDuty, onDutyUntil } = useCurrentUser();
+  const hasDutyEnded = useAppSelector(
+    (state) => onDutyUntil !== null && selectRenderTime(state) >= toMilliseconds(onDutyUntil),
+  );
   const [updateProfile, { isLoading, originalArgs }] = useUpdateProfileMutation();
 
   async function setOnDuty(value: boolean): Promise<void> {
@@ -30,7 +32,7 @@ export function useDuty(): Duty {
   }
 
   return {
-    isOnDuty: onDuty && (onDutyUntil === null || now < toMilliseconds(onDutyUntil)),
+    isOnDuty: onDuty && !hasDutyEnded,
     pendingValue: isLoading ? originalArgs?.onDuty : undefined,
     setOnDuty,
   };

@@ -3,23 +3,25 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { countTeamDoses, getDayWindow } from '@/models/listed-doses';
 import { createPatientSearch } from '@/models/patient-search';
 
+import { useListClock } from './use-list-clock';
+import { usePatientOrder } from './use-patient-order';
 import { useTeamPatients } from './use-team-patients';
-import { useZonedNow } from './use-zoned-now';
 
-export function usePatientList() {
+export function usePatientList({ isRefreshing }: { isRefreshing: boolean }) {
   const teamPatients = useTeamPatients();
-  const clock = useZonedNow();
+  const clock = useListClock();
   const [query, onQueryChange] = useState('');
   const deferredQuery = useDeferredValue(query);
 
   const day = useMemo(() => getDayWindow(clock), [clock]);
   const counts = useMemo(() => countTeamDoses(teamPatients, day), [teamPatients, day]);
-  const searchPatients = useMemo(() => createPatientSearch(teamPatients), [teamPatients]);
+  const sortedPatients = usePatientOrder(teamPatients, day, isRefreshing);
+  const searchPatients = useMemo(() => createPatientSearch(sortedPatients), [sortedPatients]);
   const patients = useMemo(() => searchPatients(deferredQuery), [searchPatients, deferredQuery]);
 
   return {
     hasPatients: teamPatients.length > 0,
     counts,
-    list: { patients, day, clock, query, onQueryChange },
+    list: { patients, clock: day, query, onQueryChange },
   };
 }

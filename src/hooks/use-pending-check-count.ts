@@ -1,16 +1,12 @@
-import { createSelector } from '@reduxjs/toolkit';
-
-import { getPendingChecks } from '@/models/check-inbox';
-import { selectAllPatients } from '@/store/patient-selectors';
-import { selectProfile, selectRenderTime } from '@/store/selectors';
+import { isAwaitingDecision } from '@/models/check-inbox';
+import { selectInboxChecks } from '@/store/check-selectors';
+import { selectRenderTime } from '@/store/selectors';
 
 import { useAppSelector } from './use-store';
 
-const selectPendingCheckCount = createSelector(
-  [selectAllPatients, selectProfile, selectRenderTime],
-  (patients, user, now) => getPendingChecks(patients, user.id, now).length,
-);
-
 export function usePendingCheckCount(): number {
-  return useAppSelector(selectPendingCheckCount);
+  return useAppSelector((state) => {
+    const now = selectRenderTime(state);
+    return selectInboxChecks(state).filter((item) => isAwaitingDecision(item, now)).length;
+  });
 }

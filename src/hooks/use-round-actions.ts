@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { AdministrationView, PatientView } from '@/models/patient-view';
 import type { PatientRound } from '@/models/rounds';
 
+import { useListClock } from './use-list-clock';
 import { usePhoneCall } from './use-phone-call';
 import { useSignDose } from './use-sign-dose';
-import { useZonedNow } from './use-zoned-now';
 
 type Sheet = 'notGiven' | 'postpone';
 
@@ -14,29 +14,33 @@ type Sheet = 'notGiven' | 'postpone';
 export function useRoundActions() {
   const { signGiven, signNotGiven, postpone } = useSignDose();
   const callNumber = usePhoneCall();
-  const clock = useZonedNow();
+  const clock = useListClock();
   const [remaining, setRemaining] = useState<PatientRound | null>(null);
   const [openSheet, setOpenSheet] = useState<Sheet | null>(null);
   const remainingDoses = remaining?.administrations ?? [];
-
-  function showSheet(sheet: Sheet, patientRound: PatientRound) {
-    setRemaining(patientRound);
-    setOpenSheet(sheet);
-  }
 
   async function closeWhenSaved(saving: Promise<boolean>) {
     if (await saving) setOpenSheet(null);
   }
 
-  const actions = {
-    signGiven: (administration: AdministrationView) => signGiven(administration),
-    callNumber,
-    openDose: ({ patientId, id }: AdministrationView) =>
-      router.navigate(`/patient/${patientId}/administration/${id}`),
-    openPatient: ({ id }: PatientView) => router.navigate(`/patient/${id}`),
-    openNotGivenSheet: (patientRound: PatientRound) => showSheet('notGiven', patientRound),
-    openPostponeSheet: (patientRound: PatientRound) => showSheet('postpone', patientRound),
-  };
+  // Every row receives this object, so a new one would render them all.
+  const actions = useMemo(() => {
+    function showSheet(sheet: Sheet, patientRound: PatientRound) {
+      setRemaining(patientRound);
+      setOpenSheet(sheet);
+    }
+
+    return {
+      signGiven: (administration: AdministrationView) => signGiven(administration),
+      callNumber,
+      openDose: ({ patientId, id }: AdministrationView) =>
+        router.navigate(`/patient/${patientId}/administration/${id}`),
+      openPatient: ({ id }: PatientView) => router.navigate(`/patient/${id}`),
+      openNotGivenSheet: (patientRound: PatientRound) => showSheet('notGiven', patientRound),
+      openPostponeSheet: (patientRound: PatientRound) => showSheet('postpone', patientRound),
+    };
+  }, [signGiven, callNumber]);
+
   const sheets = {
     remaining,
     openSheet,

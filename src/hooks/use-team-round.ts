@@ -1,19 +1,19 @@
 import { useMemo, useState } from 'react';
 
-import { countTeamDoses, getDayWindow } from '@/models/listed-doses';
+import { sumCounts } from '@/models/listed-doses';
 import { buildRounds } from '@/models/rounds';
 import { type ExpansionChoices, listTeamRoundItems } from '@/models/team-round';
 
+import { useListClock } from './use-list-clock';
 import { useTeamPatients } from './use-team-patients';
-import { useZonedNow } from './use-zoned-now';
 
 export function useTeamRound() {
   const patients = useTeamPatients();
-  const clock = useZonedNow();
+  const clock = useListClock();
   const [choices, setChoices] = useState<ExpansionChoices>({});
 
   const rounds = useMemo(() => buildRounds(patients, clock), [patients, clock]);
-  const counts = useMemo(() => countTeamDoses(patients, getDayWindow(clock)), [patients, clock]);
+  const counts = sumCounts(rounds.map((round) => round.counts));
   const items = useMemo(
     () => listTeamRoundItems(rounds, choices, clock.now),
     [rounds, choices, clock],

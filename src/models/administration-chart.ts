@@ -4,6 +4,7 @@ import { type Badge, highRiskBadge } from './badge';
 import { buildChartCell, type ChartCell } from './chart-cell';
 import type { ChartWeek } from './chart-period';
 import { formatDose, formatDoseTitle, formatUnit } from './dose-format';
+import { type Group, groupBy } from './group-by';
 import type { AdministrationView, PatientView } from './patient-view';
 import { toMilliseconds, type ZonedNow } from './time';
 
@@ -26,21 +27,7 @@ export type ChartStatus =
   | { kind: 'ready' | 'loading' | 'offline' }
   | { kind: 'failed'; message: string; retry: () => void };
 
-type DoseGroup = [AdministrationView, ...AdministrationView[]];
-
-function groupDoses(
-  doses: AdministrationView[],
-  getKey: (dose: AdministrationView) => string,
-): [string, DoseGroup][] {
-  const groups = new Map<string, DoseGroup>();
-  for (const dose of doses) {
-    const key = getKey(dose);
-    const group = groups.get(key);
-    if (group) group.push(dose);
-    else groups.set(key, [dose]);
-  }
-  return [...groups];
-}
+type DoseGroup = Group<AdministrationView>;
 
 /** The snapshot wins over a fetched row, because it includes the user's unsent writes. */
 function listWeekDoses(
@@ -63,7 +50,7 @@ function buildRows(
   week: ChartWeek,
   buildCell: (dose: AdministrationView) => ChartCell,
 ): ChartRow[] {
-  return groupDoses(doses, ({ scheduledTime }) => scheduledTime?.slice(0, 5) ?? '')
+  return groupBy(doses, ({ scheduledTime }) => scheduledTime?.slice(0, 5) ?? '')
     .sort(([a], [b]) => a.localeCompare(b))
     .flatMap(([time, group]) => {
       const days = week.dates.map((date) => group.filter((dose) => dose.scheduledDate === date));
@@ -92,7 +79,7 @@ export function buildAdministrationChart(
   week: ChartWeek,
   clock: ZonedNow,
 ): AdministrationChart {
-  const groups = groupDoses(listWeekDoses(patient, fetchedDoses, week, clock.now), (dose) =>
+  const groups = groupBy(listWeekDoses(patient, fetchedDoses, week, clock.now), (dose) =>
     [
       dose.orderId,
       dose.drug,

@@ -1,6 +1,7 @@
 import { getCurrentStatus } from './administration-status';
 import { getPendingAdvice, isMeasurementOverdue } from './anticoagulation';
 import type { Advice, Report, Schemas } from './api';
+import { memoizePerPatient } from './memoize-per-patient';
 import type { AdministrationView, MeasurementView, PatientView } from './patient-view';
 import { DAY_MS, toMilliseconds, type ZonedNow } from './time';
 
@@ -83,7 +84,7 @@ function listInrFindings({ anticoagulation }: PatientView, clock: ZonedNow): Fin
 }
 
 /** Every unresolved cause, acknowledged or not. */
-function listPatientItems(patient: PatientView, clock: ZonedNow): AttentionItem[] {
+const listPatientItems = memoizePerPatient((patient, clock: ZonedNow): AttentionItem[] => {
   const refusals = patient.feedRefusals.map((refusal): Finding => {
     return { kind: 'feed_refused', subjectId: refusal.id, occurredAt: refusal.receivedAt, refusal };
   });
@@ -92,7 +93,7 @@ function listPatientItems(patient: PatientView, clock: ZonedNow): AttentionItem[
     ...listInrFindings(patient, clock),
     ...refusals,
   ].map((finding) => ({ ...finding, patient }));
-}
+});
 
 export function getAttentionKey(item: { kind: AttentionKind; subjectId: string }): string {
   return `${item.kind}:${item.subjectId}`;

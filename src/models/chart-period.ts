@@ -1,6 +1,5 @@
-import moment from 'moment-timezone';
-
 import { addDays, formatLocalDate, type LocalDate } from './time';
+import { moment } from './zoned-moment';
 
 export const CHART_DAY_COUNT = 7;
 

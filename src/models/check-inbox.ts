@@ -7,28 +7,22 @@ export type InboxCheck = {
   check: DoubleCheck;
 };
 
-/** Every check in the snapshots that is addressed to `userId`, oldest first. */
-export function getInboxChecks(patients: PatientView[], userId: string): InboxCheck[] {
-  return patients
-    .flatMap((patient) =>
-      patient.administrations.flatMap((administration) =>
-        administration.doubleChecks
-          .filter((check) => check.checkerId === userId)
-          .map((check) => ({ patient, administration, check })),
-      ),
-    )
-    .sort(
-      (first, second) => Date.parse(first.check.createdAt) - Date.parse(second.check.createdAt),
+/** Every check in the patient's snapshot that is addressed to `userId`. */
+export function listInboxChecks(patient: PatientView, userId: string): InboxCheck[] {
+  return patient.administrations
+    .filter(({ doubleChecks }) => doubleChecks.length > 0)
+    .flatMap((administration) =>
+      administration.doubleChecks
+        .filter((check) => check.checkerId === userId)
+        .map((check) => ({ patient, administration, check })),
     );
 }
 
-/** The checks that `userId` can still decide at `now`, oldest first. */
-export function getPendingChecks(
-  patients: PatientView[],
-  userId: string,
-  now: number,
-): InboxCheck[] {
-  return getInboxChecks(patients, userId).filter(
-    ({ check }) => check.status === 'pending' && now < Date.parse(check.expiresAt),
-  );
+export function compareByAge(first: InboxCheck, second: InboxCheck): number {
+  return Date.parse(first.check.createdAt) - Date.parse(second.check.createdAt);
+}
+
+/** True if the checker can still decide at `now`. */
+export function isAwaitingDecision({ check }: InboxCheck, now: number): boolean {
+  return check.status === 'pending' && now < Date.parse(check.expiresAt);
 }

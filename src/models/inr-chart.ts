@@ -1,9 +1,8 @@
-import moment from 'moment-timezone';
-
 import { getRangePosition, type TargetRange } from './anticoagulation';
 import { formatCount, formatInr } from './dose-format';
 import type { MeasurementView } from './patient-view';
 import { toMilliseconds, type ZonedNow } from './time';
+import { moment } from './zoned-moment';
 
 const MONTH_COUNT = 6;
 const DEFAULT_DOMAIN = { min: 1, max: 4 };

@@ -1,4 +1,5 @@
 import { getCurrentStatus, isAwaitingSignature, isSignedStatus } from './administration-status';
+import { memoizePerPatient } from './memoize-per-patient';
 import type { AdministrationView, PatientView } from './patient-view';
 import {
   addDays,
@@ -12,8 +13,8 @@ import {
 
 export const DUE_SOON_MS = 2 * HOUR_MS;
 
-/** Today's bounds, converted once because zone conversions are slow for thousands of doses. */
-export type DayWindow = { now: number; startsAt: number; endsAt: number };
+/** The clock and today's bounds, converted once because zone conversions are slow for thousands of doses. */
+export type DayWindow = ZonedNow & { startsAt: number; endsAt: number };
 
 export type DoseCounts = {
   given: number;
@@ -30,6 +31,7 @@ export function getDayWindow({ now, timeZone }: ZonedNow): DayWindow {
   const today = getLocalDate(now, timeZone);
   return {
     now,
+    timeZone,
     startsAt: getStartOfDate(today, timeZone),
     endsAt: getStartOfDate(addDays(today, 1), timeZone),
   };
@@ -75,9 +77,23 @@ export function countDoses(administrations: AdministrationView[], now: number): 
   return { ...counts, signed, total: signed + counts.missed + counts.left };
 }
 
+export function sumCounts(parts: DoseCounts[]): DoseCounts {
+  const sum = (key: keyof DoseCounts) => parts.reduce((total, part) => total + part[key], 0);
+  return {
+    given: sum('given'),
+    notGiven: sum('notGiven'),
+    missed: sum('missed'),
+    left: sum('left'),
+    dueSoon: sum('dueSoon'),
+    signed: sum('signed'),
+    total: sum('total'),
+  };
+}
+
+export const countPatientDoses = memoizePerPatient((patient, day: DayWindow) =>
+  countDoses(listDoses(patient, day), day.now),
+);
+
 export function countTeamDoses(patients: PatientView[], day: DayWindow): DoseCounts {
-  return countDoses(
-    patients.flatMap((patient) => listDoses(patient, day)),
-    day.now,
-  );
+  return sumCounts(patients.map((patient) => countPatientDoses(patient, day)));
 }

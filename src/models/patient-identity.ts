@@ -1,6 +1,5 @@
-import moment from 'moment-timezone';
-
 import { formatLocalDate, getLocalDate, type LocalDate, type ZonedNow } from './time';
+import { moment } from './zoned-moment';
 
 export function formatBirthDate(birthDate: LocalDate): string {
   return formatLocalDate(birthDate, 'D MMM YYYY');

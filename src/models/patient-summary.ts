@@ -3,13 +3,7 @@ import { getAllergyBadge } from './allergies';
 import { isUrgentAnnouncement } from './announcements';
 import { getInrNotices } from './anticoagulation-notices';
 import type { Badge } from './badge';
-import {
-  countDoses,
-  type DayWindow,
-  type DoseCounts,
-  DUE_SOON_MS,
-  listDoses,
-} from './listed-doses';
+import { countPatientDoses, type DayWindow, type DoseCounts, DUE_SOON_MS } from './listed-doses';
 import { formatBirthDate, formatCareNumber } from './patient-identity';
 import type { PatientView } from './patient-view';
 import { formatClockTime, type ZonedNow } from './time';
@@ -46,12 +40,8 @@ export function getRoundBadges(patient: PatientView): Badge[] {
   return badges.filter((badge) => badge !== null);
 }
 
-export function summarizePatient(
-  patient: PatientView,
-  day: DayWindow,
-  clock: ZonedNow,
-): PatientSummary {
-  const { missed, dueSoon } = countDoses(listDoses(patient, day), clock.now);
+export function summarizePatient(patient: PatientView, clock: DayWindow): PatientSummary {
+  const { missed, dueSoon } = countPatientDoses(patient, clock);
   const unreadCount = countUnreadAnnouncements(patient);
   const candidates: (Badge | null)[] = [
     missed > 0 ? { label: `${missed} missed`, tone: 'critical', icon: 'missed' } : null,

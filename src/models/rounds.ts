@@ -1,7 +1,16 @@
 import { isAwaitingSignature } from './administration-status';
 import type { Badge } from './badge';
 import { formatCount } from './dose-format';
-import { countDoses, type DoseCounts, getDayWindow, listDoses } from './listed-doses';
+import { groupBy } from './group-by';
+import {
+  countDoses,
+  type DayWindow,
+  type DoseCounts,
+  getDayWindow,
+  listDoses,
+  sumCounts,
+} from './listed-doses';
+import { memoizePerPatient } from './memoize-per-patient';
 import type { AdministrationView, PatientView } from './patient-view';
 import { isEarly } from './signing';
 import { formatRecentTime, HOUR_MS, toMilliseconds, type ZonedNow } from './time';
@@ -22,21 +31,8 @@ export type Round = {
   patientRounds: PatientRound[];
 };
 
-function groupByDueTime(patients: PatientView[], clock: ZonedNow): [number, PatientRound[]][] {
-  const day = getDayWindow(clock);
-  const groups = new Map<number, PatientRound[]>();
-  for (const patient of patients) {
-    for (const administration of listDoses(patient, day)) {
-      const dueAt = toMilliseconds(administration.dueAt);
-      const group = groups.get(dueAt) ?? [];
-      const previous = group.at(-1);
-      if (previous?.patient === patient) previous.administrations.push(administration);
-      else group.push({ patient, administrations: [administration] });
-      groups.set(dueAt, group);
-    }
-  }
-  return [...groups].sort(([first], [second]) => first - second);
-}
+/** What one patient contributes to the round at `dueAt`. */
+type RoundPart = Pick<Round, 'dueAt' | 'counts' | 'needsReview'> & { patientRound: PatientRound };
 
 function getPhase(dueAt: number, counts: DoseCounts, now: number): Round['phase'] {
   if (dueAt > now + HOUR_MS) return 'later';
@@ -49,13 +45,30 @@ function hasNotice(administration: AdministrationView): boolean {
   return reports.length > 0 || laterAdvisedDose !== null || !!isUnsent || isWithheld;
 }
 
-export function buildRounds(patients: PatientView[], clock: ZonedNow): Round[] {
-  const rounds = groupByDueTime(patients, clock).map(([dueAt, patientRounds]) => {
-    const administrations = patientRounds.flatMap((entry) => entry.administrations);
-    const counts = countDoses(administrations, clock.now);
+const listRoundParts = memoizePerPatient((patient, day: DayWindow) => {
+  const groups = groupBy(listDoses(patient, day), ({ dueAt }) => toMilliseconds(dueAt));
+  return groups.map(([dueAt, administrations]): RoundPart => {
+    const counts = countDoses(administrations, day.now);
     const needsReview = counts.missed > 0 || administrations.some(hasNotice);
-    return { dueAt, patientRounds, counts, needsReview, phase: getPhase(dueAt, counts, clock.now) };
+    return { dueAt, counts, needsReview, patientRound: { patient, administrations } };
   });
+});
+
+export function buildRounds(patients: PatientView[], clock: ZonedNow): Round[] {
+  const day = getDayWindow(clock);
+  const allParts = patients.flatMap((patient) => listRoundParts(patient, day));
+  const rounds = groupBy(allParts, ({ dueAt }) => dueAt)
+    .sort(([first], [second]) => first - second)
+    .map(([dueAt, parts]) => {
+      const counts = sumCounts(parts.map((part) => part.counts));
+      return {
+        dueAt,
+        counts,
+        patientRounds: parts.map(({ patientRound }) => patientRound),
+        needsReview: parts.some(({ needsReview }) => needsReview),
+        phase: getPhase(dueAt, counts, clock.now),
+      };
+    });
 
   const highlighted = rounds.find(({ counts }) => counts.left > 0);
   return rounds.map((round) => {

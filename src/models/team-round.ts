@@ -1,5 +1,4 @@
-import { countDoses, type DoseCounts } from './listed-doses';
-import type { AdministrationView } from './patient-view';
+import { type DoseCounts, sumCounts } from './listed-doses';
 import type { PatientRound, Round } from './rounds';
 import { MINUTE_MS, toMilliseconds } from './time';
 
@@ -22,25 +21,27 @@ const COLLAPSE_DELAY_MS = 5 * MINUTE_MS;
 function isExpandedByDefault(round: Round, now: number): boolean {
   if (round.isHighlighted) return true;
   if (round.phase === 'later') return false;
-  const isJustSigned = listRoundDoses(round).some(
-    ({ actedAt }) => actedAt !== null && now - toMilliseconds(actedAt) < COLLAPSE_DELAY_MS,
-  );
-  return round.counts.left > 0 || round.needsReview || isJustSigned;
+  return round.counts.left > 0 || round.needsReview || isJustSigned(round, now);
 }
 
-function listRoundDoses({ patientRounds }: Round): AdministrationView[] {
-  return patientRounds.flatMap(({ administrations }) => administrations);
+function isJustSigned({ patientRounds }: Round, now: number): boolean {
+  return patientRounds
+    .flatMap(({ administrations }) => administrations)
+    .some(({ actedAt }) => actedAt !== null && now - toMilliseconds(actedAt) < COLLAPSE_DELAY_MS);
 }
 
 function listRoundItems(round: Round, choices: ExpansionChoices, now: number): TeamRoundItem[] {
   const key = String(round.dueAt);
   const isExpanded = choices[key] ?? isExpandedByDefault(round, now);
+  const roundItem: TeamRoundItem = { key, kind: 'round', round, isExpanded };
+  if (!isExpanded) return [roundItem];
+
   const patientItems = round.patientRounds.map((patientRound): TeamRoundItem => ({
     key: `${key}:${patientRound.patient.id}`,
     kind: 'patient',
     patientRound,
   }));
-  return [{ key, kind: 'round', round, isExpanded }, ...(isExpanded ? patientItems : [])];
+  return [roundItem, ...patientItems];
 }
 
 /** Earlier rounds share one collapsed item, so that the list opens at the current round. */
@@ -55,6 +56,6 @@ export function listTeamRoundItems(
   const items = visibleRounds.flatMap((round) => listRoundItems(round, choices, now));
   if (earlierRounds.length === 0) return items;
 
-  const counts = countDoses(earlierRounds.flatMap(listRoundDoses), now);
+  const counts = sumCounts(earlierRounds.map((round) => round.counts));
   return [{ key: EARLIER_KEY, kind: 'earlier', counts, isExpanded }, ...items];
 }

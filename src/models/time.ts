@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import { moment } from './zoned-moment';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -19,6 +19,15 @@ export function toMilliseconds(instant: Instant): number {
 
 export function toIsoInstant(instant: Instant): string {
   return new Date(instant).toISOString();
+}
+
+/** A whole minute differs from the instants after it, because `now > deadline` changes there. */
+export function isSameMinute(first: ZonedNow, second: ZonedNow): boolean {
+  return (
+    first.timeZone === second.timeZone &&
+    Math.floor(first.now / MINUTE_MS) === Math.floor(second.now / MINUTE_MS) &&
+    Math.ceil(first.now / MINUTE_MS) === Math.ceil(second.now / MINUTE_MS)
+  );
 }
 
 export function formatInstant(instant: Instant, timeZone: string, format: string): string {
@@ -65,6 +74,20 @@ export function formatDateAndTime(instant: Instant, clock: ZonedNow): string {
 export function formatRecentTime(instant: Instant, clock: ZonedNow): string {
   const isToday = getLocalDate(instant, clock.timeZone) === getLocalDate(clock.now, clock.timeZone);
   return isToday ? formatClockTime(instant, clock.timeZone) : formatDateAndTime(instant, clock);
+}
+
+/** `formatDateAndTime` inside a sentence: "today 09:40". */
+export function formatInlineDateAndTime(instant: Instant, clock: ZonedNow): string {
+  return lowercaseFirstLetter(formatDateAndTime(instant, clock));
+}
+
+/** `formatRecentTime` inside a sentence: "yesterday 23:30". */
+export function formatInlineRecentTime(instant: Instant, clock: ZonedNow): string {
+  return lowercaseFirstLetter(formatRecentTime(instant, clock));
+}
+
+function lowercaseFirstLetter(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1);
 }
 
 /** "45 min", "2 h" or "1 h 30 min". */

@@ -5,9 +5,10 @@ import {
   formatMinutes,
   formatRecentTime,
   getLocalDate,
+  isSameMinute,
 } from '@/models/time';
 
-import { NOW, TIME_ZONE, toInstant } from '../support/builders';
+import { NOW, TIME_ZONE, toEpoch, toInstant } from '../support/builders';
 
 const clock = { now: NOW, timeZone: TIME_ZONE };
 
@@ -53,4 +54,24 @@ test.each([
   [90, '1\u00a0h 30\u00a0min'],
 ])('%d minutes read "%s"', (minuteCount, expected) => {
   expect(formatMinutes(minuteCount)).toBe(expected);
+});
+
+test.each([
+  ['12:05:01', '12:05:59', true],
+  ['12:05:59', '12:06:00', false],
+  ['12:06:00', '12:06:01', false],
+])('whether %s and %s are in the same minute is %s', (first, second, expected) => {
+  const [firstClock, secondClock] = [first, second].map((time) => ({
+    ...clock,
+    now: toEpoch(time),
+  }));
+
+  expect(isSameMinute(firstClock, secondClock)).toBe(expected);
+});
+
+// This test reads the real date on purpose. When it fails, update moment-timezone.
+test('the bundled zone data knows summer time two years from now', () => {
+  const year = new Date().getUTCFullYear() + 2;
+
+  expect(formatClockTime(`${year}-07-01T06:00:00Z`, TIME_ZONE)).toBe('08:00');
 });

@@ -1,7 +1,7 @@
 import { Text } from 'react-native';
 
 import { formatInstant } from '@/models/time';
-import type { DateTimePickerProps } from '@/services/services';
+import type { DateTimePickerProps } from '@/models/date-time-picker';
 
 /** Pick a time with `fireEvent(screen.getByLabelText(label), 'valueChange', epochMilliseconds)`. */
 export function FakeDateTimePicker({

@@ -6,6 +6,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import { StoreProvider } from '@/providers/store-provider';
 import { signIn } from '@/store/authentication';
+import type { AppThunk } from '@/store/state';
 import { createAppStore } from '@/store/store';
 import { synchronize } from '@/store/sync';
 
@@ -95,6 +96,7 @@ export async function renderApp(options: RenderOptions = {}) {
     user: userEvent.setup({ advanceTimers: jest.advanceTimersByTime }),
     getPathname: () => pathname,
     getState: () => store.getState(),
+    dispatch: (thunk: AppThunk<unknown>) => runAndSettle(() => store.dispatch(thunk)),
     advanceTime,
     skipTime,
     navigate: (href: string) => runAndSettle(() => router.navigate(href)),

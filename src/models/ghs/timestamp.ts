@@ -1,5 +1,4 @@
-import moment from 'moment-timezone';
-
+import { moment } from '../zoned-moment';
 import { MINUTE_MS } from '../time';
 import { ByteReader, isBitSet } from './byte-reader';
 import { GHS_EPOCH_MS } from './constants';

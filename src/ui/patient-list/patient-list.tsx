@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import type { DayWindow } from '@/models/listed-doses';
 import type { PatientView } from '@/models/patient-view';
-import type { ZonedNow } from '@/models/time';
 import { Column } from '@/ui/primitives/flex';
 import type { Refresh } from '@/ui/primitives/screen-content';
 import { ScreenList } from '@/ui/primitives/screen-list';
@@ -16,8 +15,7 @@ import { PatientRow } from './patient-row';
 
 type Props = PropsWithChildren<{
   patients: PatientView[];
-  day: DayWindow;
-  clock: ZonedNow;
+  clock: DayWindow;
   query: string;
   refresh: Refresh;
   onQueryChange: (query: string) => void;
@@ -27,7 +25,6 @@ type Props = PropsWithChildren<{
 /** `children` scroll above the search field. */
 export function PatientList({
   patients,
-  day,
   clock,
   query,
   refresh,
@@ -44,7 +41,7 @@ export function PatientList({
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
         <VirtualRow isFirst={index === 0} isLast={index === patients.length - 1}>
-          <PatientRow patient={item} day={day} clock={clock} onOpen={onOpenPatient} />
+          <PatientRow patient={item} clock={clock} onOpen={onOpenPatient} />
         </VirtualRow>
       )}
       ListHeaderComponentStyle={styles.header}

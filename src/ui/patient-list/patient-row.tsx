@@ -4,23 +4,22 @@ import type { Badge } from '@/models/badge';
 import type { DayWindow } from '@/models/listed-doses';
 import { summarizePatient } from '@/models/patient-summary';
 import type { PatientView } from '@/models/patient-view';
-import type { ZonedNow } from '@/models/time';
 import { Avatar } from '@/ui/primitives/avatar';
 import { Chip } from '@/ui/primitives/chip';
 import { ChipList } from '@/ui/primitives/chip-list';
+import { areListItemPropsEqual } from '@/ui/primitives/list-item-props';
 import { ListRow } from '@/ui/primitives/list-row';
 import { useIsNarrow } from '@/ui/primitives/use-is-narrow';
 
 type Props = {
   patient: PatientView;
-  day: DayWindow;
-  clock: ZonedNow;
+  clock: DayWindow;
   onOpen: (patient: PatientView) => void;
 };
 
-export const PatientRow = memo(function PatientRow({ patient, day, clock, onOpen }: Props) {
+export const PatientRow = memo(function PatientRow({ patient, clock, onOpen }: Props) {
   const isNarrow = useIsNarrow();
-  const { identity, dueLabel, badges, accessibilityLabel } = summarizePatient(patient, day, clock);
+  const { identity, dueLabel, badges, accessibilityLabel } = summarizePatient(patient, clock);
   const dueBadge: Badge | null = dueLabel ? { label: dueLabel, tone: 'accent' } : null;
   return (
     <ListRow
@@ -34,4 +33,4 @@ export const PatientRow = memo(function PatientRow({ patient, day, clock, onOpen
       <ChipList badges={dueBadge && isNarrow ? [dueBadge, ...badges] : badges} />
     </ListRow>
   );
-});
+}, areListItemPropsEqual);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '@/models/dose-format';
@@ -8,21 +8,36 @@ import type { ZonedNow } from '@/models/time';
 import { AppText } from '@/ui/primitives/app-text';
 import { Button } from '@/ui/primitives/button';
 import { Row } from '@/ui/primitives/flex';
+import { areListItemPropsEqual } from '@/ui/primitives/list-item-props';
 import { RowGroup } from '@/ui/primitives/row-group';
+import { useIsNarrow } from '@/ui/primitives/use-is-narrow';
 import { spacing } from '@/ui/tokens/metrics';
 
 import type { RoundActions } from './round-actions';
 import { RoundDoseRow } from './round-dose-row';
+import { RoundPatientHeader } from './round-patient-header';
 
 type Props = {
   patientRound: PatientRound;
   clock: ZonedNow;
   actions: RoundActions;
-  header?: ReactNode;
+  hasPatientHeader?: boolean;
   isHighlighted?: boolean;
 };
 
-export function PatientRoundCard({ patientRound, clock, actions, header, isHighlighted }: Props) {
+function describeRemainingDoses(doseCount: number): string {
+  if (doseCount === 1) return 'Remaining dose';
+  return doseCount === 2 ? 'Both remaining doses' : `All ${doseCount} remaining doses`;
+}
+
+export const PatientRoundCard = memo(function PatientRoundCard({
+  patientRound,
+  clock,
+  actions,
+  hasPatientHeader,
+  isHighlighted,
+}: Props) {
+  const isNarrow = useIsNarrow();
   const { patient, administrations } = patientRound;
   const remainingDoses = listRemainingDoses(administrations, clock.now);
   const remaining = { patient, administrations: remainingDoses };
@@ -30,7 +45,9 @@ export function PatientRoundCard({ patientRound, clock, actions, header, isHighl
 
   return (
     <RowGroup isHighlighted={isHighlighted}>
-      {header}
+      {hasPatientHeader && (
+        <RoundPatientHeader patient={patient} onPress={() => actions.openPatient(patient)} />
+      )}
       {administrations.map((administration) => (
         <RoundDoseRow
           key={administration.id}
@@ -41,9 +58,9 @@ export function PatientRoundCard({ patientRound, clock, actions, header, isHighl
         />
       ))}
       {administrations.length > 1 && remainingDoses.length > 0 && (
-        <View style={styles.footer}>
-          <AppText variant="caption" color="textSecondary">
-            {`${remainingDoses.length} left:`}
+        <View style={isNarrow ? styles.stackedFooter : styles.footer}>
+          <AppText variant="caption" color="textSecondary" style={styles.footerLabel}>
+            {describeRemainingDoses(remainingDoses.length)}
           </AppText>
           <Row gap="none" isWrapping>
             <Button
@@ -67,14 +84,10 @@ export function PatientRoundCard({ patientRound, clock, actions, header, isHighl
       )}
     </RowGroup>
   );
-}
+}, areListItemPropsEqual);
 
 const styles = StyleSheet.create({
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingLeft: spacing.lg,
-  },
+  footer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  stackedFooter: { paddingTop: spacing.md },
+  footerLabel: { paddingLeft: spacing.lg },
 });

@@ -1,5 +1,8 @@
+import { memo } from 'react';
+import isEqual from 'react-fast-compare';
+
 import { findAnticoagulationService } from '@/models/anticoagulation';
-import { summarizeDose } from '@/models/dose-summary';
+import { type DoseSummary, summarizeDose } from '@/models/dose-summary';
 import type { AdministrationView, PatientView } from '@/models/patient-view';
 import type { ZonedNow } from '@/models/time';
 import { DoseRow } from '@/ui/dose/dose-row';
@@ -15,14 +18,36 @@ type Props = {
 };
 
 export function RoundDoseRow({ patient, administration, clock, actions }: Props) {
-  const { action, ...summary } = summarizeDose(patient, administration, clock);
-  const servicePhone = findAnticoagulationService(patient)?.phone;
+  return (
+    <SummarizedDoseRow
+      summary={summarizeDose(patient, administration, clock)}
+      administration={administration}
+      patientName={patient.name}
+      servicePhone={findAnticoagulationService(patient)?.phone}
+      actions={actions}
+    />
+  );
+}
 
+type SummarizedProps = Pick<Props, 'administration' | 'actions'> & {
+  summary: DoseSummary;
+  patientName: string;
+  servicePhone: string | null | undefined;
+};
+
+// Compared by value, because a write or a new snapshot replaces the patient of every sibling row.
+const SummarizedDoseRow = memo(function SummarizedDoseRow({
+  summary: { action, ...summary },
+  administration,
+  patientName,
+  servicePhone,
+  actions,
+}: SummarizedProps) {
   const signButton = action === 'sign' && (
     <Button
       label="Given"
       size="small"
-      accessibilityLabel={`Given: ${summary.title}, ${summary.dose}, for ${patient.name}`}
+      accessibilityLabel={`Given: ${summary.title}, ${summary.dose}, for ${patientName}`}
       onPress={() => actions.signGiven(administration)}
     />
   );
@@ -46,4 +71,4 @@ export function RoundDoseRow({ patient, administration, clock, actions }: Props)
       onPress={() => actions.openDose(administration)}
     />
   );
-}
+}, isEqual);

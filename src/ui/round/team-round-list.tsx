@@ -13,7 +13,6 @@ import { spacing } from '@/ui/tokens/metrics';
 import { PatientRoundCard } from './patient-round-card';
 import type { RoundActions } from './round-actions';
 import { RoundHeading } from './round-heading';
-import { RoundPatientHeader } from './round-patient-header';
 import { RoundSummaryCard } from './round-summary-card';
 
 type Props = PropsWithChildren<{
@@ -37,15 +36,12 @@ export function TeamRoundList({
 }: Props) {
   function renderContent(item: TeamRoundItem) {
     if (item.kind === 'patient') {
-      const { patient } = item.patientRound;
       return (
         <PatientRoundCard
           patientRound={item.patientRound}
           clock={clock}
           actions={actions}
-          header={
-            <RoundPatientHeader patient={patient} onPress={() => actions.openPatient(patient)} />
-          }
+          hasPatientHeader
         />
       );
     }

@@ -3,10 +3,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useAnnouncements } from '@/hooks/use-announcements';
 import { useConnectionStatus } from '@/hooks/use-connection-status';
 import { useGoBack } from '@/hooks/use-go-back';
+import { useListClock } from '@/hooks/use-list-clock';
 import { useRoundActions } from '@/hooks/use-round-actions';
 import { useSync } from '@/hooks/use-sync';
 import { useUnlinkPatient } from '@/hooks/use-unlink-patient';
-import { useZonedNow } from '@/hooks/use-zoned-now';
 import { overviewTabSchema } from '@/models/overview-tab';
 import type { PatientView } from '@/models/patient-view';
 import { RoutePatient } from '@/providers/route-patient';
@@ -30,7 +30,7 @@ export default function PatientOverviewRoute() {
 
 function PatientOverview({ patient }: { patient: PatientView }) {
   const tab = overviewTabSchema.parse(useLocalSearchParams().tab);
-  const clock = useZonedNow();
+  const clock = useListClock();
   const goBack = useGoBack();
   const connection = useConnectionStatus();
   const { isRefreshing, refresh } = useSync();
