@@ -16,7 +16,8 @@ from faults.stack import ACCOUNT_REQUESTS_PER_HOUR, Stack, build_headers
 from faults.workload import build_account_request, build_order_message, create_patient
 
 MEGABYTE = 1024 * 1024
-MEMORY_CAP_MEGABYTES = 768
+# What the deployment manual asks for. Decoding the largest allowed WebP takes about half of it.
+MEMORY_CAP_MEGABYTES = 1024
 # Processor time, so that other load on the machine can't fail the run.
 MAX_REFUSAL_CPU_SECONDS = 1
 CONCURRENT_REQUEST_COUNT = 8

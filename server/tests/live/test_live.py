@@ -205,6 +205,20 @@ async def test_events_resume_after_the_listener_lost_its_connection(
     assert (await receive_message(second_socket))["patientId"] == patient_id
 
 
+async def test_lost_database_connection_asks_the_client_to_reconnect(
+    open_socket, nurse_client, monkeypatch
+):
+    async def terminate_connection(session, **_arguments):
+        await session.exec(text("SELECT pg_terminate_backend(pg_backend_pid())"))
+
+    socket = await open_socket(nurse_client)
+    monkeypatch.setattr("roundwell.live.connection.load_actor", terminate_connection)
+
+    await socket.send(json.dumps({"token": nurse_client.auth.create_token()}))
+
+    assert await receive_close_code(socket) == 1013
+
+
 @pytest.fixture
 def system_token(coordinator_client, settings):
     """Valid in a production process, which runs on the system clock."""
