@@ -5,13 +5,12 @@ response schemas still define the fields, their JSON names and the OpenAPI docum
 """
 
 from collections import defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from typing import Any, TypeAlias
-from uuid import UUID
 
 import msgspec
 from fastapi import Response
-from sqlalchemy import Row, Select, null, type_coerce
+from sqlalchemy import Select, null, type_coerce
 from sqlalchemy.types import NullType
 
 from roundwell.rows import Executor, execute_statement
@@ -22,40 +21,40 @@ Body: TypeAlias = Any
 
 
 class BodyQuery:
-    """Fills each field of `schema` from the column of that name, or with None for the caller."""
+    """Fills each field of `schema` from the column of that name, or with None for the caller.
 
-    def __init__(self, schema: type[ApiResponse], statement: Select[Any]) -> None:
+    `key` names one further column, which the caller needs but the response does not have.
+    """
+
+    def __init__(self, schema: type[ApiResponse], statement: Select[Any], key: str = "id") -> None:
         aliases = {name: field.serialization_alias for name, field in schema.model_fields.items()}
         self.body_class = msgspec.defstruct(
             schema.__name__, list(aliases), rename=aliases.get, gc=False
         )
-        self.field_count = len(aliases)
-
         columns = statement.selected_columns
-        names = [*aliases, *(column.name for column in columns if column.name not in aliases)]
+        selected = [columns[key], *(columns.get(name, null()) for name in aliases)]
         # NullType skips SQLAlchemy's conversion of each value: JSON needs only what asyncpg gives.
         self.statement = statement.with_only_columns(
-            *(type_coerce(columns.get(name, null()), NullType).label(name) for name in names),
+            *(type_coerce(column, NullType).label(None) for column in selected),
             maintain_column_froms=True,
         )
 
-    def build_body(self, row: Row[Any]) -> Body:
-        return self.body_class(*row[: self.field_count])
-
-    async def fetch_rows(self, executor: Executor, params: Mapping[str, Any]) -> Sequence[Row[Any]]:
-        """A row also has the statement's columns that are not fields."""
-        return (await execute_statement(executor, self.statement, params)).all()
+    async def fetch_keyed_bodies(
+        self, executor: Executor, params: Mapping[str, Any]
+    ) -> list[tuple[Any, Body]]:
+        result = await execute_statement(executor, self.statement, params)
+        return [(row[0], self.body_class(*row[1:])) for row in result.all()]
 
     async def fetch_bodies(self, executor: Executor, params: Mapping[str, Any]) -> list[Body]:
-        return [self.build_body(row) for row in await self.fetch_rows(executor, params)]
+        return [body for _, body in await self.fetch_keyed_bodies(executor, params)]
 
-    async def fetch_bodies_by_patient(
+    async def fetch_groups(
         self, executor: Executor, params: Mapping[str, Any]
-    ) -> defaultdict[UUID, list[Body]]:
-        bodies: defaultdict[UUID, list[Body]] = defaultdict(list)
-        for row in await self.fetch_rows(executor, params):
-            bodies[row.patient_id].append(self.build_body(row))
-        return bodies
+    ) -> defaultdict[Any, list[Body]]:
+        groups: defaultdict[Any, list[Body]] = defaultdict(list)
+        for key, body in await self.fetch_keyed_bodies(executor, params):
+            groups[key].append(body)
+        return groups
 
 
 def encode_model(model: ApiResponse) -> msgspec.Raw:

@@ -11,6 +11,8 @@ from roundwell.connections import open_connection, register_disconnect_handlers
 from roundwell.settings import DatabaseSettings
 
 POOL_TIMEOUT_SECONDS = 10
+# Without any overflow, each checkout from a fully grown pool starts a task and a timer.
+POOL_OVERFLOW = 1
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -21,7 +23,7 @@ def create_engine(settings: DatabaseSettings, **options: Any) -> AsyncEngine:
         "postgresql+asyncpg://",
         async_creator=lambda: open_connection(settings.database_url),
         pool_size=settings.database_pool_size,
-        max_overflow=0,
+        max_overflow=POOL_OVERFLOW,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
         **options,

@@ -1,5 +1,6 @@
 """The API. Production runs `uvicorn --factory roundwell.main:create_production_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -20,6 +21,8 @@ from roundwell.middleware.request_context import RequestContextMiddleware
 from roundwell.reports.service import check_fonts
 from roundwell.routes import create_api
 from roundwell.settings import Settings
+
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 async def dispose_engines(app: FastAPI) -> None:
@@ -49,8 +52,18 @@ def create_app(settings: Settings, clock: Clock = read_system_clock) -> FastAPI:
     return app
 
 
+def reduce_garbage_collection() -> None:
+    """A team's snapshots allocate thousands of objects, and each 700 start a run by default."""
+    # What exists at startup is never freed, so no run needs to scan it.
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+
+
 def create_production_app() -> FastAPI:
     settings = Settings()
     configure_logging(settings.log_level)
     check_fonts(settings)
-    return create_app(settings)
+    app = create_app(settings)
+    reduce_garbage_collection()
+    return app

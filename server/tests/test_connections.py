@@ -52,7 +52,8 @@ async def test_exhausted_pool_is_503(create_configured_app, monkeypatch):
     monkeypatch.setattr(database, "POOL_TIMEOUT_SECONDS", 0.01)
     app = create_configured_app(database_pool_size=1)
 
-    async with app.state.engine.connect():
+    # The second is the overflow connection.
+    async with app.state.engine.connect(), app.state.engine.connect():
         response = await create_client(app).get("/health")
 
     assert read_error(response) == (503, "database_unavailable")

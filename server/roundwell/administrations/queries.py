@@ -9,10 +9,14 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from roundwell.administrations.events import EVENTS
 from roundwell.administrations.models import Administration, AdministrationEvent
-from roundwell.administrations.responses import ADMINISTRATIONS, fetch_administrations
+from roundwell.administrations.responses import (
+    ADMINISTRATIONS,
+    build_administration_query,
+    fetch_administrations,
+)
 from roundwell.administrations.schemas import AdministrationResponse, EventResponse
 from roundwell.auth.dependencies import Actor
-from roundwell.bodies import Body, BodyQuery
+from roundwell.bodies import Body
 from roundwell.errors import InvalidFieldError, NotFoundError
 from roundwell.patients.models import Patient
 from roundwell.patients.service import IS_TEAM_PATIENT, SELECT_TEAM_PATIENT
@@ -28,8 +32,8 @@ SELECT_BY_DATES = TEAM_ADMINISTRATIONS.where(
     col(Administration.patient_id) == bindparam("patient_id"),
     col(Administration.scheduled_date).between(bindparam("from_date"), bindparam("to_date")),
 )
-BY_ID_QUERY = BodyQuery(AdministrationResponse, SELECT_BY_ID)
-BY_DATES_QUERY = BodyQuery(AdministrationResponse, SELECT_BY_DATES)
+BY_ID_QUERY = build_administration_query(SELECT_BY_ID)
+BY_DATES_QUERY = build_administration_query(SELECT_BY_DATES)
 SELECT_EVENTS = EVENTS.where(
     col(AdministrationEvent.administration_id) == bindparam("administration_id")
 )

@@ -1,12 +1,13 @@
 """Turns rows of `ADMINISTRATIONS` into response bodies, with their checks and reports."""
 
+from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from datetime import datetime
 from types import SimpleNamespace
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Executable, Uuid, any_, bindparam, select
+from sqlalchemy import ARRAY, Executable, Select, Uuid, any_, bindparam, select
 from sqlmodel import col
 
 from roundwell.administrations.checks import CHECKS, build_check_response
@@ -47,14 +48,14 @@ async def fetch_related_rows(
 
 async def fetch_checks(
     executor: Executor, administration_ids: list[UUID], now: datetime
-) -> dict[UUID, list[DoubleCheckResponse]]:
+) -> defaultdict[UUID, list[DoubleCheckResponse]]:
     rows = await fetch_related_rows(executor, SELECT_CHECKS, administration_ids)
     return group_rows(rows, "administration_id", lambda row: build_check_response(row, now))
 
 
 async def fetch_reports(
     executor: Executor, administration_ids: list[UUID]
-) -> dict[UUID, list[ReportResponse]]:
+) -> defaultdict[UUID, list[ReportResponse]]:
     rows = await fetch_related_rows(executor, SELECT_REPORTS, administration_ids)
     return group_rows(rows, "administration_id", ReportResponse.model_validate)
 
@@ -65,8 +66,8 @@ async def attach_checks_and_reports(
     checks = await fetch_checks(executor, [row["id"] for row in rows if row["high_risk"]], now)
     reports = await fetch_reports(executor, [row["id"] for row in rows if row["has_reports"]])
     for row in rows:
-        row["double_checks"] = checks.get(row["id"], [])
-        row["reports"] = reports.get(row["id"], [])
+        row["double_checks"] = checks[row["id"]]
+        row["reports"] = reports[row["id"]]
 
 
 def derive_fields(administration: Body, now: datetime) -> Body:
@@ -86,15 +87,21 @@ def build_response(row: ColumnValues, now: datetime) -> AdministrationResponse:
     return AdministrationResponse.model_validate(derive_fields(SimpleNamespace(**row), now))
 
 
+def build_administration_query(statement: Select[Any]) -> BodyQuery:
+    return BodyQuery(AdministrationResponse, statement, key="has_reports")
+
+
 async def fetch_administrations(
     executor: Executor, query: BodyQuery, params: Mapping[str, Any], now: datetime
 ) -> list[Body]:
     """Checks and reports take one further query each, and none if no row can have any."""
-    rows = await query.fetch_rows(executor, params)
-    bodies = [derive_fields(query.build_body(row), now) for row in rows]
-    checks = await fetch_checks(executor, [body.id for body in bodies if body.high_risk], now)
-    reports = await fetch_reports(executor, [row.id for row in rows if row.has_reports])
-    for body in bodies:
-        body.double_checks = checks.get(body.id, [])
-        body.reports = reports.get(body.id, [])
+    keyed_bodies = await query.fetch_keyed_bodies(executor, params)
+    bodies = [derive_fields(body, now) for _, body in keyed_bodies]
+    high_risk_ids = [body.id for body in bodies if body.high_risk]
+    reported_ids = [body.id for has_reports, body in keyed_bodies if has_reports]
+    checks = await fetch_checks(executor, high_risk_ids, now)
+    reports = await fetch_reports(executor, reported_ids)
+    for has_reports, body in keyed_bodies:
+        body.double_checks = checks[body.id] if body.high_risk else ()
+        body.reports = reports[body.id] if has_reports else ()
     return bodies

@@ -13,6 +13,7 @@ from roundwell.announcements.models import Announcement, AnnouncementRead, Annou
 from roundwell.announcements.schemas import AnnouncementResponse, AnnouncementShareResponse
 from roundwell.organisations.models import Provider, TeamMembership, User
 from roundwell.patients.models import Patient
+from roundwell.patients.service import ANY_PATIENT_ID
 
 Teammate = aliased(User)
 
@@ -41,7 +42,7 @@ SELECT_ANNOUNCEMENTS = (
     .order_by(col(Announcement.created_at).desc(), col(Announcement.id))
 )
 SELECT_PATIENT_ANNOUNCEMENTS = SELECT_ANNOUNCEMENTS.where(
-    col(Announcement.patient_id).in_(bindparam("patient_ids")),
+    col(Announcement.patient_id) == ANY_PATIENT_ID,
     col(Announcement.deleted_at).is_(None),
 )
 SELECT_SHARES = (

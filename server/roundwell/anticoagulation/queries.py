@@ -21,6 +21,7 @@ from roundwell.anticoagulation.schemas import (
 )
 from roundwell.anticoagulation.time_in_range import calculate_time_in_range
 from roundwell.organisations.models import User
+from roundwell.patients.service import ANY_PATIENT_ID
 
 SUMMARY_PERIOD = timedelta(days=184)
 
@@ -30,7 +31,7 @@ SELECT_MEASUREMENTS = (
     .order_by(col(InrMeasurement.measured_at).desc(), col(InrMeasurement.recorded_at).desc())
 )
 SELECT_RECENT_MEASUREMENTS = SELECT_MEASUREMENTS.where(
-    col(InrMeasurement.patient_id).in_(bindparam("patient_ids")),
+    col(InrMeasurement.patient_id) == ANY_PATIENT_ID,
     col(InrMeasurement.measured_at) >= bindparam("since"),
 )
 
@@ -44,7 +45,7 @@ SELECT_ADVICE: Select[tuple[DosingAdvice, InrMeasurement, str, bool]] = (
     .order_by(col(DosingAdvice.issued_at).desc(), col(DosingAdvice.received_at).desc())
 )
 SELECT_CURRENT_ADVICE = SELECT_ADVICE.where(
-    col(DosingAdvice.patient_id).in_(bindparam("patient_ids")), col(DosingAdvice.is_current)
+    col(DosingAdvice.patient_id) == ANY_PATIENT_ID, col(DosingAdvice.is_current)
 )
 
 

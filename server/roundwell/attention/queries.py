@@ -11,6 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from roundwell.attention.models import Acknowledgement
 from roundwell.attention.schemas import AcknowledgementResponse
 from roundwell.organisations.models import User
+from roundwell.patients.service import ANY_PATIENT_ID
 
 RECENT_PERIOD = timedelta(hours=24)
 
@@ -18,7 +19,7 @@ SELECT_ACKNOWLEDGEMENTS = (
     select(Acknowledgement, col(User.name))
     .join(User, col(User.id) == Acknowledgement.user_id)
     .where(
-        col(Acknowledgement.patient_id).in_(bindparam("patient_ids")),
+        col(Acknowledgement.patient_id) == ANY_PATIENT_ID,
         or_(
             # One array parameter, because a batch of snapshots has thousands of subjects.
             col(Acknowledgement.subject_id) == any_(bindparam("subject_ids", type_=ARRAY(Uuid))),

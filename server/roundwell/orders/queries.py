@@ -29,11 +29,11 @@ SELECT_ACTIVE_ORDERS = (
     .where(col(MedicationOrder.patient_id) == ANY_PATIENT_ID, IS_ACTIVE)
     .order_by(col(MedicationOrder.drug), col(MedicationOrder.start_date), col(MedicationOrder.id))
 )
-ACTIVE_ORDERS_QUERY = BodyQuery(OrderResponse, SELECT_ACTIVE_ORDERS)
+ACTIVE_ORDERS_QUERY = BodyQuery(OrderResponse, SELECT_ACTIVE_ORDERS, key="patient_id")
 
 
 async def list_active_orders_by_patient(
     session: AsyncSession, *, patient_ids: Sequence[UUID], today: date
 ) -> dict[UUID, list[Body]]:
     params = {"patient_ids": patient_ids, "today": today}
-    return await ACTIVE_ORDERS_QUERY.fetch_bodies_by_patient(session, params)
+    return await ACTIVE_ORDERS_QUERY.fetch_groups(session, params)

@@ -18,11 +18,14 @@ from roundwell.administrations.models import (
     AdministrationEvent,
     DoubleCheck,
 )
-from roundwell.administrations.responses import ADMINISTRATIONS, fetch_administrations
-from roundwell.administrations.schemas import AdministrationResponse
+from roundwell.administrations.responses import (
+    ADMINISTRATIONS,
+    build_administration_query,
+    fetch_administrations,
+)
 from roundwell.attention.models import Acknowledgement, AttentionKind
 from roundwell.auth.dependencies import Actor
-from roundwell.bodies import Body, BodyQuery
+from roundwell.bodies import Body
 from roundwell.orders.schedule import ONE_DAY
 from roundwell.patients.service import ANY_PATIENT_ID
 
@@ -81,7 +84,7 @@ SNAPSHOT_IDS = union_all(RECENT_IDS, MISSED_IDS, FLAGGED_IDS, REPORTED_IDS, CHEC
 SELECT_SNAPSHOT_ROWS = ADMINISTRATIONS.where(
     col(Administration.id) == any_(func.array(select(SNAPSHOT_IDS.c.id).scalar_subquery()))
 )
-SNAPSHOT_ROWS_QUERY = BodyQuery(AdministrationResponse, SELECT_SNAPSHOT_ROWS)
+SNAPSHOT_ROWS_QUERY = build_administration_query(SELECT_SNAPSHOT_ROWS)
 
 
 async def list_administrations_by_patient(

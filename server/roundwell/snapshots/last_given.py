@@ -55,11 +55,11 @@ SELECT_LAST_GIVEN = (
     .distinct(DOSES.c.order_id)
     .order_by(DOSES.c.order_id, DOSES.c.acted_at.desc())
 )
-LAST_GIVEN_QUERY = BodyQuery(LastGiven, SELECT_LAST_GIVEN)
+LAST_GIVEN_QUERY = BodyQuery(LastGiven, SELECT_LAST_GIVEN, key="patient_id")
 
 
 async def list_last_given_by_patient(
     session: AsyncSession, *, patient_ids: Sequence[UUID], now: datetime
 ) -> dict[UUID, list[Body]]:
     params = {"patient_ids": patient_ids, "window_start": now - RECENT_PERIOD}
-    return await LAST_GIVEN_QUERY.fetch_bodies_by_patient(session, params)
+    return await LAST_GIVEN_QUERY.fetch_groups(session, params)

@@ -55,14 +55,14 @@ async def list_snapshots(
     today = now.astimezone(actor.time_zone).date()
     providers = await list_linked_providers(session, patient_ids=ids)
     orders = await list_active_orders_by_patient(session, patient_ids=ids, today=today)
-    administrations = await list_administrations_by_patient(
-        session, actor=actor, patient_ids=ids, now=now
-    )
     last_given = await list_last_given_by_patient(session, patient_ids=ids, now=now)
     announcements = await list_announcements_by_patient(session, patient_ids=ids, user_id=actor.id)
     summaries = await get_summaries_by_patient(session, patient_ids=ids, user_id=actor.id, now=now)
     absences = await list_absences_by_patient(session, patient_ids=ids, now=now)
     refusals = await list_refusals_by_patient(session, patient_ids=ids)
+    administrations = await list_administrations_by_patient(
+        session, actor=actor, patient_ids=ids, now=now
+    )
     for snapshot in snapshots:
         snapshot.providers = providers[snapshot.id]
         snapshot.orders = orders[snapshot.id]
