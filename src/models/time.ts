@@ -56,7 +56,7 @@ export function formatClockTime(instant: Instant, timeZone: string): string {
 }
 
 /** "Today", "Yesterday", "Tomorrow", "22 Dec", or "22 Dec 2025" beyond half a year. */
-export function formatRelativeDate(date: LocalDate, { now, timeZone }: ZonedNow): string {
+function formatRelativeDate(date: LocalDate, { now, timeZone }: ZonedNow): string {
   const dayCount = moment.utc(date).diff(moment.utc(getLocalDate(now, timeZone)), 'days');
   if (dayCount === 0) return 'Today';
   if (dayCount === -1) return 'Yesterday';

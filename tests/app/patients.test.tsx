@@ -64,6 +64,44 @@ describe('with doses that are signed, missed, due soon and due later', () => {
   });
 });
 
+describe('the order of the rows', () => {
+  const anna = buildSnapshot({ id: 'patient-anna', name: 'Anna Berg', administrations: [] });
+  const maria = buildSnapshot({ administrations: [buildAdministration()] });
+  const mariaSigned = { ...maria, administrations: [buildGivenAdministration()] };
+
+  function listNames() {
+    return screen.getAllByText(/^(Anna|Maria|Zoë) /).map((text) => text.props.children);
+  }
+
+  test('is missed doses, due doses, then everyone else', async () => {
+    const missedDose = buildAdministration({ id: 'missed', dueAt: toInstant('08:00') });
+    await renderApp({ route, snapshots: [anna, maria, { ...zoe, administrations: [missedDose] }] });
+
+    expect(listNames()).toEqual(['Zoë Müller', 'Maria Visser', 'Anna Berg']);
+  });
+
+  test('stays the same when a colleague signs a dose', async () => {
+    const app = await renderApp({ route, snapshots: [anna, maria] });
+
+    app.api.setSnapshot(mariaSigned);
+    await app.sync();
+
+    expect(screen.queryByText('1 due')).toBeNull();
+    expect(listNames()).toEqual(['Maria Visser', 'Anna Berg']);
+  });
+
+  test('is updated on returning to the tab', async () => {
+    const app = await renderApp({ route, snapshots: [anna, maria] });
+    app.api.setSnapshot(mariaSigned);
+    await app.sync();
+
+    await app.navigate('/settings');
+    await app.navigate(route);
+
+    expect(listNames()).toEqual(['Anna Berg', 'Maria Visser']);
+  });
+});
+
 test('a row counts only unread announcements', async () => {
   await renderPatient({
     announcements: [buildAnnouncement(), buildAnnouncement({ id: 'read', isRead: true })],

@@ -2,6 +2,7 @@ import {
   addDays,
   formatClockTime,
   formatDateAndTime,
+  formatInlineDateAndTime,
   formatMinutes,
   formatRecentTime,
   getLocalDate,
@@ -42,6 +43,13 @@ test.each([
   [toInstant('23:30', '2027-01-11'), 'Yesterday 23:30'],
 ])('a recent time names its day only when that is not today: %s', (instant, expected) => {
   expect(formatRecentTime(instant, clock)).toBe(expected);
+});
+
+test.each([
+  [toInstant('09:40'), 'today 09:40'],
+  [toInstant('10:15', '2026-12-22'), '22 Dec 10:15'],
+])('inside a sentence %s reads "%s"', (instant, expected) => {
+  expect(formatInlineDateAndTime(instant, clock)).toBe(expected);
 });
 
 test('adding a day crosses the clock change', () => {
