@@ -1,3 +1,5 @@
+import './browser.css';
+
 import { browserIdentityProvider } from '@/services/identity-provider';
 
 import { canvasCamera } from './canvas-camera';

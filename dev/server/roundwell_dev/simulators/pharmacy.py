@@ -34,7 +34,7 @@ class OrderSpec(ApiRequest):
 
     schedule: list[str] | None = None
     due_in_minutes: list[int] = Field(default=[0])
-    # Schedules around the clock, from the current quarter of an hour.
+    # Schedules around the clock, from the nearest full hour.
     every_hours: int | None = Field(default=None, ge=1, le=24)
     # Makes the order a course of this length, which is halfway today.
     course_days: int | None = Field(default=None, ge=1)
@@ -43,10 +43,10 @@ class OrderSpec(ApiRequest):
 def build_schedule(spec: OrderSpec, local_now: datetime) -> list[str]:
     if spec.schedule is not None:
         return spec.schedule
-    offsets = spec.due_in_minutes
     if spec.every_hours:
-        offsets = [hour * 60 - local_now.minute % 15 for hour in range(0, 24, spec.every_hours)]
-    return [f"{local_now + timedelta(minutes=offset):%H:%M}" for offset in offsets]
+        first_hour = (local_now + timedelta(minutes=30)).hour
+        return [f"{(first_hour + hour) % 24:02}:00" for hour in range(0, 24, spec.every_hours)]
+    return [f"{local_now + timedelta(minutes=offset):%H:%M}" for offset in spec.due_in_minutes]
 
 
 def build_order(spec: OrderSpec, *, start_date: date, local_now: datetime) -> OrderInput:
