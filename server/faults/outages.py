@@ -24,6 +24,10 @@ REMOVE_TOMORROW = """
 BLOCKED_PATIENT_QUERIES = (
     "SELECT pid FROM pg_locks WHERE relation = 'patient'::regclass AND NOT granted"
 )
+PATIENTS_WITHOUT_TOMORROW = """
+    SELECT id FROM patient
+    WHERE generated_through <= (SELECT min(scheduled_date) FROM administration)
+"""
 DOSE_COUNTS_BY_DAY = "SELECT count(*) FROM administration GROUP BY scheduled_date"
 
 
@@ -155,10 +159,11 @@ async def run_two_workers(stack: Stack, report: Report) -> None:
             workers = await asyncio.gather(stack.start_worker(), stack.start_worker())
             await wait_until("both workers to wait for the lock", are_both_blocked)
 
-    async def is_healthy() -> bool:
-        return bool((await stack.client.get("/health")).json()["status"] == "ok")
+    async def is_generation_complete() -> bool:
+        return not await stack.cluster.fetch_column(PATIENTS_WITHOUT_TOMORROW)
 
-    await wait_until("every job to complete", is_healthy)
+    # The job leaves a patient who is locked by a delivery to its next run, a minute later.
+    await wait_until("tomorrow's doses", is_generation_complete)
     dose_counts = await stack.cluster.fetch_column(DOSE_COUNTS_BY_DAY)
     sent_counts = [worker.count_log_events("delivery_sent") for worker in workers]
     report.figures |= {"doses by day": dose_counts, "deliveries by worker": sent_counts}
