@@ -5,6 +5,10 @@ import type { Services } from './services';
 /** Change this with the shape of any stored value, and keep reading queue entries of older versions. */
 const FORMAT_PREFIX = 'v1:';
 
+// expo-crypto's defaults. The 12 bytes of the IV are exactly 16 characters of base64.
+const IV_BASE64_LENGTH = 16;
+const TAG_BYTE_LENGTH = 16;
+
 export type StorageServices = Pick<Services, 'secureStorage' | 'bulkStorage'>;
 
 export type EncryptedStorage = {
@@ -17,12 +21,10 @@ export type EncryptedStorage = {
   destroy(): Promise<void>;
 };
 
-// On Android, AESSealedData.fromCombined accepts only bytes, although its type allows base64.
-function decodeBase64(encoded: string): Uint8Array {
-  const binary = atob(encoded);
-  const bytes = new Uint8Array(binary.length);
-  for (let index = 0; index < binary.length; index += 1) bytes[index] = binary.charCodeAt(index);
-  return bytes;
+// On Android, fromCombined accepts only bytes, and decoding base64 in JavaScript slows the start.
+function parseSealedData(base64: string): AESSealedData {
+  const iv = base64.slice(0, IV_BASE64_LENGTH);
+  return AESSealedData.fromParts(iv, base64.slice(IV_BASE64_LENGTH), TAG_BYTE_LENGTH);
 }
 
 function encodeText(text: string): Uint8Array {
@@ -68,7 +70,7 @@ export function createEncryptedStorage(
     try {
       const stored = await bulkStorage.getItem(entryPrefix + name);
       if (!stored?.startsWith(FORMAT_PREFIX)) return null;
-      const sealed = AESSealedData.fromCombined(decodeBase64(stored.slice(FORMAT_PREFIX.length)));
+      const sealed = parseSealedData(stored.slice(FORMAT_PREFIX.length));
       const plaintext = await aesDecryptAsync(sealed, key, { additionalData: encodeText(name) });
       return JSON.parse(new TextDecoder().decode(plaintext)) as Value;
     } catch {

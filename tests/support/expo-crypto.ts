@@ -28,9 +28,12 @@ export class AESEncryptionKey {
 export class AESSealedData {
   constructor(readonly bytes: Buffer) {}
 
-  static fromCombined(combined: Uint8Array) {
-    if (typeof combined === 'string') throw new Error('On Android, combined must be a byte array');
-    return new AESSealedData(Buffer.from(combined));
+  static fromParts(iv: string, ciphertextWithTag: string, tagLength: number) {
+    const ivBytes = Buffer.from(iv, 'base64');
+    if (ivBytes.length !== IV_LENGTH || tagLength !== TAG_LENGTH) {
+      throw new Error(`Unexpected lengths: iv ${ivBytes.length}, tag ${tagLength}`);
+    }
+    return new AESSealedData(Buffer.concat([ivBytes, Buffer.from(ciphertextWithTag, 'base64')]));
   }
 
   async combined(encoding: 'base64') {
