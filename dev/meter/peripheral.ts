@@ -4,7 +4,7 @@ import { BluetoothError, type GattClient, type Observer } from '@/services/bluet
 import { encodeTimestamp, encodeUnsigned, segmentMessages } from './encoding';
 import type { MeterSituation } from './settings';
 
-export const METER_SERIAL_NUMBER = 'RW-4471';
+const METER_SERIAL_NUMBER = 'RW-4471';
 
 const COMBINED_REPORT = 0x07;
 const LAST_RECORD = 0x06;

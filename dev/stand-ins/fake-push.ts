@@ -8,7 +8,6 @@ import { createObservable, type Observable } from './observable';
 
 export type Notification = { id: string; title: string; body: string; data?: unknown };
 export type SamplePushKind = 'check_requested' | 'advice_received';
-export type FakePush = ReturnType<typeof createFakePush>;
 
 const POLL_INTERVAL_MS = 1000;
 

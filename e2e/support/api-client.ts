@@ -1,7 +1,5 @@
 import { stack } from './stack';
 
-export type ApiClient = ReturnType<typeof createApiClient>;
-
 /** A JSON client for the stack's server. Each method rejects on a status other than 2xx. */
 export function createApiClient(bearerToken?: string) {
   async function sendRequest<Result>(method: string, path: string, body?: unknown) {
