@@ -28,11 +28,3 @@ export function convertBleError(error: unknown): BluetoothError {
   const code = isPairingError(error) ? 'notPaired' : ERROR_CODES[error.errorCode];
   return new BluetoothError(code ?? 'operationFailed', error.message);
 }
-
-export function encodeBase64(bytes: Uint8Array): string {
-  return btoa(String.fromCharCode(...bytes));
-}
-
-export function decodeBase64(text: string): Uint8Array {
-  return Uint8Array.from(atob(text), (character) => character.charCodeAt(0));
-}

@@ -1,8 +1,9 @@
 import type { BleManager } from 'react-native-ble-plx';
 
+import { decodeBase64, encodeBase64 } from '@/services/base64';
 import type { GattClient } from '@/services/bluetooth';
 
-import { convertBleError, decodeBase64, encodeBase64 } from './bluetooth-conversion';
+import { convertBleError } from './bluetooth-conversion';
 
 const CONNECT_TIMEOUT_MS = 15_000;
 

@@ -1,9 +1,10 @@
 import { Linking } from 'react-native';
 import { BleManager, State, type Device } from 'react-native-ble-plx';
 
+import { decodeBase64 } from '@/services/base64';
 import type { Advertisement, Bluetooth, BluetoothAvailability } from '@/services/bluetooth';
 
-import { convertBleError, decodeBase64 } from './bluetooth-conversion';
+import { convertBleError } from './bluetooth-conversion';
 import { createGattClient } from './bluetooth-gatt-client';
 import { requestBluetoothPermission } from './bluetooth-permission';
 

@@ -6,6 +6,7 @@ import type { SignedEntry } from '@/models/signing-forms';
 import { getSigningOptions } from '@/models/signing-options';
 import {
   OUTDATED_WARNING,
+  getChangeWarnings,
   getGivenWarnings,
   mergeConfirmationFlags,
 } from '@/models/signing-warnings';
@@ -30,12 +31,15 @@ export function useAdministrationActions(
   // A form saves against the dose as it was on opening. If the dose changes meanwhile, the server
   // then reports the conflict, and nobody signs for a dose that they have not seen.
   const [opened, setOpened] = useState({ modal: null as SigningModal | null, administration });
+  const [firstShown] = useState(administration);
   const isSigned = useRef(false);
 
   const options = getSigningOptions(administration, user.id, clock.now);
   const notGivenWarnings = administration.isOutdated ? [OUTDATED_WARNING] : [];
-  const getWarnings = (actedAt: number | null) =>
-    getGivenWarnings(patient, administration, actedAt ?? clock.now, clock);
+  const getWarnings = (actedAt: number | null) => [
+    ...getChangeWarnings(firstShown, administration),
+    ...getGivenWarnings(patient, administration, actedAt ?? clock.now, clock),
+  ];
   const showModal = (modal: SigningModal) => setOpened({ modal, administration });
   const closeModal = () => setOpened((current) => ({ ...current, modal: null }));
 

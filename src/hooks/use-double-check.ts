@@ -3,6 +3,8 @@ import { router } from 'expo-router';
 import type { AdministrationRecord } from '@/models/administration-record';
 import { getCheckState } from '@/models/check-state';
 import { getErrorText } from '@/models/error-text';
+import { findCoordinatorPhone } from '@/models/phone-call';
+import { getDoseRoute } from '@/models/routes';
 import { useWithdrawDoubleCheckMutation } from '@/store/endpoints/double-checks';
 
 import { useCurrentUser } from './use-current-user';
@@ -19,7 +21,7 @@ export function useDoubleCheck({ patient, administration }: AdministrationRecord
   const showToast = useToast();
   const callNumber = usePhoneCall();
   const [withdrawCheck] = useWithdrawDoubleCheckMutation();
-  const coordinatorPhone = user.teams.find(({ id }) => id === patient.teamId)?.coordinatorPhone;
+  const coordinatorPhone = findCoordinatorPhone(user, patient);
 
   async function onWithdraw(checkId: string) {
     const { error } = await withdrawCheck(checkId);
@@ -32,8 +34,7 @@ export function useDoubleCheck({ patient, administration }: AdministrationRecord
     showsDose: administration.dose === null,
     isOnline,
     isSending: administration.isAsNeeded && administration.isUnsent === true,
-    onRequest: () =>
-      router.push(`/patient/${patient.id}/administration/${administration.id}/request-check`),
+    onRequest: () => router.push(`${getDoseRoute(patient.id, administration.id)}/request-check`),
     onWithdraw,
     onCallCoordinator: coordinatorPhone ? () => callNumber(coordinatorPhone) : undefined,
   };

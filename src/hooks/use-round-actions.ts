@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 
 import type { AdministrationView, PatientView } from '@/models/patient-view';
 import type { PatientRound } from '@/models/rounds';
+import { getDoseRoute } from '@/models/routes';
 
 import { useListClock } from './use-list-clock';
 import { usePhoneCall } from './use-phone-call';
@@ -34,7 +35,7 @@ export function useRoundActions() {
       signGiven: (administration: AdministrationView) => signGiven(administration),
       callNumber,
       openDose: ({ patientId, id }: AdministrationView) =>
-        router.navigate(`/patient/${patientId}/administration/${id}`),
+        router.navigate(getDoseRoute(patientId, id)),
       openPatient: ({ id }: PatientView) => router.navigate(`/patient/${id}`),
       openNotGivenSheet: (patientRound: PatientRound) => showSheet('notGiven', patientRound),
       openPostponeSheet: (patientRound: PatientRound) => showSheet('postpone', patientRound),

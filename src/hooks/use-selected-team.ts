@@ -1,11 +1,10 @@
-import type { Schemas } from '@/models/api';
+import type { Team } from '@/models/api';
 import { selectTeam } from '@/store/selectors';
 import { teamSelected } from '@/store/slices/session';
 
 import { useCurrentUser } from './use-current-user';
 import { useAppDispatch, useAppSelector } from './use-store';
 
-type Team = Schemas['TeamResponse'];
 type TeamSelection = { team: Team | undefined; teams: Team[]; selectTeam(teamId: string): void };
 
 export function useSelectedTeam(): TeamSelection {

@@ -1,6 +1,7 @@
 import * as Haptics from 'expo-haptics';
 import { useMemo } from 'react';
 
+import { getCurrentStatus } from '@/models/administration-status';
 import type { Administration, Schemas } from '@/models/api';
 import { formatCount } from '@/models/dose-format';
 import type { WriteDraft } from '@/models/queued-write';
@@ -22,6 +23,8 @@ const ACTION_RESULTS: Record<Schemas['Action'], string> = {
   report_given: 'reported to your team',
 };
 
+const BECAME_MISSED_TEXT = 'Not saved: this has just become a late entry, which needs a note.';
+
 /** Each function resolves to true once its writes are stored on the phone. */
 export function useSignDose() {
   const enqueueWrites = useEnqueueWrites();
@@ -36,12 +39,19 @@ export function useSignDose() {
       const [firstDose] = doses;
       if (!firstDose || doses.some(({ id }) => savingIds.has(id))) return false;
 
-      const actedAt = toIsoInstant(entry.actedAt ?? getNow());
+      const actedAt = entry.actedAt ?? getNow();
+      const isSignature = action === 'given' || action === 'not_given';
+      const isLate = doses.some((dose) => getCurrentStatus(dose, actedAt) === 'missed');
+      if (isSignature && isLate && !entry.note) {
+        showToast(BECAME_MISSED_TEXT, 'error');
+        return false;
+      }
+
       const drafts = doses.map(({ id, patientId, version }): WriteDraft => ({
         kind: 'act',
         patientId,
         administrationId: id,
-        body: { ...entry, id: createId(), version, action, actedAt },
+        body: { ...entry, id: createId(), version, action, actedAt: toIsoInstant(actedAt) },
       }));
       doses.forEach(({ id }) => savingIds.add(id));
       const isSaved = await enqueueWrites(drafts);

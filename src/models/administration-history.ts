@@ -1,12 +1,12 @@
-import { NOT_GIVEN_REASON_LABELS, STATUS_LABELS } from './administration-status';
+import { NOT_GIVEN_REASON_LABELS, STATUS_LABELS, isSignedStatus } from './administration-status';
 import type { AdministrationEvent } from './api';
 import type { BadgeIcon, Tone } from './badge';
 import { formatDose } from './dose-format';
 import {
-  MINUTE_MS,
   formatDateAndTime,
+  formatInlineRecentTime,
   formatMinutes,
-  formatRecentTime,
+  MINUTE_MS,
   toMilliseconds,
   type ZonedNow,
 } from './time';
@@ -39,8 +39,9 @@ function describeKind(event: AdministrationEvent): Pick<HistoryEntry, 'title' | 
       return { title, icon: 'postponed', tone: 'info' };
     }
     case 'corrected': {
-      const isSigned = event.status === 'given' || event.status === 'not_given';
-      const status = isSigned ? STATUS_LABELS[event.status].toLowerCase() : 'unsigned';
+      const status = isSignedStatus(event.status)
+        ? STATUS_LABELS[event.status].toLowerCase()
+        : 'unsigned';
       return { title: `Corrected to ${status}`, icon: 'changed', tone: 'accent' };
     }
     case 'reported':
@@ -64,7 +65,7 @@ export function describeEvent(
     event.note,
     event.correctionReason && `Why: ${event.correctionReason}`,
     event.checkerName && `Checked by ${event.checkerName}`,
-    delayMs > RECORDING_DELAY_MS && `Recorded ${formatRecentTime(event.recordedAt, clock)}`,
+    delayMs > RECORDING_DELAY_MS && `Recorded ${formatInlineRecentTime(event.recordedAt, clock)}`,
   ];
   return {
     id: event.id,

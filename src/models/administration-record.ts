@@ -2,13 +2,14 @@ import {
   CANCELLATION_LABELS,
   NOT_GIVEN_REASON_LABELS,
   STATUS_LABELS,
+  isSignedStatus,
 } from './administration-status';
 import type { Administration, Profile } from './api';
 import { capitalize, formatAdministrationDose } from './dose-format';
 import { findLastGiven } from './last-given';
 import { formatBirthDate } from './patient-identity';
 import type { AdministrationView, PatientView } from './patient-view';
-import { formatRecentTime, type ZonedNow } from './time';
+import { formatInlineRecentTime, formatRecentTime, type ZonedNow } from './time';
 
 /** One dose with the patient that it belongs to. */
 export type AdministrationRecord = { patient: PatientView; administration: AdministrationView };
@@ -26,14 +27,13 @@ export function formatRecordSubtitle(
   { patient, administration }: AdministrationRecord,
   clock: ZonedNow,
 ): string {
-  const dueTime = formatRecentTime(administration.dueAt, clock);
+  const dueTime = formatInlineRecentTime(administration.dueAt, clock);
   const dose = administration.dose ? ` ${formatAdministrationDose(administration)}` : '';
   return `${administration.drug}${dose}, ${dueTime}\n${patient.name} · ${formatBirthDate(patient.birthDate)}`;
 }
 
 export function canCorrect({ status, actedBy }: Administration, user: Profile): boolean {
-  const isSigned = status === 'given' || status === 'not_given';
-  return isSigned && (actedBy === user.id || user.isCoordinator);
+  return isSignedStatus(status) && (actedBy === user.id || user.isCoordinator);
 }
 
 export function getRecordFacts(record: AdministrationRecord, clock: ZonedNow): RecordFact[] {
@@ -41,11 +41,13 @@ export function getRecordFacts(record: AdministrationRecord, clock: ZonedNow): R
   const { status, actedAt, reason, cancellationCause, doubleCheckId } = administration;
   const signer = administration.isUnsent ? 'waiting to send' : administration.actedByName;
   const checker = administration.doubleChecks.find(({ id }) => id === doubleCheckId)?.checkerName;
+  // On an unsigned dose, `actedAt` is the time of its postponement.
+  const actionLabel = STATUS_LABELS[isSignedStatus(status) ? status : 'postponed'];
   const facts: [string, string | false | null | undefined][] = [
     [getDueLabel(administration), formatRecentTime(administration.dueAt, clock)],
     ['Route', capitalize(administration.route)],
     ['Needed for', administration.indication],
-    [STATUS_LABELS[status], actedAt && `${formatRecentTime(actedAt, clock)} · ${signer}`],
+    [actionLabel, actedAt && `${formatRecentTime(actedAt, clock)} · ${signer}`],
     ['Checked by', status === 'given' && checker],
     ['Reason', reason && NOT_GIVEN_REASON_LABELS[reason]],
     ['Note', administration.note],

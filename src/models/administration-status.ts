@@ -35,6 +35,9 @@ export const REPORT_WARNINGS: Record<Schemas['ReportKind'], string> = {
   conflict: 'Reported as given. Do not repeat.',
 };
 
+export const SCHEDULED_BEFORE_LINK_TEXT =
+  'Scheduled before this patient was linked. Check whether it was already given.';
+
 /** The status at `now`. A snapshot's own status is as old as the snapshot. */
 export function getCurrentStatus(
   { status, missedAfter, isAsNeeded, dueAt }: Administration,
@@ -47,6 +50,10 @@ export function getCurrentStatus(
 
 export function isOpenStatus(status: AdministrationStatus): boolean {
   return status === 'due' || status === 'postponed';
+}
+
+export function isUnsignedStatus(status: AdministrationStatus): boolean {
+  return isOpenStatus(status) || status === 'missed';
 }
 
 export function isSignedStatus(status: AdministrationStatus): boolean {

@@ -9,10 +9,8 @@ import {
 import type { Badge } from './badge';
 import { formatInr } from './dose-format';
 import { formatDay } from './inr-format';
-import type { PatientView } from './patient-view';
-import { formatDateAndTime, getLocalDate, type ZonedNow } from './time';
-
-type Anticoagulation = PatientView['anticoagulation'];
+import type { Anticoagulation } from './patient-view';
+import { formatInlineDateAndTime, getLocalDate, type ZonedNow } from './time';
 
 export const NO_ADVICE_TEXT = 'No dosing advice for today. Call the anticoagulation service.';
 
@@ -90,6 +88,6 @@ export function getNewerInrWarning(
 ): string | null {
   const measurement = findNewerMeasurement(anticoagulation);
   if (!measurement) return null;
-  const time = formatDateAndTime(measurement.measuredAt, clock);
+  const time = formatInlineDateAndTime(measurement.measuredAt, clock);
   return `This dose was advised before the newest INR: ${formatInr(measurement.value)} (${time}).`;
 }

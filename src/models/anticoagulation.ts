@@ -1,8 +1,11 @@
 import type { Advice, Order, Profile, Schemas } from './api';
-import type { AdministrationView, MeasurementView, PatientView } from './patient-view';
+import type {
+  AdministrationView,
+  Anticoagulation,
+  MeasurementView,
+  PatientView,
+} from './patient-view';
 import { getLocalDate, toMilliseconds, type LocalDate, type ZonedNow } from './time';
-
-type Anticoagulation = PatientView['anticoagulation'];
 
 export type TargetRange = Schemas['TargetRange'];
 export type RangePosition = 'below' | 'within' | 'above';

@@ -16,3 +16,4 @@ export type Patient = Schemas['PatientResponse'];
 export type PatientSnapshot = Schemas['PatientSnapshot'];
 export type Profile = Schemas['ProfileResponse'];
 export type Report = Schemas['ReportResponse'];
+export type Team = Schemas['TeamResponse'];

@@ -13,7 +13,12 @@ export function applyAction(
   author: WriteAuthor,
 ): AdministrationView {
   if (request.action === 'report_given') {
-    return addReport(administration, request, 'without_check', author);
+    return addReport(
+      administration,
+      request,
+      administration.highRisk ? 'without_check' : 'conflict',
+      author,
+    );
   }
   if (administration.version !== request.version) {
     // The server has this write already, or will refuse it and keep a "Given" as a report.
@@ -136,10 +141,12 @@ function postpone(administration: AdministrationView, minutes: number): Administ
 function addReport(
   administration: AdministrationView,
   { id, actedAt, note = null }: Schemas['ActRequest'],
-  kind: Schemas['ReportKind'],
+  cause: 'without_check' | 'conflict',
   author: WriteAuthor,
 ): AdministrationView {
   if (administration.reports.some((report) => report.id === id)) return administration;
+  const kind: Schemas['ReportKind'] =
+    administration.status === 'given' ? 'possible_double_dose' : cause;
   const report = { id, kind, actedAt, note, userId: author.id, userName: author.name };
   return { ...administration, reports: [...administration.reports, report] };
 }

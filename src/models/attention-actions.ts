@@ -1,25 +1,16 @@
-import { z } from 'zod';
-
 import { findAnticoagulationService } from './anticoagulation';
 import type { Profile } from './api';
 import type { AttentionItem } from './attention';
-import { noteSchema } from './signing-forms';
+import { createCall, findCoordinatorPhone, type PhoneCall } from './phone-call';
+import { getDoseRoute } from './routes';
 
-export type AttentionAction = { label: string } & ({ phone: string } | { route: string });
-
-export const acknowledgementSchema = z.object({
-  note: noteSchema.min(1, 'Say what was done, so that the next shift knows.'),
-});
+export type AttentionAction = PhoneCall | { label: string; route: string };
 
 /** The screen that shows the item's record. */
 export function getAttentionRoute(item: AttentionItem): string {
   const patientRoute = `/patient/${item.patient.id}`;
-  if ('administration' in item) return `${patientRoute}/administration/${item.administration.id}`;
+  if ('administration' in item) return getDoseRoute(item.patient.id, item.administration.id);
   return item.kind === 'feed_refused' ? `${patientRoute}?tab=medication` : `${patientRoute}/inr`;
-}
-
-function createCall(label: string, phone: string | null | undefined): AttentionAction | undefined {
-  return phone ? { label, phone } : undefined;
 }
 
 /** The usual next step; undefined if that is a call and the number is not known. */
@@ -40,11 +31,9 @@ export function getAttentionAction(
     case 'advice_differs':
       return createCall('Call service', findAnticoagulationService(patient)?.phone);
     case 'report':
-    case 'limit_exceeded': {
-      const team = user.teams.find(({ id }) => id === patient.teamId);
+    case 'limit_exceeded':
       return user.isCoordinator
         ? undefined
-        : createCall('Call coordinator', team?.coordinatorPhone);
-    }
+        : createCall('Call coordinator', findCoordinatorPhone(user, patient));
   }
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { noteSchema, phoneDoseSchema } from './signing-forms';
+import { phoneDoseSchema } from './signing-forms';
 
 export const REJECTION_PRESETS = ['Wrong dose', 'Wrong medicine', 'Photo is unclear'];
 
@@ -12,7 +12,3 @@ export function createCheckRequestSchema({ needsDose }: { needsDose: boolean }) 
     dose: needsDose ? phoneDoseSchema : z.string(),
   });
 }
-
-export const rejectionSchema = z.object({
-  note: noteSchema.min(1, 'Tell your colleague what is wrong.'),
-});

@@ -1,5 +1,7 @@
 import type { DoubleCheck } from './api';
+import { getCheckStatus } from './double-check';
 import type { AdministrationView, PatientView } from './patient-view';
+import { toMilliseconds } from './time';
 
 export type InboxCheck = {
   patient: PatientView;
@@ -19,10 +21,10 @@ export function listInboxChecks(patient: PatientView, userId: string): InboxChec
 }
 
 export function compareByAge(first: InboxCheck, second: InboxCheck): number {
-  return Date.parse(first.check.createdAt) - Date.parse(second.check.createdAt);
+  return toMilliseconds(first.check.createdAt) - toMilliseconds(second.check.createdAt);
 }
 
 /** True if the checker can still decide at `now`. */
 export function isAwaitingDecision({ check }: InboxCheck, now: number): boolean {
-  return check.status === 'pending' && now < Date.parse(check.expiresAt);
+  return getCheckStatus(check, now) === 'pending';
 }

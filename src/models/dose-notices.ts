@@ -1,17 +1,23 @@
-import { REPORT_WARNINGS } from './administration-status';
+import {
+  REPORT_WARNINGS,
+  SCHEDULED_BEFORE_LINK_TEXT,
+  isUnsignedStatus,
+} from './administration-status';
 import { findAnticoagulationService } from './anticoagulation';
 import { NO_ADVICE_TEXT, getNewerInrWarning } from './anticoagulation-notices';
 import type { Administration } from './api';
 import { formatDose } from './dose-format';
+import { groupBy } from './group-by';
 import type { PatientView } from './patient-view';
+import { createCall, type PhoneCall } from './phone-call';
 import { OUTDATED_WARNING } from './signing-warnings';
-import { formatRecentTime, type ZonedNow } from './time';
+import { formatDateAndTime, formatRecentTime, toMilliseconds, type ZonedNow } from './time';
 
 export type DoseNotice = {
   tone: 'danger' | 'warning' | 'info';
   title: string;
   message?: string;
-  call?: { label: string; phone: string };
+  call?: PhoneCall;
 };
 
 /** What the nurse or checker must read before this dose, most serious first. */
@@ -20,22 +26,17 @@ export function getDoseNotices(
   administration: Administration,
   clock: ZonedNow,
 ): DoseNotice[] {
-  const isUnsigned = ['due', 'postponed', 'missed'].includes(administration.status);
   const recordNotices = getRecordNotices(patient, administration, clock);
-  if (!isUnsigned) return recordNotices;
+  if (!isUnsignedStatus(administration.status)) return recordNotices;
   return [
     ...recordNotices,
     ...getAdviceNotices(patient, administration, clock),
-    ...getOrderNotices(patient, administration),
+    ...getOrderNotices(patient, administration, clock),
   ];
 }
 
-function createCall(label: string, phone: string | null | undefined): DoseNotice['call'] {
-  return phone ? { label, phone } : undefined;
-}
-
-function createServiceCall(patient: PatientView): DoseNotice['call'] {
-  return createCall('Call the anticoagulation service', findAnticoagulationService(patient)?.phone);
+function createServiceCall(patient: PatientView): PhoneCall | undefined {
+  return createCall('Call the service', findAnticoagulationService(patient)?.phone);
 }
 
 function getRecordNotices(
@@ -72,17 +73,27 @@ function getAdviceNotices(
   return message ? [{ tone: 'warning', title: 'There is a newer INR', message, call }] : [];
 }
 
-function getOrderNotices(patient: PatientView, administration: Administration): DoseNotice[] {
-  const notices = patient.feedRefusals
-    .slice(0, 1)
-    .map(({ pharmacyName, pharmacyPhone }): DoseNotice => ({
-      tone: 'danger',
-      title: 'A pharmacy update could not be processed. Call the pharmacy.',
-      call: createCall(`Call ${pharmacyName}`, pharmacyPhone),
-    }));
+/** The latest update of each pharmacy that could not be processed. */
+export function getPharmacyNotices({ feedRefusals }: PatientView, clock: ZonedNow): DoseNotice[] {
+  const newestFirst = [...feedRefusals].sort(
+    (a, b) => toMilliseconds(b.receivedAt) - toMilliseconds(a.receivedAt),
+  );
+  return groupBy(newestFirst, ({ pharmacyName }) => pharmacyName).map(([name, [latest]]) => ({
+    tone: 'danger',
+    title: 'A pharmacy update could not be processed. Call the pharmacy.',
+    message: `${name} · ${formatDateAndTime(latest.receivedAt, clock)}`,
+    call: createCall(`Call ${name}`, latest.pharmacyPhone),
+  }));
+}
+
+function getOrderNotices(
+  patient: PatientView,
+  administration: Administration,
+  clock: ZonedNow,
+): DoseNotice[] {
+  const notices = getPharmacyNotices(patient, clock);
   if (administration.isScheduledBeforeLink) {
-    const title = 'Scheduled before this patient was linked. Check whether it was already given.';
-    notices.push({ tone: 'warning', title });
+    notices.push({ tone: 'warning', title: SCHEDULED_BEFORE_LINK_TEXT });
   }
   if (administration.isOutdated) {
     const { title, message } = OUTDATED_WARNING;

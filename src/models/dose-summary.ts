@@ -1,11 +1,13 @@
 import {
   CANCELLATION_LABELS,
+  NOT_GIVEN_REASON_LABELS,
+  REPORT_WARNINGS,
+  SCHEDULED_BEFORE_LINK_TEXT,
+  STATUS_LABELS,
   getCurrentStatus,
   isOpenStatus,
   isSignedStatus,
-  NOT_GIVEN_REASON_LABELS,
-  REPORT_WARNINGS,
-  STATUS_LABELS,
+  isUnsignedStatus,
 } from './administration-status';
 import { getNewerInrWarning, NO_ADVICE_TEXT } from './anticoagulation-notices';
 import type { AdministrationStatus } from './api';
@@ -16,11 +18,11 @@ import {
   formatDoseTitle,
   formatTabletCount,
 } from './dose-format';
-import { getCheckStatus } from './double-check';
+import { getCheckStatus, isApprovalValid } from './double-check';
 import { findLastGiven } from './last-given';
 import type { AdministrationView, PatientView } from './patient-view';
 import { canSignOnRow, isEarly, wasRecentlyGiven } from './signing';
-import { formatRecentTime, type ZonedNow } from './time';
+import { formatInlineRecentTime, formatRecentTime, type ZonedNow } from './time';
 
 /** What one dose's row shows. */
 export type DoseSummary = {
@@ -60,17 +62,12 @@ function getCheckBadge({ doubleChecks }: AdministrationView, now: number): Badge
   const status = getCheckStatus(check, now);
   if (status === 'pending') return { label: 'Check pending', tone: 'info', icon: 'pending' };
   if (status === 'rejected') return { label: 'Check rejected', tone: 'danger', icon: 'notGiven' };
-  const isValid = check.approvalExpiresAt !== null && now <= Date.parse(check.approvalExpiresAt);
-  if (status !== 'approved' || !isValid) return null;
+  if (!isApprovalValid(check, now)) return null;
   return { label: 'Check approved', tone: 'success', icon: 'approved' };
 }
 
-function isUnsigned({ status }: AdministrationView): boolean {
-  return isOpenStatus(status) || status === 'missed';
-}
-
 function getBadges(administration: AdministrationView, now: number): Badge[] {
-  if (!isUnsigned(administration)) {
+  if (!isUnsignedStatus(administration.status)) {
     return administration.isCorrected ? [{ label: 'Corrected', tone: 'neutral' }] : [];
   }
   const badges: (Badge | null)[] = [
@@ -94,7 +91,7 @@ function getAdviceWarning(
   if (laterAdvisedDose !== null) {
     return `The advice changed to ${formatDose(laterAdvisedDose, unit)} after this dose was given.`;
   }
-  if (!isUnsigned(administration)) return null;
+  if (!isUnsignedStatus(administration.status)) return null;
   return dose === null ? NO_ADVICE_TEXT : getNewerInrWarning(patient.anticoagulation, clock);
 }
 
@@ -118,14 +115,12 @@ function getNote(
   if (isSignedStatus(status)) return describeSignature(administration, clock);
   if (status === 'cancelled' && cancellationCause) return CANCELLATION_LABELS[cancellationCause];
   if (administration.isUnsent) return 'Waiting to send';
-  if (administration.isScheduledBeforeLink) {
-    return 'Scheduled before this patient was linked. Check whether it was already given.';
-  }
+  if (administration.isScheduledBeforeLink) return SCHEDULED_BEFORE_LINK_TEXT;
   if (isEarly(administration, clock.now) || !wasRecentlyGiven(patient, administration, clock.now)) {
     return undefined;
   }
   const lastGiven = findLastGiven(patient, administration);
-  return lastGiven && `Last given ${formatRecentTime(lastGiven.actedAt, clock)}`;
+  return lastGiven && `Last given ${formatInlineRecentTime(lastGiven.actedAt, clock)}`;
 }
 
 function describeTablets({ dose, unit, tabletMg }: AdministrationView): string | null {

@@ -11,6 +11,12 @@ export function getRemainingMinutes(check: DoubleCheck, now: number): number {
   return Math.max(0, Math.ceil((toMilliseconds(check.expiresAt) - now) / MINUTE_MS));
 }
 
+export function isApprovalValid({ status, approvalExpiresAt }: DoubleCheck, at: number): boolean {
+  return (
+    status === 'approved' && approvalExpiresAt !== null && at <= toMilliseconds(approvalExpiresAt)
+  );
+}
+
 /** The approval with which `userId` may sign this dose as given at `actedAt`. */
 export function findApproval(
   administration: Administration,
@@ -19,10 +25,8 @@ export function findApproval(
 ): DoubleCheck | undefined {
   return administration.doubleChecks.findLast(
     (check) =>
-      check.status === 'approved' &&
       check.requestedBy === userId &&
       check.id !== administration.doubleCheckId &&
-      check.approvalExpiresAt !== null &&
-      actedAt <= toMilliseconds(check.approvalExpiresAt),
+      isApprovalValid(check, actedAt),
   );
 }

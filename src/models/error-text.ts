@@ -9,6 +9,7 @@ const TEXT_BY_CODE: Record<string, string> = {
   sign_in_failed: 'Sign-in failed, try again.',
   forbidden: 'You are not allowed to do this. Ask your team coordinator.',
   not_found: 'This is no longer available to your team.',
+  database_unavailable: 'Roundwell is not available right now. Try again in a minute.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   payload_too_large: 'This is too large to send.',
   validation_failed: 'Something you entered was not accepted. Check it and try again.',

@@ -3,7 +3,13 @@ import type { Advice, Schemas } from './api';
 import type { Badge } from './badge';
 import { formatInr } from './dose-format';
 import type { MeasurementView } from './patient-view';
-import { formatDateAndTime, formatLocalDate, type LocalDate, type ZonedNow } from './time';
+import {
+  formatDateAndTime,
+  formatInlineDateAndTime,
+  formatLocalDate,
+  type LocalDate,
+  type ZonedNow,
+} from './time';
 
 export type InrRemark = Schemas['InrRemark'];
 
@@ -11,6 +17,11 @@ export const REMARK_LABELS: Record<InrRemark, string> = {
   bleeding: 'Bleeding',
   missed_doses: 'Missed doses',
   new_medicine: 'New medicine',
+};
+
+export const SOURCE_LABELS: Record<MeasurementView['source'], string> = {
+  meter: 'Meter',
+  manual: 'Manual entry',
 };
 
 const RANGE_BADGES: Record<RangePosition, Badge> = {
@@ -46,7 +57,7 @@ export function formatMeasurementSummary(
 
 /** "Based on INR 2.7 (Today 09:40)". */
 export function formatAdviceBasis(advice: Advice, clock: ZonedNow): string {
-  const time = formatDateAndTime(advice.inrMeasuredAt, clock);
+  const time = formatInlineDateAndTime(advice.inrMeasuredAt, clock);
   return `Based on INR\u00a0${formatInr(advice.inrValue)} (${time})`;
 }
 

@@ -11,3 +11,5 @@ export type PatientView = Omit<PatientSnapshot, 'administrations' | 'anticoagula
     measurements: MeasurementView[];
   };
 };
+
+export type Anticoagulation = PatientView['anticoagulation'];

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { getDoseRoute } from './routes';
+
 const pushDataSchema = z.object({
   kind: z.enum([
     'check_requested',
@@ -22,7 +24,7 @@ export function getPushRoute(data: unknown): string | null {
       return '/checks';
     case 'check_decided':
       return push.administrationId
-        ? `${patientRoute}/administration/${push.administrationId}`
+        ? getDoseRoute(push.patientId, push.administrationId)
         : patientRoute;
     case 'advice_received':
       return `${patientRoute}/advice`;

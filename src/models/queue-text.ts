@@ -1,9 +1,11 @@
+import { isSignedStatus } from './administration-status';
 import type { Administration, Schemas } from './api';
-import { formatDrugName, formatInr } from './dose-format';
+import { formatDoseTitle, formatInr } from './dose-format';
 import { getErrorCodeText } from './error-text';
 import type { PatientView } from './patient-view';
 import type { WriteDraft } from './queued-write';
-import { formatRecentTime, type ZonedNow } from './time';
+import { getDoseRoute } from './routes';
+import { formatInlineRecentTime, formatRecentTime, type ZonedNow } from './time';
 import type { QueueEntry, Refusal } from './write-queue';
 
 export type QueueItem = {
@@ -63,7 +65,7 @@ function getAdministrationId(draft: WriteDraft): string | null {
 
 function getRoute(draft: WriteDraft, dose: Administration | undefined): string {
   const patientRoute = `/patient/${draft.patientId}`;
-  if (dose) return `${patientRoute}/administration/${dose.id}`;
+  if (dose) return getDoseRoute(draft.patientId, dose.id);
   return draft.kind === 'recordInr' ? `${patientRoute}/inr` : patientRoute;
 }
 
@@ -79,13 +81,13 @@ function getActorName(
 
 function describeCause({ code, current }: Refusal, actorName: string, clock: ZonedNow): string {
   if (!current || !CONFLICT_CODES.includes(code)) return getErrorCodeText(code);
-  if (current.actedAt && (current.status === 'given' || current.status === 'not_given')) {
+  if (current.actedAt && isSignedStatus(current.status)) {
     const outcome = current.status === 'given' ? 'given' : 'not given';
-    const time = formatRecentTime(current.actedAt, clock);
+    const time = formatInlineRecentTime(current.actedAt, clock);
     return `${actorName} recorded this dose as ${outcome} (${time}). That record stands.`;
   }
   if (current.status === 'postponed') {
-    return `${actorName} postponed this dose to ${formatRecentTime(current.dueAt, clock)}. That stands.`;
+    return `${actorName} postponed this dose to ${formatInlineRecentTime(current.dueAt, clock)}. That stands.`;
   }
   return getErrorCodeText(current.status === 'cancelled' ? 'cancelled' : code);
 }
@@ -115,7 +117,9 @@ export function describeQueueEntry(
     id: entry.id,
     patientName: patient?.name ?? 'Patient not on this phone',
     action: describeAction(entry, clock),
-    doseName: dose ? `${formatDrugName(dose)}, due ${formatRecentTime(dose.dueAt, clock)}` : null,
+    doseName: dose
+      ? `${formatDoseTitle(dose)}, due ${formatInlineRecentTime(dose.dueAt, clock)}`
+      : null,
     route: patient ? getRoute(draft, dose) : null,
     refusal: refusal && {
       cause: describeCause(

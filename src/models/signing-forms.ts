@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import { createActedAtSchema, type ActedAtBounds } from './acted-at';
 import type { NotGivenReason } from './api';
 import { parseQuantity } from './quantity';
+import type { ZonedNow } from './time';
 
 export const MAX_NOTE_LENGTH = 1000;
 
@@ -41,10 +43,19 @@ export const phoneDoseSchema = z
   .string()
   .refine((text) => parseQuantity(text) !== null, 'Enter the mg as a number, such as 1.5.');
 
-export const effectSchema = z.object({ effect: noteSchema.min(1, 'Describe the effect.') });
-
-const actedAtSchema = z.number().nullable();
+const anyActedAtSchema = z.number().nullable();
 const reasonSchema = z.custom<NotGivenReason | null>();
+
+function checkField(
+  name: string,
+  schema: z.ZodType,
+  value: unknown,
+  context: z.RefinementCtx,
+): void {
+  for (const { message } of schema.safeParse(value).error?.issues ?? []) {
+    context.addIssue({ code: 'custom', path: [name], message });
+  }
+}
 
 function checkReason(values: Omit<NotGivenValues, 'actedAt'>, context: z.RefinementCtx): void {
   if (values.reason === null) {
@@ -55,27 +66,35 @@ function checkReason(values: Omit<NotGivenValues, 'actedAt'>, context: z.Refinem
   }
 }
 
-export function createNotGivenSchema({ isLate }: { isLate: boolean }) {
-  const note = isLate ? noteSchema.min(1, 'A late entry needs a note.') : noteSchema;
-  return z.object({ actedAt: actedAtSchema, reason: reasonSchema, note }).superRefine(checkReason);
+/** `lateEntry` is set for a missed dose. */
+export function createNotGivenSchema(lateEntry: ActedAtBounds | undefined) {
+  return z
+    .object({
+      actedAt: lateEntry ? createActedAtSchema(lateEntry) : anyActedAtSchema,
+      reason: reasonSchema,
+      note: lateEntry ? noteSchema.min(1, 'A late entry needs a note.') : noteSchema,
+    })
+    .superRefine(checkReason);
 }
 
-export function createGivenSchema({
-  needsNote,
-  needsDose,
-}: Record<'needsNote' | 'needsDose', boolean>) {
+export function createGivenSchema(lateEntry: ActedAtBounds | undefined, needsDose: boolean) {
   return z.object({
-    actedAt: actedAtSchema,
+    actedAt: lateEntry ? createActedAtSchema(lateEntry) : anyActedAtSchema,
     dose: needsDose ? phoneDoseSchema : z.string(),
-    note: needsNote ? noteSchema.min(1, 'A note is required.') : noteSchema,
+    note: noteSchema.min(1, 'A note is required.'),
   });
 }
 
-export function createCorrectionSchema({ needsDose }: { needsDose: boolean }) {
+/** A report has no earliest time, because the server stores every one. */
+export function createReportSchema(clock: ZonedNow) {
+  return z.object({ actedAt: createActedAtSchema({ minimum: 0, clock }), note: noteSchema });
+}
+
+export function createCorrectionSchema(bounds: ActedAtBounds, needsDose: boolean) {
   return z
     .object({
       status: z.enum(['given', 'not_given', 'due']).nullable(),
-      actedAt: actedAtSchema,
+      actedAt: anyActedAtSchema,
       dose: z.string(),
       reason: reasonSchema,
       note: noteSchema,
@@ -85,11 +104,12 @@ export function createCorrectionSchema({ needsDose }: { needsDose: boolean }) {
       if (values.status === null) {
         context.addIssue({ code: 'custom', path: ['status'], message: 'Choose what happened.' });
       }
+      if (values.status !== 'due') {
+        checkField('actedAt', createActedAtSchema(bounds), values.actedAt, context);
+      }
       if (values.status === 'not_given') checkReason(values, context);
       if (values.status === 'given' && needsDose) {
-        for (const { message } of phoneDoseSchema.safeParse(values.dose).error?.issues ?? []) {
-          context.addIssue({ code: 'custom', path: ['dose'], message });
-        }
+        checkField('dose', phoneDoseSchema, values.dose, context);
       }
     });
 }

@@ -1,4 +1,4 @@
-import { getCurrentStatus } from './administration-status';
+import { getCurrentStatus, isSignedStatus } from './administration-status';
 import type { Administration } from './api';
 import { findApproval } from './double-check';
 import { getPostponeRange, isSignable, type MinuteRange } from './signing';
@@ -28,19 +28,20 @@ export function getSigningOptions(
   userId: string,
   now: number,
 ): SigningOptions {
-  const { dose, highRisk } = administration;
+  const { dose, highRisk, actedBy, isAsNeeded } = administration;
   const status = getCurrentStatus(administration, now);
   const approval = findApproval(administration, userId, now);
   const isSignableNow = isSignable(administration, now);
   const isLate = status === 'missed';
   const canGive = isSignableNow && dose !== 0 && (!highRisk || approval !== undefined);
+  const isSignedByColleague = isSignedStatus(status) && actedBy !== userId && !isAsNeeded;
   const checkedDose = dose === null ? (approval?.dose ?? undefined) : undefined;
   return {
     isSignable: isSignableNow,
     isLate,
     needsCheck: isSignableNow && highRisk && dose !== 0,
     canGive,
-    canReport: !canGive && (isSignableNow || status === 'cancelled'),
+    canReport: !canGive && (isSignableNow || status === 'cancelled' || isSignedByColleague),
     approvedAt: approval?.decidedAt ? toMilliseconds(approval.decidedAt) : undefined,
     checkedDose,
     needsDose: dose === null && checkedDose === undefined,

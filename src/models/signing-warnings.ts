@@ -1,8 +1,10 @@
+import { isUnsignedStatus } from './administration-status';
 import type { Administration, Schemas } from './api';
 import { getNextAllowedTime } from './as-needed-limits';
+import { formatAdministrationDose, formatDoseTitle } from './dose-format';
 import type { PatientView } from './patient-view';
 import { isEarly } from './signing';
-import { formatRecentTime, type ZonedNow } from './time';
+import { formatInlineRecentTime, type ZonedNow } from './time';
 
 export type ConfirmationFlags = Pick<
   Schemas['ActRequest'],
@@ -27,13 +29,13 @@ export function getGivenWarnings(
 ): SigningWarning[] {
   const warnings: SigningWarning[] = administration.reports.slice(-1).map((report) => ({
     title: 'Already reported as given',
-    message: `${report.userName} reported this dose as given (${formatRecentTime(report.actedAt, clock)}). Giving it again would be a double dose.`,
+    message: `${report.userName} reported this dose as given (${formatInlineRecentTime(report.actedAt, clock)}). Giving it again would be a double dose.`,
     flags: {},
   }));
   if (!administration.isAsNeeded && isEarly(administration, actedAt)) {
     warnings.push({
       title: 'More than an hour early',
-      message: `This dose is not due until ${formatRecentTime(administration.dueAt, clock)}.`,
+      message: `This dose is not due until ${formatInlineRecentTime(administration.dueAt, clock)}.`,
       flags: { isEarlyConfirmed: true },
     });
   }
@@ -45,10 +47,27 @@ export function getGivenWarnings(
   return warnings;
 }
 
+function describeMedication(administration: Administration): string {
+  const dose = formatAdministrationDose(administration);
+  return `${formatDoseTitle(administration)}, ${dose}, ${administration.route}`;
+}
+
+/** The nurse may have prepared `shown`, the dose as it was when its screen opened. */
+export function getChangeWarnings(
+  shown: Administration,
+  current: Administration,
+): SigningWarning[] {
+  const shownText = describeMedication(shown);
+  const currentText = describeMedication(current);
+  if (shownText === currentText || !isUnsignedStatus(current.status)) return [];
+  const message = `It was ${shownText}. It is now ${currentText}.`;
+  return [{ title: 'This dose has just changed', message, flags: {} }];
+}
+
 export function createLimitWarning(nextAllowedTime: number, clock: ZonedNow): SigningWarning {
   return {
     title: 'Over the order’s limit',
-    message: `Next dose allowed: ${formatRecentTime(nextAllowedTime, clock)}. If you give it sooner, your team is told.`,
+    message: `Next dose allowed: ${formatInlineRecentTime(nextAllowedTime, clock)}. If you give it sooner, your team is told.`,
     flags: { isLimitConfirmed: true },
   };
 }

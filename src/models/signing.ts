@@ -1,4 +1,4 @@
-import { getCurrentStatus, isAwaitingSignature, isOpenStatus } from './administration-status';
+import { getCurrentStatus, isAwaitingSignature, isUnsignedStatus } from './administration-status';
 import { isUrgentAnnouncement } from './announcements';
 import type { Administration } from './api';
 import { findLastGiven } from './last-given';
@@ -13,8 +13,7 @@ export type MinuteRange = { min: number; max: number };
 /** True if "Given" or "Not given" may be recorded now, a late entry included. */
 export function isSignable(administration: Administration, now: number): boolean {
   const status = getCurrentStatus(administration, now);
-  const isUnsigned = isOpenStatus(status) || status === 'missed';
-  return isUnsigned && now >= toMilliseconds(administration.signableFrom);
+  return isUnsignedStatus(status) && now >= toMilliseconds(administration.signableFrom);
 }
 
 export function isEarly(administration: Administration, now: number): boolean {

@@ -35,8 +35,7 @@ export function AppShell({ children }: PropsWithChildren) {
     <GestureHandlerRootView>
       <StatusBar style="auto" />
       <IdleGuard>
-        {children}
-        <ToastHost />
+        <ToastHost>{children}</ToastHost>
       </IdleGuard>
     </GestureHandlerRootView>
   );

@@ -1,14 +1,17 @@
-import { useEffect } from 'react';
+import { use, useEffect, type PropsWithChildren } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { toastDismissed } from '@/store/slices/toast';
+import { ScreenOverlayContext } from '@/ui/primitives/input-activity';
 import { Toast } from '@/ui/primitives/toast';
 
 const DURATIONS_MS = { success: 3_000, error: 8_000 };
 
-export function ToastHost() {
+/** Shows the current toast. An error shows above an open modal too, since a failed sheet stays open. */
+export function ToastHost({ children }: PropsWithChildren) {
   const dispatch = useAppDispatch();
   const toast = useAppSelector((state) => state.toast);
+  const screenOverlay = use(ScreenOverlayContext);
 
   useEffect(() => {
     if (!toast) return;
@@ -16,7 +19,21 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [dispatch, toast]);
 
+  const toastView = toast && <Toast {...toast} />;
+  const modalOverlay =
+    toast?.tone === 'error' ? (
+      <>
+        {toastView}
+        {screenOverlay}
+      </>
+    ) : (
+      screenOverlay
+    );
+
   return (
-    toast && <Toast message={toast.message} tone={toast.tone === 'error' ? 'danger' : 'success'} />
+    <ScreenOverlayContext value={modalOverlay}>
+      {children}
+      {toastView}
+    </ScreenOverlayContext>
   );
 }

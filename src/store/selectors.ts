@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { Profile, Schemas } from '@/models/api';
+import type { Profile, Team } from '@/models/api';
 
 import type { Session, SessionData } from './slices/lifecycle';
 import type { RootState } from './state';
@@ -15,7 +15,7 @@ export function selectProfile({ session }: RootState): Profile {
   return session.current.profile;
 }
 
-export function selectTeam(state: RootState): Schemas['TeamResponse'] | undefined {
+export function selectTeam(state: RootState): Team | undefined {
   const { teams } = selectProfile(state);
   return teams.find(({ id }) => id === state.session.current?.selectedTeamId) ?? teams[0];
 }

@@ -1,14 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  chooseOption,
-  getButton,
-  getRequestBodies,
-  pressButton,
-} from '../support/administration-screen';
+import { getRequestBodies } from '../support/administration-screen';
 import { buildSnapshot, toEpoch, toInstant } from '../support/builders';
 import { buildErrorResponse } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
+import { chooseOption, getButton, pressButton } from '../support/screen';
 
 const CREATE = 'POST /patients/patient-maria/absences';
 const END = 'POST /absences/absence-1/end';

@@ -1,13 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  DOSE_ROUTE,
-  chooseOption,
-  getButton,
-  getRequestBodies,
-  openAdministration,
-  pressButton,
-} from '../support/administration-screen';
+import { DOSE_ROUTE, getRequestBodies, openAdministration } from '../support/administration-screen';
 import {
   INSULIN,
   buildAdministration,
@@ -15,9 +8,11 @@ import {
   buildGivenAdministration,
   buildProfile,
   buildSnapshot,
+  toEpoch,
   toInstant,
 } from '../support/builders';
 import { renderApp } from '../support/render-app';
+import { chooseOption, getButton, pressButton } from '../support/screen';
 
 const CORRECT = 'POST /administrations/administration-1/correct';
 
@@ -178,4 +173,27 @@ describe('a correction', () => {
 
     expect(getButton('Save correction')).toBeDisabled();
   });
+});
+
+test('a postponed dose that was then missed says who postponed it', async () => {
+  const postponement = { actedAt: toInstant('08:10'), actedByName: 'Noor Haddad' };
+
+  await openAdministration({
+    dose: buildAdministration({ ...postponement, dueAt: toInstant('08:30'), status: 'missed' }),
+  });
+
+  expect(screen.getByText('Postponed')).toBeOnTheScreen();
+});
+
+test('a correction with a time in the future is not sent', async () => {
+  const app = await openAdministration({ dose: buildGivenAdministration() });
+  await pressButton(app, 'Correct this entry');
+  await chooseOption(app, 'It was given');
+  await chooseOption(app, 'Wrong time');
+
+  await fireEvent(screen.getByLabelText('Time'), 'valueChange', toEpoch('23:35'));
+  await pressButton(app, 'Save correction');
+
+  expect(await getRequestBodies(app, CORRECT)).toEqual([]);
+  expect(screen.getByText('The time cannot be in the future.')).toBeOnTheScreen();
 });

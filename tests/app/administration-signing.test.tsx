@@ -1,20 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  DOSE_ROUTE,
-  chooseOption,
-  getButton,
-  getRequestBodies,
-  openAdministration,
-  pressButton,
-} from '../support/administration-screen';
+import { DOSE_ROUTE, getRequestBodies, openAdministration } from '../support/administration-screen';
 import {
   buildAdministration,
+  buildGivenAdministration,
   buildReport,
   buildSnapshot,
   toEpoch,
   toInstant,
 } from '../support/builders';
+import { chooseOption, getButton, getOpenModal, pressButton } from '../support/screen';
 
 describe('Given', () => {
   test('is sent after one tap', async () => {
@@ -99,6 +94,35 @@ describe('Given', () => {
     expect(await getRequestBodies(app)).toMatchObject([{ version: 1 }]);
   });
 
+  test('asks first if the dose changed while it was on screen', async () => {
+    const app = await openAdministration();
+    app.api.setSnapshot(
+      buildSnapshot({ administrations: [buildAdministration({ dose: 2, version: 2 })] }),
+    );
+    await app.sync();
+
+    await pressButton(app, 'Given');
+
+    expect(
+      await screen.findByText(
+        'It was Metformin 500 mg, 1 tablet, oral. It is now Metformin 500 mg, 2 tablets, oral.',
+      ),
+    ).toBeOnTheScreen();
+    expect(await getRequestBodies(app)).toEqual([]);
+  });
+
+  test('is held back for a note if the dose became missed during the confirmation', async () => {
+    const dose = buildAdministration({ reports: [buildReport()] });
+    const app = await openAdministration({ dose, now: toEpoch('12:59') });
+    await pressButton(app, 'Given');
+    await app.skipTime(120_000);
+
+    await pressButton(app, 'Yes, sign as given');
+
+    expect(await getRequestBodies(app)).toEqual([]);
+    expect(getOpenModal().getByText(/needs a note/)).toBeOnTheScreen();
+  });
+
   test("is not offered for tomorrow's dose", async () => {
     await openAdministration({
       dose: buildAdministration({ dueAt: toInstant('08:00', '2027-01-13') }),
@@ -138,6 +162,17 @@ describe('Not given', () => {
     await app.advanceTime(1000);
 
     expect(app.getPathname()).toBe('/patient/patient-maria');
+  });
+
+  test('says above its sheet that the phone could not store it', async () => {
+    const app = await openAdministration();
+    app.services.bulkStorage.setItem.mockRejectedValue(new Error('disk full'));
+
+    await pressButton(app, 'Not given');
+    await chooseOption(app, 'Patient refused');
+    await pressButton(app, 'Save');
+
+    expect(getOpenModal().getByText(/^Not saved/)).toBeOnTheScreen();
   });
 
   test('for "Other" does not take white space as a note', async () => {
@@ -207,6 +242,34 @@ describe('a late entry', () => {
     ]);
   });
 
+  test.each([
+    [toEpoch('23:35'), 'The time cannot be in the future.'],
+    [toEpoch('08:35', '2027-01-11'), 'The earliest possible time is today 00:00.'],
+  ])('at an impossible time is not sent (%#)', async (actedAt, errorText) => {
+    const app = await openAdministration({ dose: missedDose });
+
+    await pressButton(app, 'Given');
+    await fireEvent(await screen.findByLabelText('Given at'), 'valueChange', actedAt);
+    await chooseOption(app, 'Visit ran late');
+    await pressButton(app, /^(Save|Confirm and save)$/);
+
+    expect(await getRequestBodies(app)).toEqual([]);
+    expect(screen.getByText(errorText)).toBeOnTheScreen();
+  });
+
+  test('is sent once its time is corrected', async () => {
+    const app = await openAdministration({ dose: missedDose });
+    await pressButton(app, 'Given');
+    await fireEvent(await screen.findByLabelText('Given at'), 'valueChange', toEpoch('23:35'));
+    await chooseOption(app, 'Visit ran late');
+    await pressButton(app, 'Save');
+
+    await fireEvent(screen.getByLabelText('Given at'), 'valueChange', toEpoch('08:35'));
+    await pressButton(app, 'Save');
+
+    expect(await getRequestBodies(app)).toMatchObject([{ actedAt: '2027-01-12T07:35:00.000Z' }]);
+  });
+
   test('after an order change carries the confirmation', async () => {
     const app = await openAdministration({ dose: { ...missedDose, isOutdated: true } });
 
@@ -224,11 +287,21 @@ describe('an advised dose', () => {
     const app = await openAdministration({ dose });
 
     await pressButton(app, 'Given');
-    await app.user.paste(await screen.findByLabelText(/named by phone/), '1,5');
+    await app.user.paste(await screen.findByLabelText(/advised by phone/), '1,5');
     await app.user.paste(screen.getByLabelText('Note'), 'Dr Smit, 12:00');
     await pressButton(app, 'Save');
 
     expect(await getRequestBodies(app)).toMatchObject([{ dose: 1.5, note: 'Dr Smit, 12:00' }]);
+  });
+
+  test('is repeated above the buttons without the strength of its tablet', async () => {
+    const advised = { drug: 'Phenprocoumon', strength: '3 mg', doseSource: 'advice', unit: 'mg' };
+
+    await openAdministration({
+      dose: buildAdministration({ ...advised, dose: 1.5, isChanged: true }),
+    });
+
+    expect(screen.getByText('Phenprocoumon · 1.5 mg')).toBeOnTheScreen();
   });
 
   test('of 0 mg cannot be signed as given', async () => {
@@ -237,5 +310,39 @@ describe('an advised dose', () => {
     });
 
     expect(getButton('Given')).toBeDisabled();
+  });
+});
+
+describe('a dose that a colleague signed', () => {
+  const dose = buildGivenAdministration({ actedBy: 'user-noor', actedByName: 'Noor Haddad' });
+
+  test('can be reported as given again', async () => {
+    const app = await openAdministration({ dose });
+
+    await pressButton(app, 'Did you give it too? Report it');
+    await pressButton(app, 'Report to my team');
+
+    expect(await getRequestBodies(app)).toMatchObject([{ action: 'report_given' }]);
+  });
+
+  test('shows as a possible double dose before the report is sent', async () => {
+    const app = await openAdministration({ dose });
+    await app.goOffline();
+
+    await pressButton(app, 'Did you give it too? Report it');
+    await pressButton(app, 'Report to my team');
+    await app.advanceTime(1000);
+
+    expect(screen.getByText('Possible double dose')).toBeOnTheScreen();
+  });
+
+  test('cannot be reported with a time in the future', async () => {
+    const app = await openAdministration({ dose });
+
+    await pressButton(app, 'Did you give it too? Report it');
+    await fireEvent(await screen.findByLabelText('Given at'), 'valueChange', toEpoch('23:35'));
+    await pressButton(app, 'Report to my team');
+
+    expect(await getRequestBodies(app)).toEqual([]);
   });
 });

@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  chooseOption,
-  getButton,
-  getRequestBodies,
-  pressButton,
-} from '../support/administration-screen';
+import { getRequestBodies } from '../support/administration-screen';
 import { buildAnnouncement, buildProfile, buildSnapshot } from '../support/builders';
 import { renderApp } from '../support/render-app';
+import { chooseOption, getButton, pressButton } from '../support/screen';
 
 const CREATE = 'POST /announcements';
 const UPDATE = 'PUT /announcements/announcement-1';

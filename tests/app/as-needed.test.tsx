@@ -1,14 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  chooseOption,
-  getButton,
-  getRequestBodies,
-  pressButton,
-} from '../support/administration-screen';
+import { getRequestBodies } from '../support/administration-screen';
 import { buildAsNeededDose, buildAsNeededOrder } from '../support/as-needed-builders';
-import { buildSnapshot, toInstant } from '../support/builders';
+import { buildAnnouncement, buildSnapshot, toInstant } from '../support/builders';
 import { renderApp } from '../support/render-app';
+import { chooseOption, getButton, pressButton } from '../support/screen';
 
 const PREPARE = 'POST /as-needed-doses';
 const RECORD_BUTTON = /^Record a dose: Paracetamol/;
@@ -211,4 +207,18 @@ test('the form closes when the pharmacy stops the order', async () => {
 
   expect(screen.getByText('This order is not active')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Given' })).toBeNull();
+});
+
+test('the form shows only the unread important announcements', async () => {
+  await openForm({
+    announcements: [
+      buildAnnouncement({ id: 'unread', title: 'Unread', priority: 'important' }),
+      buildAnnouncement({ id: 'read', title: 'Seen', priority: 'important', isRead: true }),
+      buildAnnouncement({ id: 'normal', title: 'Normal' }),
+    ],
+  });
+
+  expect(screen.getByRole('button', { name: /^Mark as read/ })).toHaveAccessibleName(
+    'Mark as read: Unread',
+  );
 });

@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import {
-  chooseOption,
-  getButton,
-  getRequestBodies,
-  pressButton,
-} from '../support/administration-screen';
+import { getRequestBodies } from '../support/administration-screen';
 import {
   buildAdministration,
   buildProfile,
@@ -16,10 +11,13 @@ import {
 } from '../support/builders';
 import { buildErrorResponse } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
+import { chooseOption, getButton, pressButton } from '../support/screen';
 
 const ACKNOWLEDGE = 'POST /acknowledgements';
 
 const MISSED_DOSE = buildAdministration({ dueAt: toInstant('08:00') });
+const HILLSIDE = { id: 'team-hillside', name: 'Hillside', coordinatorPhone: null };
+const TWO_TEAM_PROFILE = buildProfile({ teams: [...buildProfile().teams, HILLSIDE] });
 const FEED_REFUSAL = {
   id: 'refusal-1',
   pharmacyName: 'Canal Pharmacy',
@@ -90,10 +88,17 @@ describe('an item', () => {
     expect(openUrl).toHaveBeenCalledWith('tel:+31205550111');
   });
 
+  test('of another team shows on the Round tab', async () => {
+    await openAttention(
+      { teamId: 'team-hillside' },
+      { profile: TWO_TEAM_PROFILE, route: '/round' },
+    );
+
+    expect(getButton(/^Hillside: 1 needs attention/)).toBeOnTheScreen();
+  });
+
   test('of another team is one tap away', async () => {
-    const hillside = { id: 'team-hillside', name: 'Hillside', coordinatorPhone: null };
-    const profile = buildProfile({ teams: [...buildProfile().teams, hillside] });
-    const app = await openAttention({ teamId: 'team-hillside' }, { profile });
+    const app = await openAttention({ teamId: 'team-hillside' }, { profile: TWO_TEAM_PROFILE });
 
     await pressButton(app, /^Hillside: 1 needs attention/);
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { getButton, pressButton } from '../support/administration-screen';
 import { buildGivenAdministration, buildSnapshot, toInstant } from '../support/builders';
 import { buildErrorResponse } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
+import { getButton, pressButton } from '../support/screen';
 
 const LIST = 'GET /patients/patient-maria/administrations';
 const EXPORT = 'GET /patients/patient-maria/administration-chart';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getButton, getRequestBodies, pressButton } from '../support/administration-screen';
+import { getRequestBodies } from '../support/administration-screen';
 import {
   INSULIN,
   buildAdministration,
@@ -11,6 +11,7 @@ import {
 } from '../support/builders';
 import { buildErrorResponse } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
+import { getButton, getOpenModal, pressButton } from '../support/screen';
 
 const DECIDE = 'POST /double-checks/check-1/decide';
 const APPROVE_LABEL = 'Approve Insulin aspart for Maria Visser';
@@ -131,4 +132,15 @@ test('the photo opens in a zoomable view', async () => {
   await pressButton(app, 'Enlarge the photo of the prepared dose');
 
   expect(getButton('Zoom')).toBeEnabled();
+});
+
+test('the idle warning shows above the enlarged photo', async () => {
+  const app = await openChecks({ check: buildDoubleCheck({ photoId: 'photo-1' }) });
+  await pressButton(app, 'Enlarge the photo of the prepared dose');
+
+  await app.skipTime(14.5 * 60_000);
+
+  // The root view's own copy of the warning hides its siblings from the default query.
+  const warning = getOpenModal().getByText('Are you still there?', { hidden: true });
+  expect(warning).toBeOnTheScreen();
 });

@@ -1,12 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  chooseOption,
-  getButton,
-  getRequestBodies,
-  openAdministration,
-  pressButton,
-} from '../support/administration-screen';
+import { getRequestBodies, openAdministration } from '../support/administration-screen';
 import {
   INSULIN,
   buildAdministration,
@@ -15,6 +9,7 @@ import {
   toEpoch,
 } from '../support/builders';
 import { buildErrorResponse } from '../support/fake-api';
+import { chooseOption, getButton, pressButton } from '../support/screen';
 
 const REQUEST = 'POST /double-checks';
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   buildAdministration,
@@ -6,7 +6,9 @@ import {
   buildSnapshot,
   toInstant,
 } from '../support/builders';
+import { buildErrorResponse } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
+import { chooseOption, getButton, pressButton } from '../support/screen';
 
 const fullDay = [
   buildGivenAdministration({ id: 'morning', drug: 'Omeprazole', dueAt: toInstant('08:00') }),
@@ -114,6 +116,24 @@ test('Not given records one event for each remaining dose', async () => {
     { url: '/administrations/metformin/act', action: 'not_given', reason: 'refused' },
     { url: '/administrations/furosemide/act', action: 'not_given', reason: 'refused' },
   ]);
+});
+
+test('a sheet that was dismissed while it closed reopens without the discard question', async () => {
+  const app = await renderRound(noonRound);
+  app.api.setResponse(
+    'POST /administrations/metformin/act',
+    buildErrorResponse(409, 'version_conflict'),
+  );
+  await pressButton(app, /^Not given: 2 remaining doses/);
+  await chooseOption(app, 'Other');
+  await app.user.paste(screen.getByLabelText('Note'), 'Asleep');
+  await fireEvent.press(getButton('Save'));
+  await fireEvent.press(getButton('Close'));
+  await app.advanceTime(1000);
+
+  await pressButton(app, /^Not given: 1 remaining dose/);
+
+  expect(getButton('Save')).toBeOnTheScreen();
 });
 
 test('Postpone moves each remaining dose', async () => {

@@ -1,19 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { DOSE_ROUTE } from '../support/administration-screen';
 import { buildGivenAdministration, buildSnapshot, toEpoch, toInstant } from '../support/builders';
 import { buildErrorResponse } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
+import { pressButton } from '../support/screen';
 import { ACT_ROUTE } from '../support/store';
 
-const DOSE_ROUTE = '/patient/patient-maria/administration/administration-1';
 const SERVER_ERROR = buildErrorResponse(500, 'internal_error');
-
-type App = Awaited<ReturnType<typeof renderApp>>;
-
-async function pressButton(app: App, name: string | RegExp) {
-  await app.user.press(screen.getByRole('button', { name }));
-  await app.advanceTime(0);
-}
 
 async function renderAfterOfflineGiven() {
   const app = await renderApp({ route: DOSE_ROUTE });
@@ -71,7 +65,7 @@ describe('offline', () => {
     await app.restart({ route: '/patient/patient-maria', delayMs: 600_000 });
 
     expect(screen.getByText('Maria Visser')).toBeOnTheScreen();
-    expect(screen.getByText('Last updated Yesterday 23:55.')).toBeOnTheScreen();
+    expect(screen.getByText('Last updated yesterday 23:55.')).toBeOnTheScreen();
   });
 
   test('Given uses the server’s time on a phone that is two hours fast', async () => {
@@ -133,7 +127,7 @@ test('a failed sync offers a retry', async () => {
   expect(screen.queryByText('Sync failed')).not.toBeOnTheScreen();
 });
 
-test.each<[string, (app: App) => unknown]>([
+test.each([
   ['a socket event', (app) => act(async () => app.sockets[0]!.onmessage({ data: '{}' }))],
   ['a push', (app) => act(async () => app.emitPush({ data: {}, isOpened: false }))],
   ['a return to the foreground', (app) => app.setAppState('active')],

@@ -1,6 +1,7 @@
 import { applyPendingWrites } from '@/models/apply-writes';
 
 import {
+  INSULIN,
   buildAdministration,
   buildAdvice,
   buildAnnouncement,
@@ -83,7 +84,9 @@ test('a queued "Given" on a dose that has changed shows as a report', () => {
 });
 
 test('a report of a dose given without a check leaves the status', () => {
-  const patient = applyDrafts(buildSnapshot(), [buildAction({ action: 'report_given' })]);
+  const snapshot = buildSnapshot({ administrations: [buildAdministration(INSULIN)] });
+
+  const patient = applyDrafts(snapshot, [buildAction({ action: 'report_given' })]);
 
   expect(patient.administrations[0]).toMatchObject({
     status: 'due',

@@ -1,10 +1,8 @@
-import { screen } from '@testing-library/react-native';
-
 import { buildAdministration, buildSnapshot } from './builders';
 import { renderApp } from './render-app';
 
 export const DOSE_ROUTE = '/patient/patient-maria/administration/administration-1';
-export const ACT = 'POST /administrations/administration-1/act';
+const ACT = 'POST /administrations/administration-1/act';
 
 /** Opens Administration detail from Patient overview, as a nurse would. */
 export async function openAdministration({
@@ -16,18 +14,6 @@ export async function openAdministration({
   const app = await renderApp({ route: '/patient/patient-maria', snapshots, ...options });
   await app.navigate(DOSE_ROUTE);
   return app;
-}
-
-export function getButton(name) {
-  return screen.getByRole('button', { name });
-}
-
-export async function pressButton(app, name) {
-  await app.user.press(await screen.findByRole('button', { name }));
-}
-
-export async function chooseOption(app, name) {
-  await app.user.press(await screen.findByRole('radio', { name }));
 }
 
 export async function getRequestBodies(app, route = ACT) {

@@ -8,7 +8,7 @@ import { createFakeApi } from './fake-api';
 export type PhoneOptions = { profile?: Profile; snapshots?: PatientSnapshot[] };
 export type FakePhone = ReturnType<typeof createFakePhone>;
 
-export function createMemoryStorage() {
+function createMemoryStorage() {
   const items = new Map<string, string>();
   return {
     items,

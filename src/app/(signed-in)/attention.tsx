@@ -6,12 +6,11 @@ import { useGoBack } from '@/hooks/use-go-back';
 import { useSelectedTeam } from '@/hooks/use-selected-team';
 import { useTeamStatus } from '@/hooks/use-team-status';
 import { useZonedNow } from '@/hooks/use-zoned-now';
-import { formatAttentionCount, formatAttentionKinds } from '@/models/attention-text';
 import { formatCount } from '@/models/dose-format';
 import { AcknowledgeSheet } from '@/ui/attention/acknowledge-sheet';
 import { AttentionList } from '@/ui/attention/attention-list';
+import { OtherTeamBanners } from '@/ui/attention/other-team-banners';
 import { NoPatientsState } from '@/ui/patient-list/no-patients-state';
-import { Banner } from '@/ui/primitives/banner';
 import { SectionHeading } from '@/ui/primitives/section-heading';
 import { StackScreen } from '@/ui/primitives/stack-screen';
 import { StateMessage } from '@/ui/primitives/state-message';
@@ -49,16 +48,7 @@ export default function AttentionRoute() {
         refresh={refresh}
       >
         <ConnectionBanner {...useConnectionStatus()} />
-        {/* A push can be about a team other than the selected one. */}
-        {otherTeams.map((otherTeam) => (
-          <Banner
-            key={otherTeam.id}
-            tone="danger"
-            title={`${otherTeam.name}: ${formatAttentionCount(otherTeam.items.length)}`}
-            message={formatAttentionKinds(otherTeam.items)}
-            onPress={() => selectTeam(otherTeam.id)}
-          />
-        ))}
+        <OtherTeamBanners teams={otherTeams} onSelect={selectTeam} />
         {renderHeading()}
       </AttentionList>
       {sheet && <AcknowledgeSheet {...sheet} clock={clock} />}

@@ -1,10 +1,10 @@
 import type { DoubleCheck, Schemas } from '@/models/api';
+import { encodeBase64 } from '@/services/base64';
 
 import { api } from '../api';
 
 function toJpegDataUri(body: ArrayBuffer): string {
-  const characters = Array.from(new Uint8Array(body), (byte) => String.fromCharCode(byte));
-  return `data:image/jpeg;base64,${btoa(characters.join(''))}`;
+  return `data:image/jpeg;base64,${encodeBase64(new Uint8Array(body))}`;
 }
 
 export const {

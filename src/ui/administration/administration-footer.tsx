@@ -1,6 +1,6 @@
 import type { AdministrationActions } from '@/models/administration-actions';
 import type { Administration } from '@/models/api';
-import { formatAdministrationDose, formatDrugName } from '@/models/dose-format';
+import { formatAdministrationDose, formatDoseTitle } from '@/models/dose-format';
 import { AppText } from '@/ui/primitives/app-text';
 import { Button } from '@/ui/primitives/button';
 
@@ -27,7 +27,7 @@ export function renderAdministrationFooter({
       <>
         {hasWarnings && (
           <AppText variant="captionStrong" align="center">
-            {`${formatDrugName(administration)} · ${formatAdministrationDose(administration)}`}
+            {`${formatDoseTitle(administration)} · ${formatAdministrationDose(administration)}`}
           </AppText>
         )}
         <SigningButtons actions={actions} />

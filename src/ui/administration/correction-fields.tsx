@@ -1,6 +1,7 @@
 import { useStore } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 
+import { isSignedStatus } from '@/models/administration-status';
 import { CORRECTION_PRESETS } from '@/models/signing-forms';
 import { RadioList } from '@/ui/primitives/radio-list';
 
@@ -25,7 +26,8 @@ const statusOptions = [
 ] as const;
 
 export function CorrectionFields({ form, picker, needsDose, checkPanel }: Props) {
-  const { status, reason, actedAt } = useStore(form.store, (state) => state.values);
+  const { status, reason } = useStore(form.store, (state) => state.values);
+  const isSigned = status !== null && isSignedStatus(status);
 
   return (
     <>
@@ -65,23 +67,28 @@ export function CorrectionFields({ form, picker, needsDose, checkPanel }: Props)
           )
         }
       </form.Field>
+      <form.Field name="actedAt">
+        {({ state, handleChange }) =>
+          isSigned && (
+            <ActedAtField
+              {...picker}
+              label="Time"
+              value={state.value}
+              error={state.meta.errors[0]?.message}
+              onChange={handleChange}
+            />
+          )
+        }
+      </form.Field>
       <form.Field name="note">
         {({ state, handleChange }) =>
-          (status === 'given' || status === 'not_given') && (
-            <>
-              <ActedAtField
-                {...picker}
-                label="Time"
-                value={actedAt}
-                onChange={(value) => form.setFieldValue('actedAt', value)}
-              />
-              <NoteField
-                value={state.value}
-                isRequired={status === 'not_given' && reason === 'other'}
-                error={state.meta.errors[0]?.message}
-                onChange={handleChange}
-              />
-            </>
+          isSigned && (
+            <NoteField
+              value={state.value}
+              isRequired={status === 'not_given' && reason === 'other'}
+              error={state.meta.errors[0]?.message}
+              onChange={handleChange}
+            />
           )
         }
       </form.Field>

@@ -1,10 +1,6 @@
-import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
+import { EFFECT_PRESETS } from '@/models/signing-forms';
 
-import { EFFECT_PRESETS, effectSchema } from '@/models/signing-forms';
-import { BottomSheet } from '@/ui/primitives/bottom-sheet';
-import { Button } from '@/ui/primitives/button';
-
-import { NoteField } from './note-field';
+import { NoteSheet } from './note-sheet';
 
 type Props = {
   isVisible: boolean;
@@ -13,36 +9,13 @@ type Props = {
   onClose: () => void;
 };
 
-export function EffectSheet({ onSave, ...sheet }: Props) {
-  const form = useForm({
-    defaultValues: { effect: '' },
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: effectSchema },
-    onSubmit: ({ value }) => onSave(value.effect.trim()),
-  });
-  const hasUnsavedInput = useStore(form.store, (state) => state.values.effect.trim() !== '');
-
+export function EffectSheet(props: Props) {
   return (
-    <BottomSheet
-      {...sheet}
+    <NoteSheet
+      {...props}
       title="Note the effect"
-      hasUnsavedInput={hasUnsavedInput}
-      onHidden={() => form.reset()}
-      footer={<Button label="Save" onPress={() => sheet.isVisible && form.handleSubmit()} />}
-    >
-      <form.Field name="effect">
-        {({ state, handleChange }) => (
-          <NoteField
-            label="Effect"
-            placeholder="How is the patient now?"
-            value={state.value}
-            isRequired
-            presets={EFFECT_PRESETS}
-            error={state.meta.errors[0]?.message}
-            onChange={handleChange}
-          />
-        )}
-      </form.Field>
-    </BottomSheet>
+      field={{ label: 'Effect', placeholder: 'How is the patient now?', presets: EFFECT_PRESETS }}
+      requiredText="Describe the effect."
+    />
   );
 }

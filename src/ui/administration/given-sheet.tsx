@@ -8,8 +8,7 @@ import {
   type SignedEntry,
 } from '@/models/signing-forms';
 import type { SigningWarning } from '@/models/signing-warnings';
-import { BottomSheet } from '@/ui/primitives/bottom-sheet';
-import { Button } from '@/ui/primitives/button';
+import { FormSheet } from '@/ui/primitives/form-sheet';
 
 import { ActedAtField, type ActedAtPicker } from './acted-at-field';
 import { NoteField } from './note-field';
@@ -35,27 +34,19 @@ export function GivenSheet({ lateEntry, needsDose, getWarnings, onSave, ...sheet
   const form = useForm({
     defaultValues,
     validationLogic: revalidateLogic(),
-    validators: { onDynamic: createGivenSchema({ needsNote: true, needsDose }) },
+    validators: { onDynamic: createGivenSchema(lateEntry, needsDose) },
     onSubmit: ({ value }) => onSave(toSignedEntry(value)),
   });
   const { actedAt, dose, note } = useStore(form.store, (state) => state.values);
   const warnings = getWarnings(actedAt);
 
   return (
-    <BottomSheet
+    <FormSheet
       {...sheet}
       title={lateEntry ? 'Late entry: given' : 'Given'}
       hasUnsavedInput={`${dose}${note}`.trim() !== ''}
-      onHidden={() => {
-        form.reset();
-        sheet.onHidden?.();
-      }}
-      footer={
-        <Button
-          label={warnings.length > 0 ? 'Confirm and save' : 'Save'}
-          onPress={() => sheet.isVisible && form.handleSubmit()}
-        />
-      }
+      form={form}
+      submitButton={{ label: warnings.length > 0 ? 'Confirm and save' : 'Save' }}
     >
       <WarningList warnings={warnings} />
       {needsDose && (
@@ -70,25 +61,30 @@ export function GivenSheet({ lateEntry, needsDose, getWarnings, onSave, ...sheet
         </form.Field>
       )}
       {lateEntry && (
-        <ActedAtField
-          {...lateEntry}
-          label="Given at"
-          value={actedAt}
-          onChange={(value) => form.setFieldValue('actedAt', value)}
-        />
+        <form.Field name="actedAt">
+          {({ state, handleChange }) => (
+            <ActedAtField
+              {...lateEntry}
+              label="Given at"
+              value={state.value}
+              error={state.meta.errors[0]?.message}
+              onChange={handleChange}
+            />
+          )}
+        </form.Field>
       )}
       <form.Field name="note">
         {({ state, handleChange }) => (
           <NoteField
             value={state.value}
             isRequired
-            placeholder={lateEntry ? 'Why is this entry late?' : 'Who named the dose, and when?'}
+            placeholder={lateEntry ? 'Why is this entry late?' : 'Who advised it, and when?'}
             presets={lateEntry && LATE_GIVEN_PRESETS}
             error={state.meta.errors[0]?.message}
             onChange={handleChange}
           />
         )}
       </form.Field>
-    </BottomSheet>
+    </FormSheet>
   );
 }

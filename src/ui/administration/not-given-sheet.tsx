@@ -8,8 +8,7 @@ import {
   type SignedEntry,
 } from '@/models/signing-forms';
 import type { SigningWarning } from '@/models/signing-warnings';
-import { BottomSheet } from '@/ui/primitives/bottom-sheet';
-import { Button } from '@/ui/primitives/button';
+import { FormSheet } from '@/ui/primitives/form-sheet';
 
 import { ActedAtField, type ActedAtPicker } from './acted-at-field';
 import { NoteField } from './note-field';
@@ -34,26 +33,18 @@ export function NotGivenSheet({ lateEntry, warnings = [], onSave, ...sheet }: Pr
   const form = useForm({
     defaultValues,
     validationLogic: revalidateLogic(),
-    validators: { onDynamic: createNotGivenSchema({ isLate }) },
+    validators: { onDynamic: createNotGivenSchema(lateEntry) },
     onSubmit: ({ value }) => onSave(toSignedEntry(value)),
   });
   const { reason, note } = useStore(form.store, (state) => state.values);
 
   return (
-    <BottomSheet
+    <FormSheet
       {...sheet}
       title="Not given"
       hasUnsavedInput={note.trim() !== ''}
-      onHidden={() => {
-        form.reset();
-        sheet.onHidden?.();
-      }}
-      footer={
-        <Button
-          label={warnings.length > 0 ? 'Confirm and save' : 'Save'}
-          onPress={() => sheet.isVisible && form.handleSubmit()}
-        />
-      }
+      form={form}
+      submitButton={{ label: warnings.length > 0 ? 'Confirm and save' : 'Save' }}
     >
       <WarningList warnings={warnings} />
       <form.Field name="reason">
@@ -68,7 +59,13 @@ export function NotGivenSheet({ lateEntry, warnings = [], onSave, ...sheet }: Pr
       {lateEntry && (
         <form.Field name="actedAt">
           {({ state, handleChange }) => (
-            <ActedAtField {...lateEntry} label="Time" value={state.value} onChange={handleChange} />
+            <ActedAtField
+              {...lateEntry}
+              label="Time"
+              value={state.value}
+              error={state.meta.errors[0]?.message}
+              onChange={handleChange}
+            />
           )}
         </form.Field>
       )}
@@ -83,6 +80,6 @@ export function NotGivenSheet({ lateEntry, warnings = [], onSave, ...sheet }: Pr
           />
         )}
       </form.Field>
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -9,8 +9,7 @@ import {
   type Instant,
 } from '@/models/time';
 import { Banner } from '@/ui/primitives/banner';
-import { BottomSheet } from '@/ui/primitives/bottom-sheet';
-import { Button } from '@/ui/primitives/button';
+import { FormSheet } from '@/ui/primitives/form-sheet';
 import { RadioList } from '@/ui/primitives/radio-list';
 
 type Props = {
@@ -39,20 +38,11 @@ export function PostponeSheet({ dueAt, timeZone, range, onSave, ...sheet }: Prop
   }));
 
   return (
-    <BottomSheet
+    <FormSheet
       {...sheet}
       title="Postpone"
-      onHidden={() => {
-        form.reset();
-        sheet.onHidden?.();
-      }}
-      footer={
-        <Button
-          label="Save"
-          isDisabled={!range}
-          onPress={() => sheet.isVisible && form.handleSubmit()}
-        />
-      }
+      form={form}
+      submitButton={{ label: 'Save', isDisabled: !range }}
     >
       <form.Field
         name="minutes"
@@ -75,6 +65,6 @@ export function PostponeSheet({ dueAt, timeZone, range, onSave, ...sheet }: Prop
       {!range && sheet.isVisible && !isSubmitting && (
         <Banner tone="warning" title="This can no longer be postponed" />
       )}
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -1,14 +1,13 @@
 import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 
 import {
-  createGivenSchema,
+  createReportSchema,
   toSignedEntry,
   type GivenValues,
   type SignedEntry,
 } from '@/models/signing-forms';
 import { Banner } from '@/ui/primitives/banner';
-import { BottomSheet } from '@/ui/primitives/bottom-sheet';
-import { Button } from '@/ui/primitives/button';
+import { FormSheet } from '@/ui/primitives/form-sheet';
 
 import { ActedAtField, type ActedAtPicker } from './acted-at-field';
 import { NoteField } from './note-field';
@@ -22,47 +21,42 @@ type Props = {
   onHidden?: () => void;
 };
 
-const defaultValues: GivenValues = { actedAt: null, dose: '', note: '' };
-const schema = createGivenSchema({ needsNote: false, needsDose: false });
+const defaultValues: Omit<GivenValues, 'dose'> = { actedAt: null, note: '' };
 
 /** Reports a dose that was given although "Given" was not available. */
 export function ReportSheet({ picker, onSave, ...sheet }: Props) {
   const form = useForm({
     defaultValues,
     validationLogic: revalidateLogic(),
-    validators: { onDynamic: schema },
+    validators: { onDynamic: createReportSchema(picker.clock) },
     onSubmit: ({ value }) => onSave(toSignedEntry(value)),
   });
-  const { actedAt, note } = useStore(form.store, (state) => state.values);
+  const note = useStore(form.store, (state) => state.values.note);
 
   return (
-    <BottomSheet
+    <FormSheet
       {...sheet}
       title="Report as given"
       hasUnsavedInput={note.trim() !== ''}
-      onHidden={() => {
-        form.reset();
-        sheet.onHidden?.();
-      }}
-      footer={
-        <Button
-          label="Report to my team"
-          variant="destructive"
-          onPress={() => sheet.isVisible && form.handleSubmit()}
-        />
-      }
+      form={form}
+      submitButton={{ label: 'Report to my team', variant: 'destructive' }}
     >
       <Banner
         tone="warning"
         title="Only for a dose that was already given"
         message="This does not sign the dose. It warns your team not to give it again."
       />
-      <ActedAtField
-        {...picker}
-        label="Given at"
-        value={actedAt}
-        onChange={(value) => form.setFieldValue('actedAt', value)}
-      />
+      <form.Field name="actedAt">
+        {({ state, handleChange }) => (
+          <ActedAtField
+            {...picker}
+            label="Given at"
+            value={state.value}
+            error={state.meta.errors[0]?.message}
+            onChange={handleChange}
+          />
+        )}
+      </form.Field>
       <form.Field name="note">
         {({ state, handleChange }) => (
           <NoteField
@@ -74,6 +68,6 @@ export function ReportSheet({ picker, onSave, ...sheet }: Props) {
           />
         )}
       </form.Field>
-    </BottomSheet>
+    </FormSheet>
   );
 }

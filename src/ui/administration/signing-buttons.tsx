@@ -10,6 +10,7 @@ export function SigningButtons({ actions }: { actions: AdministrationActions }) 
         label="Given"
         icon={canGive ? 'check' : 'locked'}
         isDisabled={!canGive}
+        ignoresRepeatedTap
         onPress={actions.startGiven}
       />
       <ButtonRow>

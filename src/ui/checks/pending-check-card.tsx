@@ -17,9 +17,12 @@ import { radius } from '@/ui/tokens/metrics';
 
 import { DosePhotoPreview, PHOTO_HEIGHT } from './dose-photo';
 import { DoseSummaryPanel } from './dose-summary-panel';
+import { useHasJustMoved } from './use-has-just-moved';
 
 type Props = {
   item: InboxCheck;
+  /** The card's index in the list. */
+  index: number;
   clock: ZonedNow;
   photo: { uri: string | undefined; hasFailed: boolean; retry: () => void };
   isOnline: boolean;
@@ -29,8 +32,17 @@ type Props = {
   onCall: (phoneNumber: string) => void;
 };
 
-export function PendingCheckCard({ item, clock, photo, isOnline, isApproving, ...actions }: Props) {
+export function PendingCheckCard({
+  item,
+  index,
+  clock,
+  photo,
+  isOnline,
+  isApproving,
+  ...actions
+}: Props) {
   const { patient, administration, check } = item;
+  const hasJustMoved = useHasJustMoved(index);
   const subject = `${administration.drug} for ${patient.name}`;
   const remaining = formatMinutes(getRemainingMinutes(check, clock.now));
 
@@ -50,7 +62,7 @@ export function PendingCheckCard({ item, clock, photo, isOnline, isApproving, ..
       />
       <DoseSummaryPanel administration={{ ...administration, dose: check.dose }} clock={clock} />
       <AppText variant="caption" color="textSecondary">
-        {administration.dose === null && 'The service named this dose by phone. '}
+        {administration.dose === null && 'The service advised this dose by phone. '}
         {`Last given: ${formatLastGiven(item, clock)}`}
       </AppText>
       {check.photoId !== null && <CheckPhoto {...photo} />}
@@ -68,8 +80,9 @@ export function PendingCheckCard({ item, clock, photo, isOnline, isApproving, ..
           accessibilityLabel={`Approve ${subject}`}
           icon="approved"
           size="medium"
-          isDisabled={!isOnline}
+          isDisabled={!isOnline || hasJustMoved}
           isLoading={isApproving}
+          ignoresRepeatedTap
           onPress={actions.onApprove}
         />
       </ButtonRow>

@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { Modal, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
@@ -10,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/ui/primitives/button';
 import { ButtonRow } from '@/ui/primitives/button-row';
+import { ScreenOverlayContext } from '@/ui/primitives/input-activity';
 import { screenPadding, spacing } from '@/ui/tokens/metrics';
 import { createStyles } from '@/ui/tokens/theme';
 
@@ -19,6 +21,7 @@ const BUTTON_SCALE = 2.5;
 type Props = { uri: string; isVisible: boolean; onClose: () => void };
 
 export function PhotoViewer({ isVisible, ...content }: Props) {
+  const screenOverlay = use(ScreenOverlayContext);
   return (
     <Modal
       aria-label="Photo of the prepared dose"
@@ -28,6 +31,7 @@ export function PhotoViewer({ isVisible, ...content }: Props) {
       onRequestClose={content.onClose}
     >
       <ZoomablePhoto {...content} />
+      {screenOverlay}
     </Modal>
   );
 }

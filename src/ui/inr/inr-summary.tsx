@@ -2,7 +2,7 @@ import { getTargetRange, getValidMeasurements } from '@/models/anticoagulation';
 import { formatInr } from '@/models/dose-format';
 import { buildInrChart } from '@/models/inr-chart';
 import { formatMeasurementSummary, getRangeBadge } from '@/models/inr-format';
-import type { PatientView } from '@/models/patient-view';
+import type { Anticoagulation } from '@/models/patient-view';
 import type { ZonedNow } from '@/models/time';
 import { AppText } from '@/ui/primitives/app-text';
 import { Card } from '@/ui/primitives/card';
@@ -10,17 +10,19 @@ import { Chip } from '@/ui/primitives/chip';
 import { Column, Row } from '@/ui/primitives/flex';
 import { KeyFigure } from '@/ui/primitives/key-figure';
 import { StateMessage } from '@/ui/primitives/state-message';
+import { useIsTextLarge } from '@/ui/primitives/use-is-text-large';
 
 import { InrLineChart } from './inr-line-chart';
 
 type Props = {
-  anticoagulation: PatientView['anticoagulation'];
+  anticoagulation: Anticoagulation;
   /** True if there are measurements that the summary leaves out: retracted or older ones. */
   hasOtherMeasurements: boolean;
   clock: ZonedNow;
 };
 
 export function InrSummary({ anticoagulation, hasOtherMeasurements, clock }: Props) {
+  const isTextLarge = useIsTextLarge();
   const measurements = getValidMeasurements(anticoagulation);
   const [latest] = measurements;
   if (!latest) {
@@ -40,7 +42,7 @@ export function InrSummary({ anticoagulation, hasOtherMeasurements, clock }: Pro
       <Column gap="none">
         <Row justify="space-between" isWrapping>
           <KeyFigure value={formatInr(latest.value)} />
-          <Column gap="xs" align="flex-end">
+          <Column gap="xs" align={isTextLarge ? 'flex-start' : 'flex-end'}>
             {range && <Chip {...getRangeBadge(latest.value, range)} />}
             {timeInRangePercent !== null && (
               <AppText variant="caption" color="textSecondary">

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { formatInr } from '@/models/dose-format';
-import { getMeasurementBadge } from '@/models/inr-format';
+import { SOURCE_LABELS, getMeasurementBadge } from '@/models/inr-format';
 import type { MeasurementView } from '@/models/patient-view';
 import { formatDateAndTime, type ZonedNow } from '@/models/time';
 import { AppText } from '@/ui/primitives/app-text';
@@ -44,7 +44,7 @@ export function MeasurementRow({ measurement, clock, isResending, onPress, onRes
           <View>
             <AppText variant="captionStrong">{time}</AppText>
             <AppText variant="caption" color="textSecondary">
-              {measurement.source === 'meter' ? 'Meter' : 'Manual entry'}
+              {SOURCE_LABELS[measurement.source]}
             </AppText>
           </View>
           <Chip {...badge} />

@@ -1,7 +1,7 @@
 import { formatInr } from '@/models/dose-format';
-import { REMARK_LABELS, getMeasurementBadge } from '@/models/inr-format';
+import { REMARK_LABELS, SOURCE_LABELS, getMeasurementBadge } from '@/models/inr-format';
 import type { MeasurementView } from '@/models/patient-view';
-import { formatDateAndTime, type ZonedNow } from '@/models/time';
+import { formatDateAndTime, formatInlineDateAndTime, type ZonedNow } from '@/models/time';
 import { Banner } from '@/ui/primitives/banner';
 import { BottomSheet } from '@/ui/primitives/bottom-sheet';
 import { Chip } from '@/ui/primitives/chip';
@@ -43,7 +43,7 @@ export function MeasurementSheet(props: Props) {
       {measurement.retractedAt !== null && (
         <Banner
           tone="neutral"
-          title={`Retracted ${formatDateAndTime(measurement.retractedAt, clock)}`}
+          title={`Retracted ${formatInlineDateAndTime(measurement.retractedAt, clock)}`}
           message="This value and any advice based on it no longer count."
         />
       )}
@@ -53,10 +53,7 @@ export function MeasurementSheet(props: Props) {
         {sentAt && (
           <KeyValueRow label="Received by service" value={formatDateAndTime(sentAt, clock)} />
         )}
-        <KeyValueRow
-          label="Source"
-          value={measurement.source === 'meter' ? 'Meter' : 'Manual entry'}
-        />
+        <KeyValueRow label="Source" value={SOURCE_LABELS[measurement.source]} />
         {meterSerial && <KeyValueRow label="Serial number" value={meterSerial} />}
         <KeyValueRow label="Entered by" value={measurement.enteredByName} />
         {remarks.length > 0 && (

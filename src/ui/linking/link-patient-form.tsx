@@ -2,7 +2,7 @@ import { useForm } from '@tanstack/react-form';
 import type { PropsWithChildren } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { Schemas } from '@/models/api';
+import type { Schemas, Team } from '@/models/api';
 import { careNumberFormSchema, normalizeCareNumber } from '@/models/care-number';
 import { Banner } from '@/ui/primitives/banner';
 import { Button } from '@/ui/primitives/button';
@@ -13,7 +13,7 @@ import { TextField } from '@/ui/primitives/text-field';
 import { LinkCandidateCard } from './link-candidate-card';
 
 type Props = PropsWithChildren<{
-  team: Schemas['TeamResponse'];
+  team: Team;
   candidate: Schemas['PatientLookupResponse'] | undefined;
   isUnknown: boolean;
   error: string | undefined;

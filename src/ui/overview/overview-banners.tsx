@@ -1,6 +1,8 @@
 import { describeExpectedReturn, findCurrentAbsence, getAbsenceLabel } from '@/models/absence';
+import { getPharmacyNotices } from '@/models/dose-notices';
 import type { PatientView } from '@/models/patient-view';
-import { formatDateAndTime, type ZonedNow } from '@/models/time';
+import type { ZonedNow } from '@/models/time';
+import { DoseNoticeList } from '@/ui/administration/dose-notice-list';
 import { Banner } from '@/ui/primitives/banner';
 
 type Props = {
@@ -12,36 +14,15 @@ type Props = {
 
 export function OverviewBanners({ patient, clock, onCall, onOpenAbsence }: Props) {
   const absence = findCurrentAbsence(patient.absences, clock.now);
-  const refusalsByPharmacy = new Map(
-    [...patient.feedRefusals]
-      .sort((a, b) => Date.parse(a.receivedAt) - Date.parse(b.receivedAt))
-      .map((refusal) => [refusal.pharmacyName, refusal]),
-  );
   return (
     <>
-      {[...refusalsByPharmacy.values()].map(({ id, pharmacyName, pharmacyPhone, receivedAt }) => (
-        <Banner
-          key={id}
-          tone="danger"
-          title="A pharmacy update could not be processed. Call the pharmacy."
-          message={`${pharmacyName} · ${formatDateAndTime(receivedAt, clock)}`}
-          action={
-            pharmacyPhone
-              ? {
-                  label: `Call ${pharmacyName}`,
-                  icon: 'call',
-                  onPress: () => onCall(pharmacyPhone),
-                }
-              : undefined
-          }
-        />
-      ))}
+      <DoseNoticeList notices={getPharmacyNotices(patient, clock)} onCall={onCall} />
       {absence && (
         <Banner
           tone="info"
           icon="absence"
           title={getAbsenceLabel(absence)}
-          message={`${describeExpectedReturn(absence, clock)} Doses are cancelled until then.`}
+          message={`${describeExpectedReturn(absence, clock)} Doses are cancelled until the return.`}
           onPress={onOpenAbsence}
         />
       )}

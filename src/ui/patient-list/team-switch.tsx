@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Schemas } from '@/models/api';
+import type { Team } from '@/models/api';
 import { AppText } from '@/ui/primitives/app-text';
 import { BottomSheet } from '@/ui/primitives/bottom-sheet';
 import { Icon } from '@/ui/primitives/icon';
@@ -9,7 +9,6 @@ import { RadioList } from '@/ui/primitives/radio-list';
 import { Touchable } from '@/ui/primitives/touchable';
 import { controlSize, spacing } from '@/ui/tokens/metrics';
 
-type Team = Schemas['TeamResponse'];
 type Props = { team: Team | undefined; teams: Team[]; selectTeam: (teamId: string) => void };
 
 /** The selected team's name, which is a button for a member of several teams. */

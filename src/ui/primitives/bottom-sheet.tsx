@@ -41,6 +41,12 @@ export function BottomSheet({
     setIsConfirmingDiscard(false);
     onClose();
   }
+  // A tap on the backdrop while a saved sheet slides away must not question its next opening.
+  function handleHidden() {
+    setIsConfirmingDiscard(false);
+    onHidden?.();
+  }
+
   const requestClose = hasUnsavedInput ? () => setIsConfirmingDiscard(true) : closeSheet;
 
   return (
@@ -49,7 +55,7 @@ export function BottomSheet({
       position="bottom"
       accessibilityLabel={title}
       onDismiss={requestClose}
-      onHidden={onHidden}
+      onHidden={handleHidden}
     >
       <View
         style={[styles.sheet, { marginTop: insets.top + spacing.lg, paddingBottom: insets.bottom }]}

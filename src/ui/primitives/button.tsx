@@ -24,6 +24,7 @@ type Props = ButtonAction & {
   size?: keyof typeof controlSize;
   isLoading?: boolean;
   isDisabled?: boolean;
+  ignoresRepeatedTap?: boolean;
 };
 
 const variantColors: Record<Variant, { foreground: ColorName; background?: ColorName }> = {
@@ -44,6 +45,7 @@ export function Button({
   size = 'large',
   isLoading = false,
   isDisabled = false,
+  ignoresRepeatedTap,
 }: Props) {
   const { colors } = useTheme();
   const { foreground, background } = variantColors[variant];
@@ -66,6 +68,7 @@ export function Button({
       aria-label={accessibilityLabel ?? label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
+      ignoresRepeatedTap={ignoresRepeatedTap}
       onPress={handlePress}
       style={[
         styles.button,

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { controlSize, durationMs, radius, screenPadding, spacing } from '@/ui/tokens/metrics';
@@ -9,31 +9,28 @@ import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 import { useScreenReaderAnnouncement } from './use-screen-reader-announcement';
 
-export type ToastTone = 'success' | 'danger' | 'neutral';
+type ToastTone = 'success' | 'error';
 
-type Props = { message: string; tone?: ToastTone };
+type Props = { message: string; tone: ToastTone };
 
-const icons: Record<ToastTone, IconName> = { success: 'given', danger: 'alert', neutral: 'info' };
+const icons: Record<ToastTone, IconName> = { success: 'given', error: 'alert' };
 
-// Clears the tab bar, and a screen's single bottom action.
-const BOTTOM_OFFSET = 88;
-
-/** Touches pass through it, so that it never blocks the next dose's button. */
-export function Toast({ message, tone = 'success' }: Props) {
+/** Covers only the screen's title. Further down it would hide the next dose's "Given" button. */
+export function Toast({ message, tone }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useScreenReaderAnnouncement(message);
   return (
     <Animated.View
-      entering={FadeInDown.duration(durationMs.entrance)}
+      entering={FadeInUp.duration(durationMs.entrance)}
       exiting={FadeOut.duration(durationMs.exit)}
-      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.container, { top: insets.top + spacing.xs }]}
     >
       <View
         accessible
         role="alert"
         aria-live="polite"
-        style={[styles.toast, tone === 'danger' && styles.danger]}
+        style={[styles.toast, tone === 'error' && styles.error]}
       >
         <Icon name={icons[tone]} color="background" />
         <AppText variant="label" color="background">
@@ -64,5 +61,5 @@ const useStyles = createStyles(({ colors, shadow }) => ({
     backgroundColor: colors.textPrimary,
     ...shadow,
   },
-  danger: { backgroundColor: colors.danger },
+  error: { backgroundColor: colors.danger },
 }));

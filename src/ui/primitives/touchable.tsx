@@ -8,10 +8,18 @@ import {
 } from 'react-native';
 
 import { InputActivityContext } from './input-activity';
+import { recordTap } from './repeated-tap';
 
-type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+type Props = Omit<PressableProps, 'style'> & {
+  style?: StyleProp<ViewStyle>;
+  /**
+   * Ignores the second half of a double tap, whose first half may have moved this control under the
+   * finger. For an action that takes effect without a further question.
+   */
+  ignoresRepeatedTap?: boolean;
+};
 
-export function Touchable({ style, onPress, ...pressableProps }: Props) {
+export function Touchable({ style, ignoresRepeatedTap, onPress, ...pressableProps }: Props) {
   const reportInput = use(InputActivityContext);
   return (
     <Pressable
@@ -19,7 +27,8 @@ export function Touchable({ style, onPress, ...pressableProps }: Props) {
       style={({ pressed }) => [style, pressed && styles.pressed]}
       onPress={(event) => {
         reportInput();
-        onPress?.(event);
+        const { isRepeated } = recordTap(event);
+        if (!(isRepeated && ignoresRepeatedTap)) onPress?.(event);
       }}
       {...pressableProps}
     />

@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 
-import { formatBirthDate } from '@/models/patient-identity';
+import { formatPatientLabel } from '@/models/patient-identity';
 import { formatDrugList, type PatientRound } from '@/models/rounds';
 import { getPostponeRange } from '@/models/signing';
 import type { ZonedNow } from '@/models/time';
@@ -28,8 +28,7 @@ export function RemainingDoseSheets({
   const firstDose = remaining?.administrations[0];
   if (!remaining || !firstDose) return null;
   const { patient, administrations } = remaining;
-  const identity = `${patient.name}, ${formatBirthDate(patient.birthDate)}`;
-  const subtitle = `${formatDrugList(administrations)} · ${identity}`;
+  const subtitle = `${formatDrugList(administrations)} · ${formatPatientLabel(patient)}`;
   return (
     <>
       <NotGivenSheet

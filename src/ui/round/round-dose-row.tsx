@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import isEqual from 'react-fast-compare';
 
+import { isUnsignedStatus } from '@/models/administration-status';
 import { findAnticoagulationService } from '@/models/anticoagulation';
 import { type DoseSummary, summarizeDose } from '@/models/dose-summary';
 import type { AdministrationView, PatientView } from '@/models/patient-view';
@@ -48,6 +49,7 @@ const SummarizedDoseRow = memo(function SummarizedDoseRow({
       label="Given"
       size="small"
       accessibilityLabel={`Given: ${summary.title}, ${summary.dose}, for ${patientName}`}
+      ignoresRepeatedTap
       onPress={() => actions.signGiven(administration)}
     />
   );
@@ -68,6 +70,7 @@ const SummarizedDoseRow = memo(function SummarizedDoseRow({
       medication={administration}
       action={signButton}
       footer={callButton}
+      hasChevron={!signButton && isUnsignedStatus(administration.status)}
       onPress={() => actions.openDose(administration)}
     />
   );

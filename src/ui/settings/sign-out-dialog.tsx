@@ -1,4 +1,4 @@
-import { formatCount } from '@/models/dose-format';
+import { describeStoredRecords } from '@/models/connection-notice';
 import { Banner } from '@/ui/primitives/banner';
 import { ConfirmationDialog } from '@/ui/primitives/confirmation-dialog';
 
@@ -26,7 +26,7 @@ export function SignOutDialog({ isOnline, isOnDuty, unsentCount, ...dialog }: Pr
         <Banner
           tone="warning"
           icon="unsent"
-          title={`${formatCount(unsentCount, 'record has', 'records have')} not been sent`}
+          title={describeStoredRecords(unsentCount).title}
           message="Your team can’t see what you recorded until you sign in on this phone again."
         />
       )}

@@ -39,6 +39,7 @@ export function RefusedRecordCard({ item, onOpen, onAcknowledge }: Props) {
           label="Understood"
           accessibilityLabel={`Understood: ${subject}`}
           size="medium"
+          ignoresRepeatedTap
           onPress={onAcknowledge}
         />
       </ButtonRow>

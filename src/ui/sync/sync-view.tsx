@@ -65,7 +65,12 @@ export function SyncView({
             title="One of your records on this phone is damaged and can’t be sent."
             message="Check the doses and INR values that you recorded, and record again what is missing."
           />
-          <Button label="Understood" size="medium" onPress={() => onAcknowledge(entryId)} />
+          <Button
+            label="Understood"
+            size="medium"
+            ignoresRepeatedTap
+            onPress={() => onAcknowledge(entryId)}
+          />
         </Card>
       ))}
       {waitingItems.length > 0 && (

@@ -36,10 +36,11 @@ export default function ChecksRoute() {
       {isLoaded && pendingItems.length === 0 && (
         <NoPendingChecks isOnDuty={isOnDuty} onOpenSettings={() => router.navigate('/settings')} />
       )}
-      {pendingItems.map((item) => (
+      {pendingItems.map((item, index) => (
         <PendingCheck
           key={item.check.id}
           item={item}
+          index={index}
           clock={clock}
           isApproving={decision.decidingCheckId === item.check.id}
           onApprove={() => decision.approve(item)}

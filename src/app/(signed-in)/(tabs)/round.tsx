@@ -6,7 +6,9 @@ import { useRoundActions } from '@/hooks/use-round-actions';
 import { useSelectedTeam } from '@/hooks/use-selected-team';
 import { useTeamRound } from '@/hooks/use-team-round';
 import { useTeamStatus } from '@/hooks/use-team-status';
+import { hasConnectionNotice } from '@/models/connection-notice';
 import { AttentionSummary } from '@/ui/attention/attention-summary';
+import { OtherTeamBanners } from '@/ui/attention/other-team-banners';
 import { NoPatientsState } from '@/ui/patient-list/no-patients-state';
 import { TeamSwitch } from '@/ui/patient-list/team-switch';
 import { TabScreen } from '@/ui/primitives/tab-screen';
@@ -19,13 +21,16 @@ export default function RoundRoute() {
   const { hasPatients, counts, list } = useTeamRound();
   const { refresh, noPatients } = useTeamStatus();
   const { actions, sheets } = useRoundActions();
+  const { otherTeams, ...attention } = useAttention();
+  const teamSelection = useSelectedTeam();
   const connection = useConnectionStatus();
 
   return (
     <TabScreen
       title="Round"
-      overline={<TeamSwitch {...useSelectedTeam()} />}
+      overline={<TeamSwitch {...teamSelection} />}
       subtitle={hasPatients ? `${counts.left} left today · ${counts.signed} signed` : undefined}
+      notice={hasConnectionNotice(connection) && <ConnectionBanner {...connection} />}
       hasList
     >
       <TeamRoundList
@@ -36,8 +41,8 @@ export default function RoundRoute() {
           hasPatients ? <RoundOutcome counts={counts} /> : <NoPatientsState {...noPatients} />
         }
       >
-        <ConnectionBanner {...connection} />
-        <AttentionSummary {...useAttention()} onPress={() => router.navigate('/attention')} />
+        <AttentionSummary {...attention} onPress={() => router.navigate('/attention')} />
+        <OtherTeamBanners teams={otherTeams} onSelect={teamSelection.selectTeam} />
       </TeamRoundList>
       <RemainingDoseSheets {...sheets} />
     </TabScreen>

@@ -9,6 +9,7 @@ import { useSync } from '@/hooks/use-sync';
 import { getMonth } from '@/models/chart-period';
 import { formatPatientLabel } from '@/models/patient-identity';
 import type { PatientView } from '@/models/patient-view';
+import { getDoseRoute } from '@/models/routes';
 import { RoutePatient } from '@/providers/route-patient';
 import { ChartList } from '@/ui/chart/chart-list';
 import { ExportSheet } from '@/ui/chart/export-sheet';
@@ -50,7 +51,7 @@ function ChartScreen({ patient }: { patient: PatientView }) {
         chart={chart}
         status={status}
         refresh={{ isRefreshing, onRefresh: refresh }}
-        onOpen={(id) => router.navigate(`/patient/${patient.id}/administration/${id}`)}
+        onOpen={(id) => router.navigate(getDoseRoute(patient.id, id))}
       >
         <ConnectionBanner {...useConnectionStatus()} />
       </ChartList>

@@ -8,9 +8,11 @@ import { useGoBack } from '@/hooks/use-go-back';
 import { useMarkAnnouncementRead } from '@/hooks/use-mark-announcement-read';
 import { usePhoneCall } from '@/hooks/use-phone-call';
 import { useZonedNow } from '@/hooks/use-zoned-now';
+import { isUrgentAnnouncement } from '@/models/announcements';
 import { type AsNeededOrder, listAsNeededOrders } from '@/models/as-needed';
 import type { AsNeededEntry } from '@/models/as-needed-form';
 import type { PatientView } from '@/models/patient-view';
+import { getDoseRoute } from '@/models/routes';
 import { RoutePatient } from '@/providers/route-patient';
 import { ImportantAnnouncements } from '@/ui/administration/important-announcements';
 import { WarningList } from '@/ui/administration/warning-list';
@@ -55,7 +57,6 @@ function AsNeededScreen({ patient, order }: { patient: PatientView; order: AsNee
   const goBack = useGoBack();
   const { administrationId, summary, limitWarning, preparedDose, limitDialog, saveDose } =
     useAsNeededDose(patient, order);
-  const getDoseRoute = (id: string) => `/patient/${patient.id}/administration/${id}`;
   const form = useAsNeededForm(order);
   const isDefaultValue = useStore(form.store, (state) => state.isDefaultValue);
   const { dialog, allowLeaving } = useDiscardGuard(!isDefaultValue);
@@ -63,7 +64,7 @@ function AsNeededScreen({ patient, order }: { patient: PatientView; order: AsNee
   async function saveAndLeave(entry: AsNeededEntry) {
     if (!(await saveDose(entry))) return;
     allowLeaving();
-    if (order.highRisk) router.replace(getDoseRoute(administrationId));
+    if (order.highRisk) router.replace(getDoseRoute(patient.id, administrationId));
     else goBack();
   }
 
@@ -82,7 +83,7 @@ function AsNeededScreen({ patient, order }: { patient: PatientView; order: AsNee
         onOpenAbsence={() => router.push(`/patient/${patient.id}/absence`)}
       />
       <ImportantAnnouncements
-        announcements={patient.announcements}
+        announcements={patient.announcements.filter(isUrgentAnnouncement)}
         onRead={useMarkAnnouncementRead()}
       />
       {limitWarning && <WarningList warnings={[limitWarning]} />}
@@ -91,7 +92,7 @@ function AsNeededScreen({ patient, order }: { patient: PatientView; order: AsNee
           tone="warning"
           title="A dose is already prepared"
           message="It has not been signed yet. Open it before you prepare another."
-          onPress={() => router.push(getDoseRoute(preparedDose.id))}
+          onPress={() => router.push(getDoseRoute(patient.id, preparedDose.id))}
         />
       )}
       <AsNeededOrderCard {...summary} order={order} />

@@ -9,7 +9,7 @@ import { useResendMeasurement } from '@/hooks/use-resend-measurement';
 import { useSync } from '@/hooks/use-sync';
 import { useZonedNow } from '@/hooks/use-zoned-now';
 import { getInrNotices } from '@/models/anticoagulation-notices';
-import { formatBirthDate } from '@/models/patient-identity';
+import { formatPatientLabel } from '@/models/patient-identity';
 import type { PatientView } from '@/models/patient-view';
 import { RoutePatient } from '@/providers/route-patient';
 import { EarlierAdvice } from '@/ui/advice/earlier-advice';
@@ -92,11 +92,7 @@ function InrOverview({ patient }: { patient: PatientView }) {
         </>
       )}
       {sheet && (
-        <MeasurementSheet
-          {...sheet}
-          patientLabel={`${name}, ${formatBirthDate(birthDate)}`}
-          clock={clock}
-        />
+        <MeasurementSheet {...sheet} patientLabel={formatPatientLabel(patient)} clock={clock} />
       )}
     </StackScreen>
   );

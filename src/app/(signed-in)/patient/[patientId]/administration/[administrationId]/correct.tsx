@@ -8,6 +8,7 @@ import { useDoubleCheck } from '@/hooks/use-double-check';
 import { useGoBack } from '@/hooks/use-go-back';
 import type { AdministrationRecord } from '@/models/administration-record';
 import { summarizeDose } from '@/models/dose-summary';
+import type { CorrectionValues } from '@/models/signing-forms';
 import { RouteAdministration } from '@/providers/route-administration';
 import { CorrectionFields } from '@/ui/administration/correction-fields';
 import { useCorrectionForm } from '@/ui/administration/use-correction-form';
@@ -32,15 +33,17 @@ function CorrectEntryScreen({ record }: { record: AdministrationRecord }) {
   const picker = useActedAtPicker(administration);
   const doubleCheck = useDoubleCheck(record);
   const { needsCheck, isApproved, needsDose, saveCorrection } = useCorrectEntry(administration);
-  const form = useCorrectionForm(administration, needsDose, async (values) => {
-    if (!(await saveCorrection(values))) return;
-    allowLeaving();
-    goBack();
-  });
+  const form = useCorrectionForm(administration, picker, needsDose);
   const { values, isDefaultValue } = useStore(form.store, (state) => state);
   const { dialog, allowLeaving } = useDiscardGuard(!isDefaultValue);
   const isLocked = values.status === 'given' && needsCheck && !isApproved;
   const { title, dose, note, status } = summarizeDose(patient, administration, picker.clock);
+
+  async function saveAndLeave(correction: CorrectionValues) {
+    if (!(await saveCorrection(correction))) return;
+    allowLeaving();
+    goBack();
+  }
 
   return (
     <StackScreen
@@ -52,7 +55,7 @@ function CorrectEntryScreen({ record }: { record: AdministrationRecord }) {
           label="Save correction"
           icon={isLocked ? 'locked' : undefined}
           isDisabled={isLocked}
-          onPress={() => form.handleSubmit()}
+          onPress={() => form.handleSubmit({ onSave: saveAndLeave })}
         />
       }
     >

@@ -14,6 +14,7 @@ import { useZonedNow } from '@/hooks/use-zoned-now';
 import { canCorrect, type AdministrationRecord } from '@/models/administration-record';
 import { isUrgentAnnouncement } from '@/models/announcements';
 import { getDoseNotices } from '@/models/dose-notices';
+import { getDoseRoute } from '@/models/routes';
 import { RouteAdministration } from '@/providers/route-administration';
 import { renderAdministrationFooter } from '@/ui/administration/administration-footer';
 import { DoseCard } from '@/ui/administration/dose-card';
@@ -45,7 +46,7 @@ function AdministrationScreen({ record }: { record: AdministrationRecord }) {
   const announcements = patient.announcements.filter(isUrgentAnnouncement);
   const hasWarnings = notices.length + announcements.length > 0;
   const onCorrect = canCorrect(administration, useCurrentUser())
-    ? () => router.push(`/patient/${patient.id}/administration/${administration.id}/correct`)
+    ? () => router.push(`${getDoseRoute(patient.id, administration.id)}/correct`)
     : undefined;
 
   return (
@@ -64,7 +65,11 @@ function AdministrationScreen({ record }: { record: AdministrationRecord }) {
       <RecordFacts record={record} clock={clock} />
       {actions.options.canReport && (
         <Button
-          label="Already given? Report it"
+          label={
+            administration.status === 'given'
+              ? 'Did you give it too? Report it'
+              : 'Already given? Report it'
+          }
           variant="text"
           size="small"
           onPress={() => actions.showModal('report')}
