@@ -44,6 +44,7 @@ test('settings and the end of a session', async ({ openPhone, capture }) => {
   await page.getByRole('button', { name: 'Go on duty' }).click();
   await page.getByRole('tab', { name: 'Settings' }).click();
   await expect(page.getByRole('switch', { name: 'On duty' })).toBeChecked();
+  await expect(page.getByText('You are on duty')).toBeHidden();
   await capture(page, 'settings');
 
   await signGivenOffline(phone, await scenario.getAdministration());

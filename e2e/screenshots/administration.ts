@@ -79,6 +79,6 @@ test('warnings and long texts', async ({ openPhone, capture }) => {
   await openDose('Phenprocoumon');
   await capture(page, 'no-advice');
   await press('Given');
-  await expect(page.getByLabel('Dose that the service named by phone')).toBeVisible();
+  await expect(page.getByLabel('Dose advised by phone')).toBeVisible();
   await capture(page, 'dose-by-phone');
 });

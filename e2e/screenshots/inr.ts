@@ -30,7 +30,7 @@ test('history', async ({ openPhone, capture }) => {
   await capture(page, 'retraction');
 
   await page.getByRole('button', { name: 'Retract', exact: true }).click();
-  await expect(page.getByText(/^Retracted Today/)).toBeVisible();
+  await expect(page.getByText(/^Retracted today/)).toBeVisible();
   await page.getByRole('button', { name: 'Close' }).click();
   await capture(page, 'retracted');
 });

@@ -53,3 +53,36 @@ test('long names and warnings', async ({ openPhone, capture }) => {
   await expect(page.getByRole('button', { name: /^Phenprocoumon/ })).toBeVisible();
   await capture(page, 'warnings', { height: 1400 });
 });
+
+test('absence and refused pharmacy update', async ({ openPhone, capture }) => {
+  const scenario = await createScenario({ patients: [{ orders: [{ dueInMinutes: [180] }] }] });
+  const { id, careNumber } = scenario.patient;
+  await scenario.api.nurse.post(`/patients/${id}/absences`, {
+    id: crypto.randomUUID(),
+    kind: 'hospital',
+    startsAt: new Date(),
+  });
+  const incompleteMessage = { patient: { careNumber }, orders: [{ drug: 'Metformin' }] };
+  await expect(scenario.api.pharmacy.post('/feed/orders', incompleteMessage)).rejects.toThrow();
+  const { page } = await openPhone(scenario.users.nurse, { path: `/patient/${id}` });
+
+  await expect(page.getByText(/^A pharmacy update could not be processed/)).toBeVisible();
+  await capture(page, 'banners', { height: 1000 });
+});
+
+test('thirty orders', async ({ openPhone, capture }) => {
+  const drugs = ['Metformin', 'Furosemide', 'Bisoprolol', 'Omeprazole', 'Sertraline', 'Ramipril'];
+  const orders = [-240, -120, 0, 240, 480].flatMap((offset, index) =>
+    drugs.map((drug) => ({ drug, strength: `${5 * (index + 1)} mg`, dueInMinutes: [offset] })),
+  );
+  const scenario = await createScenario({ historyDays: 0, patients: [{ orders }] });
+  const { page } = await openPhone(scenario.users.nurse, {
+    path: `/patient/${scenario.patient.id}`,
+  });
+  await expect(page.getByText('All 6 remaining doses')).toBeVisible();
+  await capture(page, 'thirty-orders-today', { height: 1600 });
+
+  await page.getByRole('tab', { name: 'Medication' }).click();
+  await expect(page.getByText('Only the pharmacy can change medication.')).toBeVisible();
+  await capture(page, 'thirty-orders-medication');
+});

@@ -36,3 +36,20 @@ test('linking', async ({ openPhone, capture }) => {
   await expect(page.getByText('Unlink Maria Visser?')).toBeVisible();
   await capture(page, 'unlink');
 });
+
+test('team switch', async ({ openPhone, capture }) => {
+  const scenario = await createScenario('registering-an-administration');
+  const { page, signIn } = await openPhone();
+  const secondTeam = { id: crypto.randomUUID(), name: 'Night team', coordinatorPhone: null };
+  await page.route('**/me', async (route) => {
+    const response = await route.fetch();
+    const profile = await response.json();
+    await route.fulfill({ response, json: { ...profile, teams: [...profile.teams, secondTeam] } });
+  });
+  await signIn(scenario.users.nurse);
+
+  await page.getByRole('button', { name: /switch team$/ }).click();
+  await expect(page.getByRole('radio', { name: 'Night team' })).toBeVisible();
+  await capture(page, 'team-switch');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from '../support/fixtures';
+import { createScenario } from '../support/scenario';
+
+/** Keeps the API's headers, without which the app considers itself offline. */
+async function respondWithError(route) {
+  await route.fulfill({ response: await route.fetch(), status: 500, json: { code: 'internal' } });
+}
+
+/** Delays the responses to `url` until the returned function is called, and then fails them. */
+async function delayFailure(page, url) {
+  let resolveDelay;
+  const delay = new Promise((resolve) => (resolveDelay = resolve));
+  await page.route(url, (route) => delay.then(() => respondWithError(route)));
+  return resolveDelay;
+}
+
+test('first download', async ({ openPhone, capture }) => {
+  const scenario = await createScenario('registering-an-administration');
+  const { page, signIn } = await openPhone();
+  const failRequests = await delayFailure(page, '**/patient-snapshots?*');
+  await signIn(scenario.users.nurse);
+  await expect(page.getByRole('progressbar', { name: 'Loading patients' })).toBeVisible();
+  await capture(page, 'patients');
+
+  failRequests();
+  await expect(page.getByText('Your patients could not be loaded')).toBeVisible();
+  await capture(page, 'patients-failed');
+});
+
+test('older dose and failed sync', async ({ openPhone, capture }) => {
+  const scenario = await createScenario('registering-an-administration');
+  const { page, openPath } = await openPhone(scenario.users.nurse);
+  await expect(page.getByText('Maria Visser')).toBeVisible();
+
+  const administrationId = randomUUID();
+  const failRequests = await delayFailure(page, `**/administrations/${administrationId}`);
+  await openPath(`/patient/${scenario.patient.id}/administration/${administrationId}`);
+  await expect(page.getByRole('progressbar', { name: 'Loading the dose' })).toBeVisible();
+  await capture(page, 'dose');
+
+  failRequests();
+  await expect(page.getByText('This dose could not be loaded')).toBeVisible();
+  await capture(page, 'dose-failed');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: 'Round' }).click();
+  await page.route('**/patient-snapshots?*', respondWithError);
+  await scenario.console.sendOrder(scenario.patient.id, { drug: 'Omeprazole' });
+  await expect(page.getByText('Sync failed').last()).toBeVisible();
+  await capture(page, 'sync-failed');
+});
