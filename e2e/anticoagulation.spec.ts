@@ -142,7 +142,7 @@ test('retracting a value removes the dose that was advised for it', async ({ ope
   await getButton(page, /^INR 2\.7, Today/).click();
   await getButton(page, 'Wrong patient? Retract').click();
   await getButton(page, 'Retract').click();
-  await expect(page.getByText(/^Retracted Today/)).toBeVisible();
+  await expect(page.getByText(/^Retracted today/)).toBeVisible();
   await getButton(page, 'Close').click();
 
   await openPath('/round');

@@ -1,6 +1,6 @@
 import { CANCELLATION_LABELS } from './administration-status';
 import type { Absence } from './api';
-import { formatDateAndTime, toMilliseconds, type ZonedNow } from './time';
+import { formatInlineDateAndTime, toMilliseconds, type ZonedNow } from './time';
 
 export function findCurrentAbsence(absences: Absence[], now: number): Absence | undefined {
   return absences.find(
@@ -16,7 +16,7 @@ export function getAbsenceLabel({ kind }: Absence): string {
 export function describeExpectedReturn({ endsAt }: Absence, clock: ZonedNow): string {
   return endsAt === null
     ? 'No return date yet.'
-    : `Expected back: ${formatDateAndTime(endsAt, clock)}.`;
+    : `Expected back ${formatInlineDateAndTime(endsAt, clock)}.`;
 }
 
 /** The current absence and the planned ones. A cached snapshot can also hold one that has ended. */

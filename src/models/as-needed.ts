@@ -8,8 +8,8 @@ import { findLastGiven } from './last-given';
 import type { AdministrationView, PatientView } from './patient-view';
 import {
   DAY_MS,
+  formatInlineRecentTime,
   formatInstant,
-  formatRecentTime,
   getLocalDate,
   toMilliseconds,
   type ZonedNow,
@@ -85,13 +85,13 @@ function describeLastGiven(patient: PatientView, order: Order, clock: ZonedNow):
   if (!lastGiven) return 'No earlier dose recorded';
   const label = lastGiven.isReport ? 'Last reported as given' : 'Last given';
   const source = lastGiven.orderId === order.id ? '' : ', on another order';
-  return `${label} ${formatRecentTime(lastGiven.actedAt, clock)}${source} · ${lastGiven.userName}`;
+  return `${label} ${formatInlineRecentTime(lastGiven.actedAt, clock)}${source} · ${lastGiven.userName}`;
 }
 
 function getAvailabilityBadge(patient: PatientView, order: Order, clock: ZonedNow): Badge {
   const nextAllowedTime = getNextAllowedTime(patient, order, clock.now);
   if (nextAllowedTime === null) return { label: 'Allowed now', tone: 'accent', icon: 'due' };
-  const label = `Next allowed ${formatRecentTime(nextAllowedTime, clock)}`;
+  const label = `Next allowed ${formatInlineRecentTime(nextAllowedTime, clock)}`;
   return { label, tone: 'warning', icon: 'pending' };
 }
 
@@ -126,7 +126,7 @@ export function summarizeAsNeededDose(
   }
   if (exceedsLimit) addedBadges.push({ label: 'Over the limit', tone: 'warning', icon: 'warning' });
   const addedNotes = [
-    isOpen && `Prepared ${formatRecentTime(dueAt, clock)}, not signed yet`,
+    isOpen && `Prepared ${formatInlineRecentTime(dueAt, clock)}, not signed yet`,
     indication && `Reason: ${indication}`,
     effect && `Effect: ${effect}`,
   ].filter(Boolean);

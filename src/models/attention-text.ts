@@ -4,7 +4,7 @@ import type { BadgeIcon, Tone } from './badge';
 import { formatCount, formatDose, formatDoseTitle, formatInr } from './dose-format';
 import { formatDay } from './inr-format';
 import type { AdministrationView, MeasurementView } from './patient-view';
-import { formatDateAndTime, type ZonedNow } from './time';
+import { formatDateAndTime, formatInlineDateAndTime, type ZonedNow } from './time';
 
 type KindAppearance = {
   title: string;
@@ -92,7 +92,7 @@ function describeDetail(item: AttentionItem, clock: ZonedNow): string | undefine
   switch (item.kind) {
     case 'report': {
       const { userName, actedAt, note } = item.report;
-      const origin = `Reported by ${userName} (${formatDateAndTime(actedAt, clock)})`;
+      const origin = `Reported by ${userName} (${formatInlineDateAndTime(actedAt, clock)})`;
       return note ? `${origin}: ${note}` : origin;
     }
     case 'missed_dose':

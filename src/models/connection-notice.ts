@@ -8,6 +8,10 @@ export type ConnectionSummary = {
   lastUpdated: string | null;
 };
 
+export function hasConnectionNotice(status: ConnectionSummary & { refusedCount: number }): boolean {
+  return !status.isOnline || status.hasSyncFailed || status.refusedCount > 0;
+}
+
 /** "1 record is waiting. Last updated 11:42." */
 export function describeSyncProgress({ waitingCount, lastUpdated }: ConnectionSummary): string {
   const updateText = lastUpdated ? `Last updated ${lastUpdated}.` : 'Not updated yet.';

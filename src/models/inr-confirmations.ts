@@ -1,7 +1,7 @@
 import { formatInr } from './dose-format';
 import { HIGH_INR_THRESHOLD, LOW_INR_THRESHOLD, isHighInr, isLowInr } from './inr-value';
 import { formatMeterValue, getTimeConcern, type MeterResult } from './meter-reading';
-import { formatDateAndTime, type ZonedNow } from './time';
+import { formatInlineDateAndTime, type ZonedNow } from './time';
 
 export type InrConfirmation = {
   title: string;
@@ -37,7 +37,7 @@ export function getValueWarning(value: number): { title: string; message: string
 function getTimeConfirmation(entry: Entry, clock: ZonedNow): InrConfirmation | null {
   const concern = entry.meterResult && getTimeConcern(entry.meterResult, clock.now);
   if (!concern) return null;
-  const time = formatDateAndTime(entry.measuredAt, clock);
+  const time = formatInlineDateAndTime(entry.measuredAt, clock);
   const question = `Is this the test of ${entry.patientName} (${time})?`;
   return {
     title:

@@ -180,7 +180,7 @@ describe('retraction', () => {
 
     await confirmRetraction(app);
 
-    expect(screen.getByText('Retracted Today 12:05')).toBeOnTheScreen();
+    expect(screen.getByText('Retracted today 12:05')).toBeOnTheScreen();
   });
 
   test('says when it failed', async () => {

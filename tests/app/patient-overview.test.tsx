@@ -152,7 +152,7 @@ test('an absence banner names the expected return', async () => {
     absences: [{ id: 'a', kind: 'hospital', startsAt: toInstant('09:00'), endsAt, note: null }],
   });
 
-  expect(screen.getByText(/^Expected back: Today 17:00/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Expected back today 17:00/)).toBeOnTheScreen();
 });
 
 test('an unknown tab parameter opens Today', async () => {

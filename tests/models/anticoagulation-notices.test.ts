@@ -92,7 +92,7 @@ describe('the newer-INR warning', () => {
     'names a newer value that is %s',
     (sendStatus) => {
       expect(getWarning({ ...NEWER, sendStatus })).toBe(
-        'This dose was advised before the newest INR: 4.9 (Today 11:50).',
+        'This dose was advised before the newest INR: 4.9 (today 11:50).',
       );
     },
   );

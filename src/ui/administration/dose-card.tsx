@@ -15,18 +15,20 @@ import { Card } from '@/ui/primitives/card';
 import { ChipList } from '@/ui/primitives/chip-list';
 import { Column, Row } from '@/ui/primitives/flex';
 import { KeyFigure } from '@/ui/primitives/key-figure';
+import { useIsNarrow } from '@/ui/primitives/use-is-narrow';
 
 type Props = { administration: AdministrationView; now: number };
 
 export function DoseCard({ administration, now }: Props) {
   const { drug, strength, dose, unit, tabletMg, highRisk, instructions } = administration;
+  const isNarrow = useIsNarrow();
   const statusBadge = getStatusBadge(administration, now);
   const tabletCount = unit === 'mg' && formatTabletCount(dose, tabletMg);
 
   return (
     <Card>
       <Row gap="md">
-        <DosageFormTile medication={administration} size="large" />
+        <DosageFormTile medication={administration} size={isNarrow ? 'medium' : 'large'} />
         <Column gap="xs" isFlexible>
           <AppText role="heading" variant="title">
             {joinNumbersToUnits(drug)}

@@ -45,7 +45,7 @@ export function NoteField({
       />
       {presets && (
         <ChoiceChips
-          label="Or choose one"
+          label="Or tap to fill in"
           options={presets.map((preset) => ({ value: preset, label: preset }))}
           selectedValues={[value]}
           onToggle={applyPreset}

@@ -6,7 +6,7 @@ type Props = { value: string; error?: string; onChange: (value: string) => void 
 export function PhoneDoseField({ value, error, onChange }: Props) {
   return (
     <TextField
-      label="Dose that the service named by phone"
+      label="Dose advised by phone"
       requirement="required"
       keyboardType="decimal-pad"
       suffix="mg"

@@ -26,7 +26,7 @@ export function AsNeededFields({ form, order }: { form: AsNeededForm; order: AsN
                 onChangeText={handleChange}
               />
               <ChoiceChips
-                label="Or choose one"
+                label="Or tap to fill in"
                 options={[range.min, range.max].map((dose) => ({
                   value: String(dose),
                   label: formatDose(dose, order.unit),

@@ -28,7 +28,7 @@ export function EarlierChecks({ items, clock }: { items: InboxCheck[]; clock: Zo
           <ListRow
             key={check.id}
             title={patient.name}
-            subtitle={`${drug} ${formatAdministrationDose({ dose: check.dose, unit })} · ${formatRecentTime(check.createdAt, clock)}`}
+            subtitle={`${drug} ${formatAdministrationDose({ dose: check.dose, unit })}\n${formatRecentTime(check.createdAt, clock)}`}
             trailing={<Chip {...statusBadges[getCheckStatus(check, clock.now)]} />}
           />
         ))}

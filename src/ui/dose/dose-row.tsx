@@ -11,6 +11,7 @@ import { Icon } from '@/ui/primitives/icon';
 import { rowStyle } from '@/ui/primitives/row-style';
 import { Touchable } from '@/ui/primitives/touchable';
 import { useIsNarrow } from '@/ui/primitives/use-is-narrow';
+import { useIsTextLarge } from '@/ui/primitives/use-is-text-large';
 import { spacing } from '@/ui/tokens/metrics';
 
 import { DosageFormTile } from './dosage-form-tile';
@@ -29,6 +30,8 @@ type Props = {
   action?: ReactNode;
   /** A full-width button under the row. */
   footer?: ReactNode;
+  /** Shows that the row opens a screen with a next step. */
+  hasChevron?: boolean;
   onPress?: () => void;
   accessibilityLabel?: string;
 };
@@ -44,15 +47,17 @@ export function DoseRow({
   status,
   action,
   footer,
+  hasChevron,
   onPress,
   accessibilityLabel,
 }: Props) {
   const isNarrow = useIsNarrow();
+  const isTextLarge = useIsTextLarge();
   const isStatusInline = isNarrow || !!action;
   const content = (
     <>
       <Row gap="md">
-        <DosageFormTile medication={medication} />
+        {!isTextLarge && <DosageFormTile medication={medication} />}
         <Column gap="xs" isFlexible>
           <View>
             <AppText variant="headline">{title}</AppText>
@@ -69,6 +74,11 @@ export function DoseRow({
           <ChipList badges={status && isStatusInline ? [status, ...badges] : badges} />
         </Column>
         {status && !isStatusInline && <Chip {...status} />}
+        {hasChevron && (
+          <View style={styles.chevron}>
+            <Icon name="forward" size={18} color="textSecondary" />
+          </View>
+        )}
       </Row>
       {warnings.map((warning) => (
         <Row key={warning} gap="xs" align="flex-start">
@@ -102,6 +112,7 @@ export function DoseRow({
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', alignItems: 'center' },
   content: { ...rowStyle, flexDirection: 'column', alignItems: 'stretch', gap: spacing.sm },
+  chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
   flexible: { flex: 1 },
   sideAction: { marginLeft: -spacing.sm, paddingRight: spacing.lg },
   bottomAction: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },

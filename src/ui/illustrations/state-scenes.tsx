@@ -26,6 +26,19 @@ export const stateScenes = {
       </SymbolDisc>
     </>
   ),
+  absence: ({ paper, cream, peach, lilac }) => (
+    <>
+      <Path d="M82 50V40a8 8 0 0 1 8-8h24a8 8 0 0 1 8 8v10" />
+      <Rect x={46} y={50} width={112} height={70} rx={14} fill={paper} />
+      <Rect x={66} y={50} width={11} height={70} fill={lilac} />
+      <Rect x={127} y={50} width={11} height={70} fill={lilac} />
+      <Circle cx={102} cy={85} r={14} fill={cream} />
+      <Path d="M96 85h12M102 79v12" stroke={peach} strokeWidth={4} />
+      <SymbolDisc x={160} y={112}>
+        <Path d="M-7 0H7M1-6l6 6-6 6" />
+      </SymbolDisc>
+    </>
+  ),
   search: ({ paper, cream, peach }) => (
     <>
       <Rect x={52} y={28} width={88} height={94} rx={12} fill={paper} />

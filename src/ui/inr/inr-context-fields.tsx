@@ -35,7 +35,7 @@ export function InrContextFields({ form: { values, errors, setValue }, providers
       <TextField
         label="Note"
         requirement="optional"
-        placeholder="Such as which medicine is new"
+        placeholder="What should the service know?"
         value={values.note}
         onChangeText={(note) => setValue('note', note)}
         error={errors.note}

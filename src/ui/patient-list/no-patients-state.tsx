@@ -29,7 +29,11 @@ export function NoPatientsState({ cause, onRetry, onLinkPatient }: Props) {
     <StateMessage
       illustration={cause === 'offline' ? 'offline' : 'error'}
       title="Your patients could not be loaded"
-      message="Check your connection, then try again."
+      message={
+        cause === 'offline'
+          ? 'Check your connection, then try again.'
+          : 'If this keeps happening, tell your team coordinator.'
+      }
       action={{ label: 'Try again', icon: 'retry', onPress: onRetry }}
     />
   );

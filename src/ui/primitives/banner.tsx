@@ -10,6 +10,7 @@ import type { ButtonAction } from './button';
 import { Row } from './flex';
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
+import { useIsNarrow } from './use-is-narrow';
 import { useScreenReaderAnnouncement } from './use-screen-reader-announcement';
 
 type BannerTone = Exclude<Tone, 'critical'>;
@@ -43,7 +44,9 @@ export function Banner({ tone, title, message, icon, action, onPress }: Props) {
   const isAlert = tone === 'warning' || tone === 'danger';
   useScreenReaderAnnouncement(isAlert ? title : undefined);
 
-  const isActionInline = !!action && action.label.length <= MAXIMUM_INLINE_ACTION_LENGTH;
+  const isNarrow = useIsNarrow();
+  const isActionInline =
+    !!action && !isNarrow && action.label.length <= MAXIMUM_INLINE_ACTION_LENGTH;
   const actionButton = action && (
     <Touchable
       aria-label={action.accessibilityLabel ?? action.label}

@@ -13,20 +13,16 @@ export function KeyValueRow({ label, value, detail, icon }: Props) {
   return (
     <View accessible style={[rowStyle, styles.row]}>
       {icon && <Icon name={icon} color="accent" />}
-      <AppText color="textSecondary">{label}</AppText>
+      <AppText color="textSecondary" style={styles.label}>
+        {label}
+      </AppText>
       <View style={styles.value}>
         {!!detail && (
           <AppText variant="caption" color="textSecondary">
             {detail}
           </AppText>
         )}
-        {typeof value === 'string' ? (
-          <AppText variant="label" align="right">
-            {value}
-          </AppText>
-        ) : (
-          value
-        )}
+        {typeof value === 'string' ? <AppText variant="label">{value}</AppText> : value}
       </View>
     </View>
   );
@@ -34,12 +30,12 @@ export function KeyValueRow({ label, value, detail, icon }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', alignContent: 'center', rowGap: spacing.xs },
+  // The label takes the spare width, so a value that wraps starts its line under the label.
+  label: { flexGrow: 1 },
   value: {
-    flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: spacing.lg,
   },
 });

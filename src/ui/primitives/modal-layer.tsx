@@ -30,7 +30,7 @@ export function ModalLayer({
   onHidden,
   children,
 }: Props) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const window = useWindowDimensions();
   const frame = useSafeAreaFrame();
   const screenOverlay = use(ScreenOverlayContext);
@@ -50,7 +50,8 @@ export function ModalLayer({
       backdropTransitionInTiming={durationMs.entrance}
       backdropTransitionOutTiming={durationMs.exit}
       backdropColor={colors.scrim}
-      backdropOpacity={0.5}
+      // Dark cards differ little from a dark dialog, so they need more dimming.
+      backdropOpacity={isDark ? 0.75 : 0.5}
       // On Android the window's height can exclude the system bars, which the backdrop must cover.
       deviceHeight={Math.max(window.height, frame.height)}
       deviceWidth={window.width}

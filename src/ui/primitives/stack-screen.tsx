@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { controlSize, screenPadding, spacing } from '@/ui/tokens/metrics';
+import { controlSize, spacing } from '@/ui/tokens/metrics';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
+import { PinnedContent } from './pinned-content';
 import { ScreenContent, type ScreenContentProps } from './screen-content';
 import { ScreenFrame } from './screen-frame';
 
@@ -29,15 +30,7 @@ export function StackScreen({ title, onBack, action, header, footer, ...content 
         )}
         <View style={styles.action}>{action}</View>
       </View>
-      {header && (
-        <ScrollView
-          bounces={false}
-          style={styles.header}
-          contentContainerStyle={styles.headerContent}
-        >
-          {header}
-        </ScrollView>
-      )}
+      {header && <PinnedContent>{header}</PinnedContent>}
       <ScreenContent {...content} />
     </ScreenFrame>
   );
@@ -52,7 +45,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   action: { minWidth: controlSize.small },
-  // A long allergy list in enlarged text scrolls, and leaves room for the content.
-  header: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
-  headerContent: { paddingHorizontal: screenPadding, paddingBottom: spacing.sm },
 });

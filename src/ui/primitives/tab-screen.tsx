@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { screenPadding, spacing } from '@/ui/tokens/metrics';
 
 import { AppText } from './app-text';
+import { PinnedContent } from './pinned-content';
 import { ScreenContent, type ScreenContentProps } from './screen-content';
 import { ScreenFrame } from './screen-frame';
 
@@ -12,9 +13,11 @@ type Props = ScreenContentProps & {
   overline?: ReactNode;
   subtitle?: string;
   action?: ReactNode;
+  /** Stays in view while the content scrolls. */
+  notice?: ReactNode;
 };
 
-export function TabScreen({ title, overline, subtitle, action, ...content }: Props) {
+export function TabScreen({ title, overline, subtitle, action, notice, ...content }: Props) {
   return (
     <ScreenFrame hasTabBar>
       <View style={styles.header}>
@@ -37,6 +40,7 @@ export function TabScreen({ title, overline, subtitle, action, ...content }: Pro
         </View>
         {action}
       </View>
+      {notice && <PinnedContent>{notice}</PinnedContent>}
       <ScreenContent {...content} />
     </ScreenFrame>
   );

@@ -5,6 +5,7 @@ import { Card } from '@/ui/primitives/card';
 import { Chip } from '@/ui/primitives/chip';
 import { Column, Row } from '@/ui/primitives/flex';
 import { Icon } from '@/ui/primitives/icon';
+import { useIsNarrow } from '@/ui/primitives/use-is-narrow';
 
 type Props = {
   title: string;
@@ -16,6 +17,7 @@ type Props = {
 
 /** One line that stands for a group of doses and shows or hides them. */
 export function RoundSummaryCard({ title, detail, counts, isExpanded, onPress }: Props) {
+  const isNarrow = useIsNarrow();
   const outcome = getOutcomeBadge(counts);
   const hint = isExpanded ? 'Hide doses' : 'Show doses';
   return (
@@ -26,14 +28,17 @@ export function RoundSummaryCard({ title, detail, counts, isExpanded, onPress }:
     >
       <Row>
         <Column gap="none" isFlexible>
-          <AppText variant="headline">{title}</AppText>
+          <Row justify="space-between" isWrapping>
+            <AppText variant="headline">{title}</AppText>
+            {isNarrow && <Chip {...outcome} />}
+          </Row>
           {!!detail && (
             <AppText variant="caption" color="textSecondary">
               {detail}
             </AppText>
           )}
         </Column>
-        <Chip {...outcome} />
+        {!isNarrow && <Chip {...outcome} />}
         <Icon name={isExpanded ? 'collapse' : 'expand'} size={18} color="textSecondary" />
       </Row>
     </Card>

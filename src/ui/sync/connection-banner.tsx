@@ -1,4 +1,8 @@
-import { describeSyncProgress, type ConnectionSummary } from '@/models/connection-notice';
+import {
+  describeSyncProgress,
+  hasConnectionNotice,
+  type ConnectionSummary,
+} from '@/models/connection-notice';
 import { formatCount } from '@/models/dose-format';
 import { Banner } from '@/ui/primitives/banner';
 import { Column } from '@/ui/primitives/flex';
@@ -13,7 +17,7 @@ type Props = ConnectionSummary & {
 /** Renders nothing while the app is online, up to date and without refused records. */
 export function ConnectionBanner({ refusedCount, isRetrying, onRetry, onOpen, ...summary }: Props) {
   const { isOnline, hasSyncFailed } = summary;
-  if (isOnline && !hasSyncFailed && refusedCount === 0) return null;
+  if (!hasConnectionNotice({ ...summary, refusedCount })) return null;
   return (
     <Column gap="sm">
       {refusedCount > 0 && (

@@ -21,8 +21,8 @@ function openPatient({ id }: Patient) {
 }
 
 export default function PatientsRoute() {
-  const { hasPatients, counts, list } = usePatientList();
   const { refresh, noPatients, onLinkPatient } = useTeamStatus();
+  const { hasPatients, counts, list } = usePatientList(refresh);
   const connection = useConnectionStatus();
   const dutyOffer = useDutyOffer();
 

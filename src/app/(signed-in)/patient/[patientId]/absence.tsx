@@ -62,9 +62,9 @@ function AbsenceScreen({ patient }: { patient: PatientView }) {
       <ConnectionBanner {...useConnectionStatus()} />
       {absences.length === 0 && (
         <StateMessage
-          illustration="patients"
+          illustration="absence"
           title="No absence planned"
-          message="Add a hospital stay or leave, so that its doses are cancelled instead of missed."
+          message="Add a hospital stay or leave. Doses in that time are cancelled instead of missed."
         />
       )}
       {absences.map((absence) => (
