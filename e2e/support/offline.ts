@@ -8,7 +8,8 @@ export async function signGivenOffline(phone: Phone, dose: { id: string; patient
   const givenButton = phone.page.getByRole('button', { name: /^Given/ });
   await expect(givenButton).toBeEnabled();
   await phone.goOffline();
-  await givenButton.click();
+  // Two clicks at one position within a second would be ignored as a double tap.
+  await givenButton.press('Enter');
   await expect(getOfflineBanner(phone.page)).toContainText(/records? (is|are) waiting/);
 }
 
