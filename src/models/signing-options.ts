@@ -10,7 +10,7 @@ export type SigningOptions = {
   isLate: boolean;
   needsCheck: boolean;
   canGive: boolean;
-  /** True if "Given" is unavailable, so that a dose given regardless can only be reported. */
+  /** True if the user may have given something that "Given" can't record, such as an earlier dose. */
   canReport: boolean;
   /** When the double check was approved. A late entry can't be dated earlier. */
   approvedAt: number | undefined;
@@ -28,7 +28,7 @@ export function getSigningOptions(
   userId: string,
   now: number,
 ): SigningOptions {
-  const { dose, highRisk, actedBy, isAsNeeded } = administration;
+  const { dose, highRisk, actedBy, isAsNeeded, isChanged } = administration;
   const status = getCurrentStatus(administration, now);
   const approval = findApproval(administration, userId, now);
   const isSignableNow = isSignable(administration, now);
@@ -41,7 +41,7 @@ export function getSigningOptions(
     isLate,
     needsCheck: isSignableNow && highRisk && dose !== 0,
     canGive,
-    canReport: !canGive && (isSignableNow || status === 'cancelled' || isSignedByColleague),
+    canReport: canGive ? isChanged : isSignableNow || status === 'cancelled' || isSignedByColleague,
     approvedAt: approval?.decidedAt ? toMilliseconds(approval.decidedAt) : undefined,
     checkedDose,
     needsDose: dose === null && checkedDose === undefined,

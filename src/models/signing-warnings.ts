@@ -60,7 +60,7 @@ export function getChangeWarnings(
   const shownText = describeMedication(shown);
   const currentText = describeMedication(current);
   if (shownText === currentText || !isUnsignedStatus(current.status)) return [];
-  const message = `It was ${shownText}. It is now ${currentText}.`;
+  const message = `It was ${shownText}. It is now ${currentText}. If you gave the earlier dose, report it instead.`;
   return [{ title: 'This dose has just changed', message, flags: {} }];
 }
 

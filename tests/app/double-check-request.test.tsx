@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getRequestBodies, openAdministration } from '../support/administration-screen';
 import {
@@ -163,4 +163,15 @@ describe('the request', () => {
     expect(await screen.findByText('No colleague is on duty')).toBeOnTheScreen();
     expect(getButton('Call the coordinator')).toBeEnabled();
   });
+});
+
+test('a late entry cannot be dated before its approval', async () => {
+  const app = await openInsulin([buildApprovedCheck()], { now: toEpoch('13:02') });
+  await pressButton(app, 'Given');
+  await fireEvent(screen.getByLabelText('Given at'), 'valueChange', toEpoch('12:00'));
+  await chooseOption(app, 'Visit ran late');
+
+  await pressButton(app, 'Save');
+
+  expect(screen.getByText('The earliest possible time is today 12:04.')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { buildAnticoagulatedSnapshot } from '../support/anticoagulation-builders';
 import { toEpoch, toInstant } from '../support/builders';
@@ -179,6 +180,15 @@ test("does not carry a draft to another patient's form", async () => {
   const app = await renderEntry('2.7');
 
   await app.navigate('/patient/patient-jan/inr/manual');
+
+  expect(screen.getByText('Jan Bakker')).toBeOnTheScreen();
+  expect(screen.getByLabelText('INR value')).toHaveDisplayValue('');
+});
+
+test('drops the draft when a link changes the patient of the open screen', async () => {
+  await renderEntry('2.7');
+
+  await act(() => router.setParams({ patientId: 'patient-jan' }));
 
   expect(screen.getByText('Jan Bakker')).toBeOnTheScreen();
   expect(screen.getByLabelText('INR value')).toHaveDisplayValue('');

@@ -5,6 +5,7 @@ import {
   NOW,
   buildAdministration,
   buildApprovedCheck,
+  buildGivenAdministration,
   toEpoch,
 } from '../support/builders';
 
@@ -32,4 +33,13 @@ test('a cancelled dose can only be reported', () => {
 
 test('a normal dose needs no report, because it can be signed', () => {
   expect(getOptions({})).toMatchObject({ canGive: true, canReport: false });
+});
+
+test.each([
+  ['a changed dose', true, buildAdministration({ isChanged: true })],
+  ['a dose that a colleague gave', true, buildGivenAdministration({ actedBy: 'user-noor' })],
+  ['a dose that the user gave', false, buildGivenAdministration()],
+  ['a dose that can simply be signed', false, buildAdministration()],
+])('for %s, canReport is %s', (_name, expected, dose) => {
+  expect(getSigningOptions(dose, 'user-sam', NOW).canReport).toBe(expected);
 });

@@ -1,5 +1,6 @@
+import { StyleSheet } from 'react-native';
+
 import { controlSize, radius } from '@/ui/tokens/metrics';
-import { createStyles } from '@/ui/tokens/theme';
 
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
@@ -9,24 +10,22 @@ type Props = {
   accessibilityLabel: string;
   onPress: () => void;
   isDisabled?: boolean;
-  isFilled?: boolean;
 };
 
-export function IconButton({ icon, accessibilityLabel, onPress, isDisabled, isFilled }: Props) {
-  const styles = useStyles();
+export function IconButton({ icon, accessibilityLabel, onPress, isDisabled }: Props) {
   return (
     <Touchable
       aria-label={accessibilityLabel}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, isFilled && styles.filled, isDisabled && styles.disabled]}
+      style={[styles.button, isDisabled && styles.disabled]}
     >
-      <Icon name={icon} size={isFilled ? 20 : 24} />
+      <Icon name={icon} size={24} />
     </Touchable>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   button: {
     width: controlSize.small,
     height: controlSize.small,
@@ -34,6 +33,5 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: radius.capsule,
   },
-  filled: { backgroundColor: colors.surfaceVariant },
   disabled: { opacity: 0.3 },
-}));
+});
