@@ -115,7 +115,7 @@ export function createFakeApi(initial: { profile: Profile; snapshots: PatientSna
     return {
       status,
       statusText: '',
-      data: isBinary ? body : JSON.stringify(body),
+      data: isBinary ? body : (JSON.stringify(body) ?? ''),
       headers,
       config,
     };
