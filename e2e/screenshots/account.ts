@@ -49,6 +49,7 @@ test('settings and the end of a session', async ({ openPhone, capture }) => {
 
   await signGivenOffline(phone, await scenario.getAdministration());
   await phone.openPath('/settings');
+  await expect(page.getByText('Metformin signed as given')).toBeHidden();
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('button', { name: 'Sign out anyway' })).toBeVisible();
   await capture(page, 'sign-out-with-unsent-record');
