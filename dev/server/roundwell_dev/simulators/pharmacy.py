@@ -34,7 +34,7 @@ class OrderSpec(ApiRequest):
 
     schedule: list[str] | None = None
     due_in_minutes: list[int] = Field(default=[0])
-    # Schedules around the clock, from the nearest full hour.
+    # Schedules around the clock, from the last full or half hour.
     every_hours: int | None = Field(default=None, ge=1, le=24)
     # Makes the order a course of this length, which is halfway today.
     course_days: int | None = Field(default=None, ge=1)
@@ -44,8 +44,9 @@ def build_schedule(spec: OrderSpec, local_now: datetime) -> list[str]:
     if spec.schedule is not None:
         return spec.schedule
     if spec.every_hours:
-        first_hour = (local_now + timedelta(minutes=30)).hour
-        return [f"{(first_hour + hour) % 24:02}:00" for hour in range(0, 24, spec.every_hours)]
+        minute = 0 if local_now.minute < 30 else 30
+        hours = range(local_now.hour, local_now.hour + 24, spec.every_hours)
+        return [f"{hour % 24:02}:{minute:02}" for hour in hours]
     return [f"{local_now + timedelta(minutes=offset):%H:%M}" for offset in spec.due_in_minutes]
 
 
