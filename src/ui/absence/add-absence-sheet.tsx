@@ -11,6 +11,7 @@ import { DAY_MS } from '@/models/time';
 import { NoteField } from '@/ui/administration/note-field';
 import { BottomSheet } from '@/ui/primitives/bottom-sheet';
 import { ChoiceChips } from '@/ui/primitives/choice-chips';
+import { getFieldProps } from '@/ui/primitives/field-props';
 import { OnlineSubmitButton } from '@/ui/primitives/online-submit-button';
 import { RadioList } from '@/ui/primitives/radio-list';
 
@@ -61,64 +62,53 @@ export function AddAbsenceSheet({ picker, patientLabel, submission, onSave, ...s
       }
     >
       <form.Field name="kind">
-        {({ state, handleChange }) => (
+        {(field) => (
           <RadioList
             label="Where is the patient?"
             requirement="required"
             options={KIND_OPTIONS}
-            value={state.value}
-            error={state.meta.errors[0]?.message}
-            onChange={handleChange}
+            {...getFieldProps(field)}
           />
         )}
       </form.Field>
       <form.Field name="startsAt">
-        {({ state, handleChange }) => (
+        {(field) => (
           <AbsenceTimeField
             picker={picker}
             label="Away from"
             hint="Doses are cancelled from this time until the return."
-            value={state.value}
             minimum={getEarliestAbsenceStart(picker.clock.now)}
-            error={state.meta.errors[0]?.message}
-            onChange={handleChange}
+            {...getFieldProps(field)}
           />
         )}
       </form.Field>
       <form.Field name="endsAt">
-        {({ state, handleChange }) => (
+        {(field) => (
           <>
             <ChoiceChips
               label="Return"
               options={RETURN_OPTIONS}
-              selectedValues={[state.value === null ? 'unknown' : 'known']}
+              selectedValues={[field.state.value === null ? 'unknown' : 'known']}
               onToggle={(choice) =>
-                handleChange(choice === 'known' ? (state.value ?? startsAt + DAY_MS) : null)
+                field.handleChange(
+                  choice === 'known' ? (field.state.value ?? startsAt + DAY_MS) : null,
+                )
               }
             />
-            {state.value !== null && (
+            {field.state.value !== null && (
               <AbsenceTimeField
                 picker={picker}
                 label="Expected back"
                 hint="Doses are due again from this time."
-                value={state.value}
                 minimum={startsAt}
-                error={state.meta.errors[0]?.message}
-                onChange={handleChange}
+                {...getFieldProps(field)}
               />
             )}
           </>
         )}
       </form.Field>
       <form.Field name="note">
-        {({ state, handleChange }) => (
-          <NoteField
-            value={state.value}
-            isRequired={false}
-            error={state.meta.errors[0]?.message}
-            onChange={handleChange}
-          />
-        )}
+        {(field) => <NoteField isRequired={false} {...getFieldProps(field)} />}
       </form.Field>
     </BottomSheet>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { isSignedStatus } from '@/models/administration-status';
 import { CORRECTION_PRESETS } from '@/models/signing-forms';
+import { getFieldProps } from '@/ui/primitives/field-props';
 import { RadioList } from '@/ui/primitives/radio-list';
 
 import { ActedAtField, type ActedAtPicker } from './acted-at-field';
@@ -32,76 +33,43 @@ export function CorrectionFields({ form, picker, needsDose, checkPanel }: Props)
   return (
     <>
       <form.Field name="status">
-        {({ state, handleChange }) => (
+        {(field) => (
           <RadioList
             label="What really happened?"
             requirement="required"
             options={statusOptions}
-            value={state.value}
-            error={state.meta.errors[0]?.message}
-            onChange={handleChange}
+            {...getFieldProps(field)}
           />
         )}
       </form.Field>
       {status === 'given' && checkPanel}
       <form.Field name="dose">
-        {({ state, handleChange }) =>
-          status === 'given' &&
-          needsDose && (
-            <PhoneDoseField
-              value={state.value}
-              error={state.meta.errors[0]?.message}
-              onChange={handleChange}
-            />
-          )
-        }
+        {(field) => status === 'given' && needsDose && <PhoneDoseField {...getFieldProps(field)} />}
       </form.Field>
       <form.Field name="reason">
-        {({ state, handleChange }) =>
-          status === 'not_given' && (
-            <ReasonField
-              value={state.value}
-              error={state.meta.errors[0]?.message}
-              onChange={handleChange}
-            />
-          )
-        }
+        {(field) => status === 'not_given' && <ReasonField {...getFieldProps(field)} />}
       </form.Field>
       <form.Field name="actedAt">
-        {({ state, handleChange }) =>
-          isSigned && (
-            <ActedAtField
-              {...picker}
-              label="Time"
-              value={state.value}
-              error={state.meta.errors[0]?.message}
-              onChange={handleChange}
-            />
-          )
-        }
+        {(field) => isSigned && <ActedAtField {...picker} label="Time" {...getFieldProps(field)} />}
       </form.Field>
       <form.Field name="note">
-        {({ state, handleChange }) =>
+        {(field) =>
           isSigned && (
             <NoteField
-              value={state.value}
               isRequired={status === 'not_given' && reason === 'other'}
-              error={state.meta.errors[0]?.message}
-              onChange={handleChange}
+              {...getFieldProps(field)}
             />
           )
         }
       </form.Field>
       <form.Field name="correctionReason">
-        {({ state, handleChange }) => (
+        {(field) => (
           <NoteField
             label="Why are you correcting it?"
             placeholder="Both entries stay in the history."
-            value={state.value}
             isRequired
             presets={CORRECTION_PRESETS}
-            error={state.meta.errors[0]?.message}
-            onChange={handleChange}
+            {...getFieldProps(field)}
           />
         )}
       </form.Field>

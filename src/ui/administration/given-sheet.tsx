@@ -8,6 +8,7 @@ import {
   type SignedEntry,
 } from '@/models/signing-forms';
 import type { SigningWarning } from '@/models/signing-warnings';
+import { getFieldProps } from '@/ui/primitives/field-props';
 import { FormSheet } from '@/ui/primitives/form-sheet';
 
 import { ActedAtField, type ActedAtPicker } from './acted-at-field';
@@ -51,37 +52,21 @@ export function GivenSheet({ lateEntry, needsDose, getWarnings, onSave, ...sheet
       <WarningList warnings={warnings} />
       {needsDose && (
         <form.Field name="dose">
-          {({ state, handleChange }) => (
-            <PhoneDoseField
-              value={state.value}
-              error={state.meta.errors[0]?.message}
-              onChange={handleChange}
-            />
-          )}
+          {(field) => <PhoneDoseField {...getFieldProps(field)} />}
         </form.Field>
       )}
       {lateEntry && (
         <form.Field name="actedAt">
-          {({ state, handleChange }) => (
-            <ActedAtField
-              {...lateEntry}
-              label="Given at"
-              value={state.value}
-              error={state.meta.errors[0]?.message}
-              onChange={handleChange}
-            />
-          )}
+          {(field) => <ActedAtField {...lateEntry} label="Given at" {...getFieldProps(field)} />}
         </form.Field>
       )}
       <form.Field name="note">
-        {({ state, handleChange }) => (
+        {(field) => (
           <NoteField
-            value={state.value}
             isRequired
             placeholder={lateEntry ? 'Why is this entry late?' : 'Who advised it, and when?'}
             presets={lateEntry && LATE_GIVEN_PRESETS}
-            error={state.meta.errors[0]?.message}
-            onChange={handleChange}
+            {...getFieldProps(field)}
           />
         )}
       </form.Field>

@@ -8,6 +8,7 @@ import {
   type SignedEntry,
 } from '@/models/signing-forms';
 import type { SigningWarning } from '@/models/signing-warnings';
+import { getFieldProps } from '@/ui/primitives/field-props';
 import { FormSheet } from '@/ui/primitives/form-sheet';
 
 import { ActedAtField, type ActedAtPicker } from './acted-at-field';
@@ -47,36 +48,18 @@ export function NotGivenSheet({ lateEntry, warnings = [], onSave, ...sheet }: Pr
       submitButton={{ label: warnings.length > 0 ? 'Confirm and save' : 'Save' }}
     >
       <WarningList warnings={warnings} />
-      <form.Field name="reason">
-        {({ state, handleChange }) => (
-          <ReasonField
-            value={state.value}
-            error={state.meta.errors[0]?.message}
-            onChange={handleChange}
-          />
-        )}
-      </form.Field>
+      <form.Field name="reason">{(field) => <ReasonField {...getFieldProps(field)} />}</form.Field>
       {lateEntry && (
         <form.Field name="actedAt">
-          {({ state, handleChange }) => (
-            <ActedAtField
-              {...lateEntry}
-              label="Time"
-              value={state.value}
-              error={state.meta.errors[0]?.message}
-              onChange={handleChange}
-            />
-          )}
+          {(field) => <ActedAtField {...lateEntry} label="Time" {...getFieldProps(field)} />}
         </form.Field>
       )}
       <form.Field name="note">
-        {({ state, handleChange }) => (
+        {(field) => (
           <NoteField
-            value={state.value}
             isRequired={isLate || reason === 'other'}
             presets={isLate ? LATE_NOT_GIVEN_PRESETS : undefined}
-            error={state.meta.errors[0]?.message}
-            onChange={handleChange}
+            {...getFieldProps(field)}
           />
         )}
       </form.Field>

@@ -3,6 +3,7 @@ import type { ComponentProps, PropsWithChildren } from 'react';
 import { z } from 'zod';
 
 import { noteSchema } from '@/models/signing-forms';
+import { getFieldProps } from '@/ui/primitives/field-props';
 import { FormSheet } from '@/ui/primitives/form-sheet';
 
 import { NoteField } from './note-field';
@@ -45,15 +46,7 @@ export function NoteSheet({
     >
       {children}
       <form.Field name="note">
-        {({ state, handleChange }) => (
-          <NoteField
-            {...field}
-            value={state.value}
-            isRequired
-            error={state.meta.errors[0]?.message}
-            onChange={handleChange}
-          />
-        )}
+        {(noteField) => <NoteField {...field} isRequired {...getFieldProps(noteField)} />}
       </form.Field>
     </FormSheet>
   );

@@ -7,6 +7,7 @@ import {
   type SignedEntry,
 } from '@/models/signing-forms';
 import { Banner } from '@/ui/primitives/banner';
+import { getFieldProps } from '@/ui/primitives/field-props';
 import { FormSheet } from '@/ui/primitives/form-sheet';
 
 import { ActedAtField, type ActedAtPicker } from './acted-at-field';
@@ -47,24 +48,14 @@ export function ReportSheet({ picker, onSave, ...sheet }: Props) {
         message="This does not sign the dose. It warns your team not to give it again."
       />
       <form.Field name="actedAt">
-        {({ state, handleChange }) => (
-          <ActedAtField
-            {...picker}
-            label="Given at"
-            value={state.value}
-            error={state.meta.errors[0]?.message}
-            onChange={handleChange}
-          />
-        )}
+        {(field) => <ActedAtField {...picker} label="Given at" {...getFieldProps(field)} />}
       </form.Field>
       <form.Field name="note">
-        {({ state, handleChange }) => (
+        {(field) => (
           <NoteField
-            value={state.value}
             isRequired={false}
             placeholder="How much was given, and why?"
-            error={state.meta.errors[0]?.message}
-            onChange={handleChange}
+            {...getFieldProps(field)}
           />
         )}
       </form.Field>

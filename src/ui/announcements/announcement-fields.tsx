@@ -1,4 +1,5 @@
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '@/models/announcements';
+import { getTextFieldProps } from '@/ui/primitives/field-props';
 import { RadioList } from '@/ui/primitives/radio-list';
 import { RowGroup } from '@/ui/primitives/row-group';
 import { SwitchRow } from '@/ui/primitives/switch-row';
@@ -17,27 +18,23 @@ export function AnnouncementFields({ form, providerNames }: Props) {
   return (
     <>
       <form.Field name="title">
-        {({ state, handleChange }) => (
+        {(field) => (
           <TextField
             label="Title"
             requirement="required"
             maxCharacters={MAX_TITLE_LENGTH}
-            value={state.value}
-            error={state.meta.errors[0]?.message}
-            onChangeText={handleChange}
+            {...getTextFieldProps(field)}
           />
         )}
       </form.Field>
       <form.Field name="body">
-        {({ state, handleChange }) => (
+        {(field) => (
           <TextField
             label="Message"
             requirement="required"
             multiline
             maxCharacters={MAX_BODY_LENGTH}
-            value={state.value}
-            error={state.meta.errors[0]?.message}
-            onChangeText={handleChange}
+            {...getTextFieldProps(field)}
           />
         )}
       </form.Field>

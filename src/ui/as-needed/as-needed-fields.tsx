@@ -4,6 +4,7 @@ import { parseQuantity } from '@/models/quantity';
 import { NoteField } from '@/ui/administration/note-field';
 import { Card } from '@/ui/primitives/card';
 import { ChoiceChips } from '@/ui/primitives/choice-chips';
+import { getFieldProps, getTextFieldProps } from '@/ui/primitives/field-props';
 import { TextField } from '@/ui/primitives/text-field';
 
 import type { AsNeededForm } from './use-as-needed-form';
@@ -14,16 +15,14 @@ export function AsNeededFields({ form, order }: { form: AsNeededForm; order: AsN
     <>
       {range && (
         <form.Field name="quantity">
-          {({ state, handleChange }) => (
+          {(field) => (
             <Card>
               <TextField
                 label="Quantity"
                 requirement="required"
                 keyboardType="decimal-pad"
-                suffix={formatUnit(parseQuantity(state.value) ?? range.max, order.unit)}
-                value={state.value}
-                error={state.meta.errors[0]?.message}
-                onChangeText={handleChange}
+                suffix={formatUnit(parseQuantity(field.state.value) ?? range.max, order.unit)}
+                {...getTextFieldProps(field)}
               />
               <ChoiceChips
                 label="Or tap to fill in"
@@ -31,24 +30,22 @@ export function AsNeededFields({ form, order }: { form: AsNeededForm; order: AsN
                   value: String(dose),
                   label: formatDose(dose, order.unit),
                 }))}
-                selectedValues={[state.value]}
-                onToggle={handleChange}
+                selectedValues={[field.state.value]}
+                onToggle={field.handleChange}
               />
             </Card>
           )}
         </form.Field>
       )}
       <form.Field name="reason">
-        {({ state, handleChange }) => (
+        {(field) => (
           <Card>
             <NoteField
               label="Reason"
               placeholder="Why is this dose needed?"
-              value={state.value}
               isRequired
               presets={order.indication ? [capitalize(order.indication)] : undefined}
-              error={state.meta.errors[0]?.message}
-              onChange={handleChange}
+              {...getFieldProps(field)}
             />
           </Card>
         )}

@@ -1,5 +1,6 @@
 import type { Schemas } from '@/models/api';
 import { PhoneDoseField } from '@/ui/administration/phone-dose-field';
+import { getFieldProps } from '@/ui/primitives/field-props';
 import { RadioList } from '@/ui/primitives/radio-list';
 
 import type { CheckRequestForm } from './use-check-request-form';
@@ -15,24 +16,16 @@ export function CheckRequestFields({ form, checkers, needsDose }: Props) {
     <>
       {needsDose && (
         <form.Field name="dose">
-          {({ state, handleChange }) => (
-            <PhoneDoseField
-              value={state.value}
-              error={state.meta.errors[0]?.message}
-              onChange={handleChange}
-            />
-          )}
+          {(field) => <PhoneDoseField {...getFieldProps(field)} />}
         </form.Field>
       )}
       <form.Field name="checkerId">
-        {({ state, handleChange }) => (
+        {(field) => (
           <RadioList
             label="Colleague on duty"
             requirement="required"
             options={checkers.map(({ id, name }) => ({ value: id, label: name }))}
-            value={state.value}
-            error={state.meta.errors[0]?.message}
-            onChange={handleChange}
+            {...getFieldProps(field)}
           />
         )}
       </form.Field>
