@@ -18,8 +18,12 @@ def read_system_clock() -> datetime:
     return datetime.now(UTC)
 
 
+def is_in_future(instant: datetime, now: datetime) -> bool:
+    return instant > now + CLOCK_TOLERANCE
+
+
 def check_not_in_future(field: str, instant: datetime, now: datetime) -> None:
-    if instant > now + CLOCK_TOLERANCE:
+    if is_in_future(instant, now):
         raise InvalidFieldError(field, f"must not be in the future, got {instant.isoformat()}")
 
 

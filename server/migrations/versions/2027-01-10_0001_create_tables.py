@@ -224,6 +224,16 @@ def upgrade() -> None:
         op.f("ix_sign_in_session_user_id"), "sign_in_session", ["user_id"], unique=False
     )
     op.create_table(
+        "stopped_request",
+        sa.Column("pharmacy_id", sa.Uuid(), nullable=False),
+        sa.Column("request_ref", sa.String(), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["pharmacy_id"], ["provider.id"], name=op.f("fk_stopped_request_pharmacy_id")
+        ),
+        sa.PrimaryKeyConstraint("pharmacy_id", "request_ref", name=op.f("pk_stopped_request")),
+    )
+    op.create_table(
         "team_membership",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("team_id", sa.Uuid(), nullable=False),
@@ -339,6 +349,7 @@ def upgrade() -> None:
         sa.Column("patient_id", sa.Uuid(), nullable=False),
         sa.Column("pharmacy_id", sa.Uuid(), nullable=False),
         sa.Column("pharmacy_refs", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
@@ -473,22 +484,6 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_patient_link_patient_id"), "patient_link", ["patient_id"], unique=False
-    )
-    op.create_table(
-        "stopped_request",
-        sa.Column("patient_id", sa.Uuid(), nullable=False),
-        sa.Column("pharmacy_id", sa.Uuid(), nullable=False),
-        sa.Column("request_ref", sa.String(), nullable=False),
-        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["patient_id"], ["patient.id"], name=op.f("fk_stopped_request_patient_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["pharmacy_id"], ["provider.id"], name=op.f("fk_stopped_request_pharmacy_id")
-        ),
-        sa.PrimaryKeyConstraint(
-            "patient_id", "pharmacy_id", "request_ref", name=op.f("pk_stopped_request")
-        ),
     )
     op.create_table(
         "administration",
@@ -931,7 +926,6 @@ def downgrade() -> None:
         ),
     )
     op.drop_table("administration")
-    op.drop_table("stopped_request")
     op.drop_index(op.f("ix_patient_link_patient_id"), table_name="patient_link")
     op.drop_table("patient_link")
     op.drop_index(op.f("ix_medication_order_patient_id"), table_name="medication_order")
@@ -962,6 +956,7 @@ def downgrade() -> None:
     op.drop_table("absence")
     op.drop_index(op.f("ix_team_membership_team_id"), table_name="team_membership")
     op.drop_table("team_membership")
+    op.drop_table("stopped_request")
     op.drop_index(op.f("ix_sign_in_session_user_id"), table_name="sign_in_session")
     op.drop_table("sign_in_session")
     op.drop_index(op.f("ix_patient_team_id"), table_name="patient")

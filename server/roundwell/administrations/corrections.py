@@ -3,6 +3,7 @@
 from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -26,6 +27,7 @@ from roundwell.administrations.writes import (
 from roundwell.auth.dependencies import Actor
 from roundwell.clock import check_not_in_future
 from roundwell.errors import ForbiddenError
+from roundwell.orders.schedule import convert_to_instant
 from roundwell.rows import ColumnValues
 
 
@@ -83,6 +85,17 @@ def is_unrecorded_dose(
     return request.status == "given" and not is_recorded
 
 
+def get_reopened_status(
+    current: AdministrationResponse, time_zone: ZoneInfo
+) -> AdministrationStatus:
+    """A postponement outlasts the entry that followed it."""
+    if current.scheduled_time is None:
+        return AdministrationStatus.DUE
+    scheduled_at = convert_to_instant(current.scheduled_date, current.scheduled_time, time_zone)
+    is_postponed = current.due_at != scheduled_at
+    return AdministrationStatus.POSTPONED if is_postponed else AdministrationStatus.DUE
+
+
 async def build_changes(
     session: AsyncSession, write: Write, current: AdministrationResponse, request: CorrectionRequest
 ) -> ColumnValues:
@@ -115,6 +128,7 @@ async def build_changes(
         "later_advised_dose": None,
     }
     if status is AdministrationStatus.DUE:
+        changes["status"] = get_reopened_status(current, write.actor.time_zone)
         changes |= {"acted_at": None, "acted_by": None, "recorded_at": None, "note": None}
     return changes
 

@@ -4,8 +4,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from roundwell.administrations.checks import void_checks
 from roundwell.administrations.generation import synchronize_administrations
-from roundwell.administrations.models import AdministrationStatus
 from roundwell.administrations.schemas import AdministrationReceipt
+from roundwell.administrations.status import UNSIGNED_STATUSES
 from roundwell.administrations.writes import Write, build_receipt, record_event, reload_row
 from roundwell.orders.models import DoseSource
 from roundwell.patients.models import Patient
@@ -41,6 +41,6 @@ async def record_entry(
             now=write.now,
         )
     # A reopened dose follows its order again, and a given one is compared with the current advice.
-    if entry["status"] is AdministrationStatus.DUE or entry["dose_source"] is DoseSource.ADVICE:
+    if entry["status"] in UNSIGNED_STATUSES or entry["dose_source"] is DoseSource.ADVICE:
         await synchronize_after_write(session, write)
     return await build_receipt(session, write, event_version=version)

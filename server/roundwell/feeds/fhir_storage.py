@@ -1,6 +1,8 @@
 """Storing mapped FHIR requests and allergies through the order feed's own service."""
 
 from collections import defaultdict
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import datetime
 
 from sqlmodel import select
@@ -8,6 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from roundwell.administrations.order_messages import apply_order_message
 from roundwell.auth.dependencies import FeedProvider
+from roundwell.clock import check_not_in_future
 from roundwell.errors import InvalidFieldsError
 from roundwell.feeds.fhir.allergies import merge_allergies
 from roundwell.feeds.fhir.errors import ElementError
@@ -15,11 +18,14 @@ from roundwell.feeds.fhir.message import Message
 from roundwell.feeds.fhir.orders import MappedRequest
 from roundwell.feeds.fhir.patient import Subject, map_patient
 from roundwell.feeds.fhir.references import assign_pharmacy_refs
+from roundwell.feeds.refusals import list_order_owners
 from roundwell.feeds.schemas import OrderFeedReceipt
+from roundwell.locks import acquire_advisory_lock
 from roundwell.orders.allergies import find_pharmacy_allergies
-from roundwell.orders.input import OrderMessage
+from roundwell.orders.input import OrderMessage, PatientInput
 from roundwell.orders.models import MedicationOrder
-from roundwell.orders.service import RequestRefs
+from roundwell.orders.stopped_requests import record_stops
+from roundwell.patients.models import Patient
 from roundwell.patients.service import find_patient, lock_or_create_patient
 
 
@@ -32,9 +38,17 @@ async def store_fhir_message(
     requests: list[MappedRequest],
     now: datetime,
 ) -> OrderFeedReceipt:
+    # Orders an early stop against the message that creates the patient, who has no row to lock yet.
+    await acquire_advisory_lock(session, f"{pharmacy.id}|{subject.care_number}")
     known_patient = await find_patient(
         session, organisation_id=pharmacy.organisation_id, care_number=subject.care_number
     )
+    has_allergies = bool(message.list_entries("AllergyIntolerance"))
+    lacks_patient = known_patient is None and subject.patient_entry is None
+    if lacks_patient and not has_allergies and await are_early_stops(session, pharmacy, requests):
+        await store_early_stops(session, pharmacy, requests, now)
+        return OrderFeedReceipt(care_number=subject.care_number, pharmacy_refs=[])
+
     details = map_patient(subject, known_patient)
     patient = await lock_or_create_patient(
         session,
@@ -43,13 +57,52 @@ async def store_fhir_message(
         name=details.name,
         birth_date=details.birth_date,
     )
+    pharmacy_refs = await store_requests(session, pharmacy, patient, details, requests, now)
+    if has_allergies:
+        await store_allergies(session, pharmacy, patient, details, message, now)
+    return OrderFeedReceipt(care_number=details.care_number, pharmacy_refs=pharmacy_refs)
+
+
+async def are_early_stops(
+    session: AsyncSession, pharmacy: FeedProvider, requests: list[MappedRequest]
+) -> bool:
+    """Tell whether every request is a stop of one that has no orders under any care number."""
+    if any(request.orders for request in requests):
+        return False
+    refs = [request.request_ref for request in requests]
+    return not await list_order_owners(session, pharmacy=pharmacy, refs=refs)
+
+
+async def store_early_stops(
+    session: AsyncSession, pharmacy: FeedProvider, requests: list[MappedRequest], now: datetime
+) -> None:
+    for request in requests:
+        issued_at = request.issued_at or now
+        with convert_field_errors(request.path):
+            check_not_in_future("issuedAt", issued_at, now)
+        await record_stops(
+            session,
+            pharmacy_id=pharmacy.id,
+            request_refs=[request.request_ref],
+            issued_at=issued_at,
+        )
+
+
+async def store_requests(
+    session: AsyncSession,
+    pharmacy: FeedProvider,
+    patient: Patient,
+    details: PatientInput,
+    requests: list[MappedRequest],
+    now: datetime,
+) -> list[str]:
+    """Return the pharmacyRefs of the requests' orders."""
     result = await session.exec(
         select(MedicationOrder).where(
             MedicationOrder.patient_id == patient.id, MedicationOrder.pharmacy_id == pharmacy.id
         )
     )
     stored_orders = result.all()
-
     pharmacy_refs = []
     for group in group_requests(requests):
         orders = {
@@ -60,20 +113,17 @@ async def store_fhir_message(
             issued_at=group[0].issued_at,
             orders=[order for request_orders in orders.values() for order in request_orders],
         )
-        request_refs = {ref: [order.pharmacy_ref for order in orders[ref]] for ref in orders}
-        await apply_message(session, pharmacy, order_message, request_refs, group[0].path, now)
+        with convert_field_errors(group[0].path):
+            await apply_order_message(
+                session,
+                pharmacy_id=pharmacy.id,
+                organisation_id=pharmacy.organisation_id,
+                message=order_message,
+                request_refs={ref: [order.pharmacy_ref for order in orders[ref]] for ref in orders},
+                now=now,
+            )
         pharmacy_refs += [order.pharmacy_ref for order in order_message.orders]
-
-    if message.list_entries("AllergyIntolerance"):
-        # Without issuedAt, so that an old request in the same Bundle can't hold back an allergy.
-        stored_allergies = await find_pharmacy_allergies(
-            session, patient_id=patient.id, pharmacy_id=pharmacy.id
-        )
-        allergies = merge_allergies(message, stored_allergies)
-        allergy_details = details.model_copy(update={"allergies": allergies, "name": patient.name})
-        allergy_message = OrderMessage(patient=allergy_details, orders=[])
-        await apply_message(session, pharmacy, allergy_message, {}, "Bundle", now)
-    return OrderFeedReceipt(care_number=details.care_number, pharmacy_refs=pharmacy_refs)
+    return pharmacy_refs
 
 
 def group_requests(requests: list[MappedRequest]) -> list[list[MappedRequest]]:
@@ -84,23 +134,32 @@ def group_requests(requests: list[MappedRequest]) -> list[list[MappedRequest]]:
     return list(groups.values())
 
 
-async def apply_message(
+async def store_allergies(
     session: AsyncSession,
     pharmacy: FeedProvider,
-    message: OrderMessage,
-    request_refs: RequestRefs,
-    path: str,
+    patient: Patient,
+    details: PatientInput,
+    message: Message,
     now: datetime,
 ) -> None:
-    try:
+    stored = await find_pharmacy_allergies(session, patient_id=patient.id, pharmacy_id=pharmacy.id)
+    changes = {"allergies": merge_allergies(message, stored), "name": patient.name}
+    with convert_field_errors("Bundle"):
         await apply_order_message(
             session,
             pharmacy_id=pharmacy.id,
             organisation_id=pharmacy.organisation_id,
-            message=message,
-            request_refs=request_refs,
+            # Without issuedAt, so that an old request in the Bundle can't hold back an allergy.
+            message=OrderMessage(patient=details.model_copy(update=changes), orders=[]),
             now=now,
         )
+
+
+@contextmanager
+def convert_field_errors(path: str) -> Iterator[None]:
+    """Raise a refusal by the order feed's rules as one of the FHIR resource at `path`."""
+    try:
+        yield
     except InvalidFieldsError as error:
         expressions = {
             "issuedAt": f"{path}.meta.lastUpdated",

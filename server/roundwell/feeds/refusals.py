@@ -6,6 +6,7 @@ from sqlmodel import col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from roundwell.auth.dependencies import FeedProvider
+from roundwell.clock import is_in_future
 from roundwell.feeds.mentions import Mentions
 from roundwell.orders.models import MedicationOrder
 from roundwell.orders.refusals import record_feed_refusal
@@ -35,6 +36,11 @@ async def record_refusals(
 ) -> None:
     # The care number can be the very field that is wrong or missing.
     owners = await list_order_owners(session, pharmacy=pharmacy, refs=mentions.refs)
+    # A time in the future is itself a cause for refusal, and the corrected message precedes it.
+    past_issue_times = (
+        instant for instant in mentions.issue_times if not is_in_future(instant, now)
+    )
+    issued_at = min(past_issue_times, default=None)
     for care_number in sorted(owners.union(mentions.care_numbers)):
         await record_feed_refusal(
             session,
@@ -42,5 +48,6 @@ async def record_refusals(
             organisation_id=pharmacy.organisation_id,
             care_number=care_number,
             pharmacy_refs=mentions.refs,
+            issued_at=issued_at,
             now=now,
         )

@@ -86,7 +86,8 @@ async def list_event_rows(session: AsyncSession, *, patient_id: UUID) -> list[Tr
             action=f"administration_{event.kind}",
             record_id=administration.id,
             drug=f"{administration.drug} {administration.strength}".strip(),
-            dose=administration.dose if event.dose is None else event.dose,
+            # Never the row's dose, which may have changed since the event.
+            dose=event.dose,
             unit=administration.unit,
             due_at=administration.due_at,
             acted_at=event.acted_at,

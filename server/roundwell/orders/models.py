@@ -80,11 +80,13 @@ class MedicationOrder(Medication, table=True):
 
 
 class StoppedRequest(Table, table=True):
-    """The stop of a FHIR request that had no orders, kept so that a delayed version adds none."""
+    """The stop of a FHIR request that had no orders, kept so that a delayed version adds none.
+
+    It names no patient, because it can also precede the message that creates the patient.
+    """
 
     __tablename__ = "stopped_request"
 
-    patient_id: UUID = Field(foreign_key="patient.id", primary_key=True)
     pharmacy_id: UUID = Field(foreign_key="provider.id", primary_key=True)
     request_ref: str = Field(primary_key=True)
     issued_at: datetime
@@ -111,5 +113,7 @@ class FeedRefusal(Table, table=True):
     pharmacy_id: UUID = Field(foreign_key="provider.id")
     # The orders or FHIR requests that the message named and that no later message has supplied.
     pharmacy_refs: list[str] = Field(sa_type=TEXT_ARRAY)
+    # Null when the message had no readable issue time.
+    issued_at: datetime | None = None
     received_at: datetime
     resolved_at: datetime | None = None

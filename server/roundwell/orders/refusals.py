@@ -10,6 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from roundwell.orders.models import FeedRefusal
 from roundwell.orders.schemas import FeedRefusalResponse
+from roundwell.orders.versions import is_superseded
 from roundwell.organisations.models import Provider
 from roundwell.patients.service import ANY_PATIENT_ID, find_patient, lock_patient
 from roundwell.rows import fetch_rows, group_rows, list_columns
@@ -48,6 +49,7 @@ async def record_feed_refusal(
     organisation_id: UUID,
     care_number: str,
     pharmacy_refs: Collection[str],
+    issued_at: datetime | None,
     now: datetime,
 ) -> None:
     """Does nothing for an unknown patient. A retried message replaces its earlier refusal."""
@@ -58,13 +60,14 @@ async def record_feed_refusal(
     sorted_refs = sorted(set(pharmacy_refs))
     refusals = await list_pharmacy_refusals(session, patient_id=patient.id, pharmacy_id=pharmacy_id)
     for refusal in refusals:
-        if refusal.pharmacy_refs == sorted_refs:
+        if refusal.pharmacy_refs == sorted_refs and not is_superseded(issued_at, refusal.issued_at):
             refusal.resolved_at = now
     session.add(
         FeedRefusal(
             patient_id=patient.id,
             pharmacy_id=pharmacy_id,
             pharmacy_refs=sorted_refs,
+            issued_at=issued_at,
             received_at=now,
         )
     )
@@ -76,6 +79,7 @@ async def resolve_feed_refusals(
     patient_id: UUID,
     pharmacy_id: UUID,
     accepted_refs: Collection[str],
+    issued_at: datetime | None,
     now: datetime,
 ) -> None:
     """Resolve each refusal once all the orders that it named have been accepted.
@@ -84,6 +88,9 @@ async def resolve_feed_refusals(
     """
     refusals = await list_pharmacy_refusals(session, patient_id=patient_id, pharmacy_id=pharmacy_id)
     for refusal in refusals:
+        # A delayed or repeated earlier version lacks the change that was refused.
+        if is_superseded(issued_at, refusal.issued_at):
+            continue
         outstanding_refs = [ref for ref in refusal.pharmacy_refs if ref not in accepted_refs]
         if refusal.pharmacy_refs and not outstanding_refs:
             refusal.resolved_at = now

@@ -1,7 +1,7 @@
 """Storing a pharmacy's orders. Nothing else changes an order's contents."""
 
 from collections.abc import Mapping, Sequence
-from datetime import date, datetime
+from datetime import datetime
 from uuid import UUID
 
 from sqlmodel import col, or_, select
@@ -89,14 +89,52 @@ def plan_order_values(
     }
 
 
-async def check_advice_orders(session: AsyncSession, *, patient: Patient, today: date) -> None:
+async def store_order_values(
+    session: AsyncSession,
+    *,
+    patient_id: UUID,
+    pharmacy_id: UUID,
+    stored: Mapping[str, MedicationOrder],
+    values_by_ref: Mapping[str, ColumnValues],
+    issued_at: datetime,
+    now: datetime,
+) -> None:
+    changes = []
+    for ref, values in values_by_ref.items():
+        order = stored.get(ref)
+        if order is None:
+            order = MedicationOrder(patient_id=patient_id, pharmacy_id=pharmacy_id, **values)
+            session.add(order)
+            changes.append(f"{ref} created")
+        elif changed_columns := apply_values(order, values):
+            changes.append(
+                f"{ref}: " + ", ".join(f"{name}={values[name]}" for name in changed_columns)
+            )
+        # Also without a difference, so that a version issued in between stays superseded.
+        order.issued_at = issued_at
+    if changes:
+        await record_audit_entry(
+            session,
+            action=AuditAction.ORDERS_CHANGED,
+            now=now,
+            provider_id=pharmacy_id,
+            patient_id=patient_id,
+            detail="; ".join(changes),
+        )
+
+
+async def apply_advice_order_rules(
+    session: AsyncSession, *, patient: Patient, now: datetime
+) -> None:
+    """An active order with doseSource advice sets `anticoagulant`; a second is refused."""
+    time_zone = await get_time_zone(session, organisation_id=patient.organisation_id)
     result = await session.exec(
         select(MedicationOrder.id).where(
             MedicationOrder.patient_id == patient.id,
             MedicationOrder.dose_source == DoseSource.ADVICE,
             IS_ACTIVE,
         ),
-        params={"today": today},
+        params={"today": now.astimezone(time_zone).date()},
     )
     order_count = len(result.all())
     if order_count > 1:
@@ -127,53 +165,32 @@ async def upsert_orders(
         request_refs=request_refs,
     )
     later_stops = await list_later_stops(
-        session,
-        patient_id=patient.id,
-        pharmacy_id=pharmacy_id,
-        request_refs=request_refs,
-        issued_at=message.issued_at,
+        session, pharmacy_id=pharmacy_id, request_refs=request_refs, issued_at=message.issued_at
     )
     values_by_ref = plan_order_values(list(stored.values()), message, request_refs, later_stops)
-    accepted_refs = set()
-    changes = []
-    for ref, values in values_by_ref.items():
-        accepted_refs |= {ref, values["request_ref"] or ref}
-        if ref not in stored:
-            stored[ref] = MedicationOrder(patient_id=patient.id, pharmacy_id=pharmacy_id, **values)
-            session.add(stored[ref])
-            changes.append(f"{ref} created")
-        elif changed_columns := apply_values(stored[ref], values):
-            changes.append(
-                f"{ref}: " + ", ".join(f"{name}={values[name]}" for name in changed_columns)
-            )
-        # Also without a difference, so that a version issued in between stays superseded.
-        stored[ref].issued_at = message.issued_at or now
-
-    time_zone = await get_time_zone(session, organisation_id=patient.organisation_id)
-    await check_advice_orders(session, patient=patient, today=now.astimezone(time_zone).date())
-    stored_request_refs = {order.request_ref for order in stored.values()}
-    stops_without_orders = set(request_refs) - stored_request_refs - later_stops
-    await record_stops(
+    issued_at = message.issued_at or now
+    await store_order_values(
         session,
         patient_id=patient.id,
         pharmacy_id=pharmacy_id,
-        request_refs=stops_without_orders,
-        issued_at=message.issued_at or now,
+        stored=stored,
+        values_by_ref=values_by_ref,
+        issued_at=issued_at,
+        now=now,
     )
-    if resolved_refs := accepted_refs | stops_without_orders:
-        await resolve_feed_refusals(
-            session,
-            patient_id=patient.id,
-            pharmacy_id=pharmacy_id,
-            accepted_refs=resolved_refs,
-            now=now,
-        )
-    if changes:
-        await record_audit_entry(
-            session,
-            action=AuditAction.ORDERS_CHANGED,
-            now=now,
-            provider_id=pharmacy_id,
-            patient_id=patient.id,
-            detail="; ".join(changes),
-        )
+    await apply_advice_order_rules(session, patient=patient, now=now)
+
+    stops = {ref for ref, pharmacy_refs in request_refs.items() if not pharmacy_refs}
+    early_stops = stops - {order.request_ref for order in stored.values()} - later_stops
+    await record_stops(
+        session, pharmacy_id=pharmacy_id, request_refs=early_stops, issued_at=issued_at
+    )
+    accepted_requests = {values["request_ref"] for values in values_by_ref.values()} - {None}
+    await resolve_feed_refusals(
+        session,
+        patient_id=patient.id,
+        pharmacy_id=pharmacy_id,
+        accepted_refs={*values_by_ref, *accepted_requests, *early_stops},
+        issued_at=message.issued_at,
+        now=now,
+    )

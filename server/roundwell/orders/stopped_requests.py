@@ -4,7 +4,8 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from roundwell.orders.models import StoppedRequest
@@ -14,7 +15,6 @@ from roundwell.orders.versions import is_superseded
 async def list_later_stops(
     session: AsyncSession,
     *,
-    patient_id: UUID,
     pharmacy_id: UUID,
     request_refs: Collection[str],
     issued_at: datetime | None,
@@ -24,7 +24,6 @@ async def list_later_stops(
         return set()
     stops = await session.exec(
         select(StoppedRequest).where(
-            StoppedRequest.patient_id == patient_id,
             StoppedRequest.pharmacy_id == pharmacy_id,
             col(StoppedRequest.request_ref).in_(request_refs),
         )
@@ -35,17 +34,17 @@ async def list_later_stops(
 async def record_stops(
     session: AsyncSession,
     *,
-    patient_id: UUID,
     pharmacy_id: UUID,
     request_refs: Collection[str],
     issued_at: datetime,
 ) -> None:
+    """Keep the latest stop of each request."""
     for request_ref in request_refs:
-        await session.merge(
-            StoppedRequest(
-                patient_id=patient_id,
-                pharmacy_id=pharmacy_id,
-                request_ref=request_ref,
-                issued_at=issued_at,
+        await session.exec(
+            insert(StoppedRequest)
+            .values(pharmacy_id=pharmacy_id, request_ref=request_ref, issued_at=issued_at)
+            .on_conflict_do_update(
+                index_elements=["pharmacy_id", "request_ref"],
+                set_={"issued_at": func.greatest(StoppedRequest.issued_at, issued_at)},
             )
         )

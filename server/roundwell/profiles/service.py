@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlmodel import col, func, select, update
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from roundwell.audit.models import AuditAction
@@ -9,6 +9,7 @@ from roundwell.audit.service import record_audit_entry
 from roundwell.auth.dependencies import Actor
 from roundwell.auth.sessions import revoke_sign_in_session, revoke_user_sessions
 from roundwell.double_checks.service import expire_checks_for_checker
+from roundwell.locks import acquire_advisory_lock
 from roundwell.organisations.lookup import list_user_teams
 from roundwell.organisations.models import Organisation, User
 from roundwell.profiles.schemas import ProfileResponse, PushRegistration, TeamResponse
@@ -52,7 +53,7 @@ async def register_push_token(
 ) -> None:
     """Phones are shared, so the token is taken from the user who had it before."""
     # Orders concurrent registrations of one token, which would violate its unique constraint.
-    await session.exec(select(func.pg_advisory_xact_lock(func.hashtext(registration.token))))
+    await acquire_advisory_lock(session, registration.token)
     await session.exec(CLEAR_PUSH_TOKEN.where(col(User.push_token) == registration.token))
     await session.exec(
         update(User)

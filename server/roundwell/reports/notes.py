@@ -99,12 +99,12 @@ def describe_event(dose: AdministrationResponse, event: EventResponse, time_zone
     if event.kind is EventKind.EFFECT_NOTED:
         return "Effect noted"
     acted_at = wording.format_instant(event.acted_at, time_zone)
+    amount = None if event.dose is None else wording.format_dose(event.dose, dose.unit)
     if event.report_kind:
-        return f"{wording.REPORT_LABELS[event.report_kind]}, {acted_at}"
+        return ", ".join(filter(None, [wording.REPORT_LABELS[event.report_kind], amount, acted_at]))
     prefix = "Corrected to: " if event.kind is EventKind.CORRECTED else ""
     if event.status is AdministrationStatus.GIVEN:
-        amount = "" if event.dose is None else f" {wording.format_dose(event.dose, dose.unit)}"
-        return f"{prefix}Given{amount}, {acted_at}"
+        return f"{prefix}Given {amount}, {acted_at}"
     if event.reason:
         return f"{prefix}Not given ({wording.REASON_LABELS[event.reason].lower()}), {acted_at}"
     return f"{prefix}Not signed"

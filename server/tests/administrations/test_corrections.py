@@ -115,3 +115,14 @@ async def test_earlier_team_cannot_correct(given, post_correction, coordinator_c
     await coordinator_client.post(f"/patients/{given['patientId']}/unlink")
 
     assert read_error(await post_correction(given, "due")) == (409, "patient_unlinked")
+
+
+async def test_reopened_dose_that_was_postponed_takes_the_next_queued_entry(
+    due_administration, record_action, post_correction, post_action
+):
+    postponed = await record_action(due_administration, "postpone", postponeMinutes=30)
+    reopened = read_json(await post_correction(await record_action(postponed), "due"))
+
+    response = await post_action(reopened, version=reopened["eventVersion"])
+
+    assert (reopened["status"], response.status_code) == ("postponed", 200)

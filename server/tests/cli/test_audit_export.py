@@ -113,3 +113,14 @@ async def test_formula_from_the_feed_is_exported_as_text(
 )
 def test_text_that_could_start_a_formula_is_escaped(text, expected):
     assert escape_formulas(text) == expected
+
+
+async def test_report_is_not_exported_with_a_dose_that_was_ordered_later(
+    export_trail, due_administration, send_orders, post_action
+):
+    await send_orders(build_order(dose=2))
+    await post_action(due_administration)
+
+    row = (await export_trail())[-1]
+
+    assert (row["action"], row["dose"]) == ("administration_reported", "")

@@ -2,12 +2,12 @@ import asyncio
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import text
 
 from roundwell.audit.models import AuditEntry
 from roundwell.double_checks.service import expire_checks_for_checker
 from roundwell.organisations.models import User
 from tests.support.anticoagulation import build_days, feed_advice, record_measurement
+from tests.support.database import wait_until_blocked_or_done
 from tests.support.double_checks import (
     list_check_statuses,
     post_check_request,
@@ -213,15 +213,6 @@ async def test_request_refuses_id_of_another_requester(
     )
 
     assert read_error(response) == (409, "id_already_used")
-
-
-async def wait_until_blocked_or_done(session, task):
-    statement = text(
-        "SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-    )
-    is_blocked = False
-    while not (is_blocked or task.done()):
-        is_blocked = (await session.exec(statement)).first() is not None
 
 
 async def test_request_is_refused_while_the_checker_goes_off_duty(

@@ -1,3 +1,4 @@
+import json
 from datetime import timedelta
 
 import pytest
@@ -12,9 +13,9 @@ async def patient(create_linked_patient):
 
 @pytest.fixture
 def send_invalid_orders(pharmacy_client):
-    async def send(*pharmacy_refs):
+    async def send(*pharmacy_refs, **fields):
         orders = [build_order(pharmacyRef=ref, dose=-1) for ref in pharmacy_refs]
-        response = await pharmacy_client.post("/feed/orders", json=build_message(*orders))
+        response = await pharmacy_client.post("/feed/orders", json=build_message(*orders, **fields))
         assert response.status_code == 422
 
     return send
@@ -93,5 +94,53 @@ async def test_stop_with_a_mistyped_care_number_is_shown_to_the_team_of_the_orde
     message = build_message(build_order(status="stopped"), careNumber="C1010")
 
     await pharmacy_client.post("/feed/orders", json=message)
+
+    assert len(await list_refusals()) == 1
+
+
+@pytest.mark.parametrize(("accepted_minutes_ago", "expected_count"), [(11, 1), (10, 0)])
+async def test_version_issued_before_the_refused_one_resolves_no_refusal(
+    send_invalid_orders, send_orders, list_refusals, clock, accepted_minutes_ago, expected_count
+):
+    clock.advance(hours=1)
+    await send_invalid_orders("RX-1", issued_at=clock.now - timedelta(minutes=10))
+
+    await send_orders(build_order(), issued_at=clock.now - timedelta(minutes=accepted_minutes_ago))
+
+    assert len(await list_refusals()) == expected_count
+
+
+async def test_refusal_of_an_older_version_does_not_replace_that_of_a_later_one(
+    send_invalid_orders, send_orders, list_refusals, clock
+):
+    earlier_issued_at = clock.now
+    clock.advance(hours=1)
+    await send_invalid_orders("RX-1", issued_at=clock.now)
+    await send_invalid_orders("RX-1", issued_at=earlier_issued_at)
+
+    await send_orders(build_order(), issued_at=earlier_issued_at)
+
+    assert len(await list_refusals()) == 1
+
+
+async def test_refusal_for_a_future_issued_at_is_resolved_by_a_correct_one(
+    send_invalid_orders, send_orders, list_refusals, clock
+):
+    await send_invalid_orders("RX-1", issued_at=clock.now + timedelta(hours=1))
+
+    await send_orders(build_order(), issued_at=clock.now)
+
+    assert await list_refusals() == []
+
+
+@pytest.mark.parametrize(
+    "name", ["Zoë Visser".encode("cp1252"), b"Maria\nVisser"], ids=["windows-1252", "line break"]
+)
+async def test_message_with_unreadable_text_is_shown_to_the_team(
+    pharmacy_client, list_refusals, name
+):
+    body = json.dumps(build_message(build_order(status="stopped"))).encode()
+
+    await pharmacy_client.post("/feed/orders", content=body.replace(b"Maria Visser", name))
 
     assert len(await list_refusals()) == 1

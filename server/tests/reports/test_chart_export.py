@@ -208,3 +208,14 @@ async def test_initials_use_only_letters_that_the_font_has(
     await record_action(due_administration, client=client)
 
     assert "ME Mei [?]" in await read_text(due_administration["patientId"])
+
+
+async def test_report_shows_the_dose_that_the_nurse_entered(
+    create_linked_patient, nurse_client, record_action, read_text
+):
+    patient = await create_linked_patient(build_advice_order(highRisk=True))
+    [dose] = await list_administrations(nurse_client, patient)
+
+    await record_action(dose, "report_given", dose=1.5)
+
+    assert "without a double check, 1.5 mg, 11 Jan 2027 08:00" in await read_text(patient["id"])

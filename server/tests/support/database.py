@@ -58,3 +58,13 @@ async def delete_all_rows(session_factory):
     ]
     async with session_factory.begin() as session:
         await session.exec(text(f"DO $$ BEGIN {'; '.join(statements)}; END $$"))
+
+
+async def wait_until_blocked_or_done(session, task):
+    """Return once `task` waits for a lock that `session` holds, or has finished."""
+    statement = text(
+        "SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+    )
+    is_blocked = False
+    while not (is_blocked or task.done()):
+        is_blocked = (await session.exec(statement)).first() is not None
