@@ -7,7 +7,7 @@ import { RoundPatientHeader } from '@/ui/round/round-patient-header';
 
 import { toEpoch } from '../support/builders';
 import { renderApp } from '../support/render-app';
-import { buildTeam } from '../support/team-builders';
+import { buildTeam, buildTeamPatient } from '../support/team-builders';
 
 function mockWithSpy(path, componentName) {
   const actual = jest.requireActual(path);
@@ -110,6 +110,17 @@ test('a list of 300 patients starts with ten rows', async () => {
   await renderApp({ route: '/patients', snapshots: buildTeam(300) });
 
   expect(listRenders(ListRow, ({ title }) => title)).toHaveLength(10);
+});
+
+test.each([
+  ['today', 8],
+  ['medication', 5],
+])('the %s tab of a patient with 30 orders starts with %i of them', async (tab, rowCount) => {
+  jest.mocked(DoseRow).mockClear();
+
+  await renderApp({ route: `${OVERVIEW_ROUTE}?tab=${tab}`, snapshots: [buildTeamPatient(0, 30)] });
+
+  expect(listRenderedDoseIds()).toHaveLength(rowCount);
 });
 
 test.each(['/patients', '/round', OVERVIEW_ROUTE])(

@@ -6,14 +6,12 @@ import { createStyles } from '@/ui/tokens/theme';
 
 import { Divider } from './divider';
 
-type Props = PropsWithChildren<{ isHighlighted?: boolean }>;
-
 /** A card with a divider between each pair of children. */
-export function RowGroup({ isHighlighted, children }: Props) {
+export function RowGroup({ children }: PropsWithChildren) {
   const styles = useStyles();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <View style={[styles.group, isHighlighted && styles.highlighted]}>
+    <View style={styles.group}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}
@@ -26,5 +24,4 @@ export function RowGroup({ isHighlighted, children }: Props) {
 
 const useStyles = createStyles(({ colors, shadow }) => ({
   group: { borderRadius: radius.card, backgroundColor: colors.surface, ...shadow },
-  highlighted: { borderWidth: 1.5, borderColor: colors.accent },
 }));

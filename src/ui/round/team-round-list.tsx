@@ -36,14 +36,7 @@ export function TeamRoundList({
 }: Props) {
   function renderContent(item: TeamRoundItem) {
     if (item.kind === 'patient') {
-      return (
-        <PatientRoundCard
-          patientRound={item.patientRound}
-          clock={clock}
-          actions={actions}
-          hasPatientHeader
-        />
-      );
+      return <PatientRoundCard patientRound={item.patientRound} clock={clock} actions={actions} />;
     }
 
     const toggleItem = () => onExpandedChange(item.key, !item.isExpanded);

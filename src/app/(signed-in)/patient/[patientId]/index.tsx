@@ -14,12 +14,11 @@ import { AnnouncementList } from '@/ui/announcements/announcement-list';
 import { AsNeededSection } from '@/ui/as-needed/as-needed-section';
 import { InrCard } from '@/ui/inr/inr-card';
 import { UnlinkDialog } from '@/ui/linking/unlink-dialog';
-import { OrderList } from '@/ui/overview/order-list';
 import { OverviewBanners } from '@/ui/overview/overview-banners';
 import { OverviewHeader } from '@/ui/overview/overview-header';
 import { OverviewLinks } from '@/ui/overview/overview-links';
+import { OverviewList } from '@/ui/overview/overview-list';
 import { OverviewTabs } from '@/ui/overview/overview-tabs';
-import { TodayRounds } from '@/ui/overview/today-rounds';
 import { StackScreen } from '@/ui/primitives/stack-screen';
 import { RemainingDoseSheets } from '@/ui/round/remaining-dose-sheets';
 import { ConnectionBanner } from '@/ui/sync/connection-banner';
@@ -39,45 +38,57 @@ function PatientOverview({ patient }: { patient: PatientView }) {
   const unlinking = useUnlinkPatient(patient);
   const openScreen = (path: string) => router.navigate(`/patient/${patient.id}/${path}`);
 
-  return (
-    <StackScreen
-      onBack={goBack}
-      header={<OverviewHeader patient={patient} clock={clock} />}
-      refresh={{ isRefreshing, onRefresh: refresh }}
-    >
-      <ConnectionBanner {...connection} />
-      <OverviewBanners
-        patient={patient}
-        clock={clock}
-        onCall={actions.callNumber}
-        onOpenAbsence={() => openScreen('absence')}
-      />
-      <InrCard
-        patient={patient}
-        clock={clock}
-        onOpenInr={() => openScreen('inr')}
-        onOpenAdvice={() => openScreen('advice')}
-        onCall={actions.callNumber}
-      />
-      <OverviewTabs patient={patient} tab={tab} onChange={(tab) => router.setParams({ tab })} />
-      {tab === 'today' && <TodayRounds patient={patient} clock={clock} actions={actions} />}
-      {tab === 'today' && (
-        <AsNeededSection
-          patient={patient}
-          clock={clock}
-          onOpenOrder={({ id }) => openScreen(`as-needed/${id}`)}
-          onOpenDose={actions.openDose}
-        />
-      )}
-      {tab === 'medication' && <OrderList orders={patient.orders} clock={clock} />}
-      {tab === 'announcements' && <AnnouncementList {...announcements} />}
-      {tab !== 'announcements' && (
+  const footer =
+    tab === 'announcements' ? (
+      <AnnouncementList {...announcements} />
+    ) : (
+      <>
+        {tab === 'today' && (
+          <AsNeededSection
+            patient={patient}
+            clock={clock}
+            onOpenOrder={({ id }) => openScreen(`as-needed/${id}`)}
+            onOpenDose={actions.openDose}
+          />
+        )}
         <OverviewLinks
           onOpenChart={() => openScreen('chart')}
           onOpenAbsence={() => openScreen('absence')}
           onUnlink={unlinking.onUnlink}
         />
-      )}
+      </>
+    );
+
+  return (
+    <StackScreen
+      onBack={goBack}
+      header={<OverviewHeader patient={patient} clock={clock} />}
+      hasList
+    >
+      <OverviewList
+        patient={patient}
+        tab={tab}
+        clock={clock}
+        actions={actions}
+        refresh={{ isRefreshing, onRefresh: refresh }}
+        footer={footer}
+      >
+        <ConnectionBanner {...connection} />
+        <OverviewBanners
+          patient={patient}
+          clock={clock}
+          onCall={actions.callNumber}
+          onOpenAbsence={() => openScreen('absence')}
+        />
+        <InrCard
+          patient={patient}
+          clock={clock}
+          onOpenInr={() => openScreen('inr')}
+          onOpenAdvice={() => openScreen('advice')}
+          onCall={actions.callNumber}
+        />
+        <OverviewTabs patient={patient} tab={tab} onChange={(tab) => router.setParams({ tab })} />
+      </OverviewList>
       <RemainingDoseSheets {...sheets} />
       <UnlinkDialog {...unlinking.dialog} />
     </StackScreen>
