@@ -10,7 +10,7 @@ import { formatDose } from './dose-format';
 import { groupBy } from './group-by';
 import type { PatientView } from './patient-view';
 import { createCall, type PhoneCall } from './phone-call';
-import { OUTDATED_WARNING } from './signing-warnings';
+import { OUTDATED_WARNING, findIntervalWarning } from './signing-warnings';
 import { formatDateAndTime, formatRecentTime, toMilliseconds, type ZonedNow } from './time';
 
 export type DoseNotice = {
@@ -92,6 +92,11 @@ function getOrderNotices(
   clock: ZonedNow,
 ): DoseNotice[] {
   const notices = getPharmacyNotices(patient, clock);
+  const intervalWarning = findIntervalWarning(patient, administration, clock);
+  if (intervalWarning) {
+    const { title, message } = intervalWarning;
+    notices.push({ tone: 'danger', title, message });
+  }
   if (administration.isScheduledBeforeLink) {
     notices.push({ tone: 'warning', title: SCHEDULED_BEFORE_LINK_TEXT });
   }

@@ -19,9 +19,8 @@ import {
   formatTabletCount,
 } from './dose-format';
 import { getCheckStatus, isApprovalValid } from './double-check';
-import { findLastGiven } from './last-given';
 import type { AdministrationView, PatientView } from './patient-view';
-import { canSignOnRow, isEarly, wasRecentlyGiven } from './signing';
+import { canSignOnRow, findRecentDose, isEarly } from './signing';
 import { formatInlineRecentTime, formatRecentTime, type ZonedNow } from './time';
 
 /** What one dose's row shows. */
@@ -116,11 +115,9 @@ function getNote(
   if (status === 'cancelled' && cancellationCause) return CANCELLATION_LABELS[cancellationCause];
   if (administration.isUnsent) return 'Waiting to send';
   if (administration.isScheduledBeforeLink) return SCHEDULED_BEFORE_LINK_TEXT;
-  if (isEarly(administration, clock.now) || !wasRecentlyGiven(patient, administration, clock.now)) {
-    return undefined;
-  }
-  const lastGiven = findLastGiven(patient, administration);
-  return lastGiven && `Last given ${formatInlineRecentTime(lastGiven.actedAt, clock)}`;
+  if (isEarly(administration, clock.now)) return undefined;
+  const recentDose = findRecentDose(patient, administration, clock);
+  return recentDose && `Last given ${formatInlineRecentTime(recentDose.actedAt, clock)}`;
 }
 
 function describeTablets({ dose, unit, tabletMg }: AdministrationView): string | null {
@@ -148,7 +145,7 @@ export function summarizeDose(
   const warnings = adviceWarning ? [...reportWarnings, adviceWarning] : [...reportWarnings];
 
   const fallbackAction = adviceWarning ? 'callService' : null;
-  const action = canSignOnRow(patient, administration, clock.now) ? 'sign' : fallbackAction;
+  const action = canSignOnRow(patient, administration, clock) ? 'sign' : fallbackAction;
   const labels = [status, ...badges].map(({ label }) => label);
   const accessibilityLabel = [title, dose, detail, ...labels, note, ...warnings]
     .filter(Boolean)

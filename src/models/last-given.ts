@@ -3,11 +3,11 @@ import type { PatientView } from './patient-view';
 import { toMilliseconds } from './time';
 
 export type GivenDose = Schemas['LastGiven'];
+type DoseHistory = Pick<PatientView, 'administrations' | 'lastGiven'>;
+type OrderedDrug = { orderId: string; drug: string };
 
 /** Every dose known to be given, newest first. A report counts, whatever the dose's status. */
-export function listGivenDoses(
-  patient: Pick<PatientView, 'administrations' | 'lastGiven'>,
-): GivenDose[] {
+export function listGivenDoses(patient: DoseHistory): GivenDose[] {
   const doses = [...patient.lastGiven];
   for (const { orderId, drug, status, actedAt, actedByName, reports } of patient.administrations) {
     if (status === 'given' && actedAt !== null) {
@@ -20,12 +20,16 @@ export function listGivenDoses(
   return doses.sort((a, b) => toMilliseconds(b.actedAt) - toMilliseconds(a.actedAt));
 }
 
-/** The latest dose of this order, or of the same drug under another order. */
-export function findLastGiven(
-  patient: Pick<PatientView, 'administrations' | 'lastGiven'>,
-  { orderId, drug }: { orderId: string; drug: string },
-): GivenDose | undefined {
-  return listGivenDoses(patient).find(
+/** The given doses of this order, and of the same drug under other orders, newest first. */
+export function listGivenDosesOfDrug(
+  patient: DoseHistory,
+  { orderId, drug }: OrderedDrug,
+): GivenDose[] {
+  return listGivenDoses(patient).filter(
     (dose) => dose.orderId === orderId || dose.drug.toLowerCase() === drug.toLowerCase(),
   );
+}
+
+export function findLastGiven(patient: DoseHistory, drug: OrderedDrug): GivenDose | undefined {
+  return listGivenDosesOfDrug(patient, drug)[0];
 }

@@ -2,9 +2,10 @@ import { isUnsignedStatus } from './administration-status';
 import type { Administration, Schemas } from './api';
 import { getNextAllowedTime } from './as-needed-limits';
 import { formatAdministrationDose, formatDoseTitle } from './dose-format';
+import { findDoseWithinInterval } from './dose-interval';
 import type { PatientView } from './patient-view';
 import { isEarly } from './signing';
-import { formatInlineRecentTime, type ZonedNow } from './time';
+import { formatInlineDateAndTime, formatInlineRecentTime, type ZonedNow } from './time';
 
 export type ConfirmationFlags = Pick<
   Schemas['ActRequest'],
@@ -20,6 +21,20 @@ export const OUTDATED_WARNING: SigningWarning = {
   flags: { isOutdatedConfirmed: true },
 };
 
+export function findIntervalWarning(
+  patient: PatientView,
+  administration: Administration,
+  clock: ZonedNow,
+): SigningWarning | undefined {
+  const previousDose = findDoseWithinInterval(patient, administration, clock.timeZone);
+  if (!previousDose) return undefined;
+  return {
+    title: 'Sooner than its schedule allows',
+    message: `${previousDose.drug} was last given ${formatInlineDateAndTime(previousDose.actedAt, clock)}. Ask the pharmacy before you give it again.`,
+    flags: {},
+  };
+}
+
 /** What must be confirmed before this dose is signed as given at `actedAt`. */
 export function getGivenWarnings(
   patient: PatientView,
@@ -32,6 +47,8 @@ export function getGivenWarnings(
     message: `${report.userName} reported this dose as given (${formatInlineRecentTime(report.actedAt, clock)}). Giving it again would be a double dose.`,
     flags: {},
   }));
+  const intervalWarning = findIntervalWarning(patient, administration, clock);
+  if (intervalWarning) warnings.push(intervalWarning);
   if (!administration.isAsNeeded && isEarly(administration, actedAt)) {
     warnings.push({
       title: 'More than an hour early',

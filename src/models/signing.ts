@@ -1,9 +1,10 @@
 import { getCurrentStatus, isAwaitingSignature, isUnsignedStatus } from './administration-status';
 import { isUrgentAnnouncement } from './announcements';
 import type { Administration } from './api';
-import { findLastGiven } from './last-given';
+import { findDoseWithinInterval } from './dose-interval';
+import { findLastGiven, type GivenDose } from './last-given';
 import type { PatientView } from './patient-view';
-import { HOUR_MS, MINUTE_MS, toMilliseconds } from './time';
+import { HOUR_MS, MINUTE_MS, toMilliseconds, type ZonedNow } from './time';
 
 // A previous dose this recent is a reason to read "Last given" before giving the next one.
 const RECENT_DOSE_MS = 3 * HOUR_MS;
@@ -20,21 +21,24 @@ export function isEarly(administration: Administration, now: number): boolean {
   return now < toMilliseconds(administration.earlyBefore);
 }
 
-export function wasRecentlyGiven(
+/** A previous dose that the nurse must know of before giving this one. */
+export function findRecentDose(
   patient: PatientView,
   administration: Administration,
-  now: number,
-): boolean {
+  { now, timeZone }: ZonedNow,
+): GivenDose | undefined {
   const lastGiven = findLastGiven(patient, administration);
-  return lastGiven !== undefined && now - toMilliseconds(lastGiven.actedAt) < RECENT_DOSE_MS;
+  if (lastGiven && now - toMilliseconds(lastGiven.actedAt) < RECENT_DOSE_MS) return lastGiven;
+  return findDoseWithinInterval(patient, administration, timeZone);
 }
 
 /** True for a normal dose that is due now and has nothing that the nurse must read first. */
 export function canSignOnRow(
   patient: PatientView,
   administration: Administration,
-  now: number,
+  clock: ZonedNow,
 ): boolean {
+  const { now } = clock;
   const isDueNow = isAwaitingSignature(administration, now) && !isEarly(administration, now);
   if (!isDueNow) return false;
 
@@ -47,7 +51,7 @@ export function canSignOnRow(
     administration.reports.length > 0;
   const hasPatientWarning =
     patient.feedRefusals.length > 0 || patient.announcements.some(isUrgentAnnouncement);
-  return !hasDoseWarning && !hasPatientWarning && !wasRecentlyGiven(patient, administration, now);
+  return !hasDoseWarning && !hasPatientWarning && !findRecentDose(patient, administration, clock);
 }
 
 /** The minutes by which all these doses can be postponed, or null if there are none. */

@@ -11,7 +11,12 @@ import { renderApp } from '../support/render-app';
 import { chooseOption, getButton, pressButton } from '../support/screen';
 
 const fullDay = [
-  buildGivenAdministration({ id: 'morning', drug: 'Omeprazole', dueAt: toInstant('08:00') }),
+  buildGivenAdministration({
+    id: 'morning',
+    orderId: 'order-omeprazole',
+    drug: 'Omeprazole',
+    dueAt: toInstant('08:00'),
+  }),
   buildAdministration({ id: 'noon' }),
   buildAdministration({ id: 'evening', drug: 'Simvastatin', dueAt: toInstant('21:00') }),
 ];

@@ -5,6 +5,7 @@ import { canSignOnRow, getPostponeRange, isSignable } from '@/models/signing';
 
 import {
   NOW,
+  TIME_ZONE,
   buildAdministration,
   buildAnnouncement,
   buildApprovedCheck,
@@ -38,8 +39,10 @@ describe('status', () => {
 });
 
 describe('signing on the row', () => {
+  const clock = { now: NOW, timeZone: TIME_ZONE };
+
   test('is offered for a normal dose that is due now', () => {
-    expect(canSignOnRow(buildSnapshot(), buildAdministration(), NOW)).toBe(true);
+    expect(canSignOnRow(buildSnapshot(), buildAdministration(), clock)).toBe(true);
   });
 
   test.each([
@@ -52,13 +55,15 @@ describe('signing on the row', () => {
     ['is early', { dueAt: toInstant('13:06') }],
     ['is missed', { dueAt: toInstant('11:04') }],
   ] as const)('is not offered for a dose that %s', (_, overrides) => {
-    expect(canSignOnRow(buildSnapshot(), buildAdministration(overrides), NOW)).toBe(false);
+    expect(canSignOnRow(buildSnapshot(), buildAdministration(overrides), clock)).toBe(false);
   });
 
   test('is not offered while an important announcement is unread', () => {
     const announcements = [buildAnnouncement({ priority: 'important' })];
 
-    expect(canSignOnRow(buildSnapshot({ announcements }), buildAdministration(), NOW)).toBe(false);
+    expect(canSignOnRow(buildSnapshot({ announcements }), buildAdministration(), clock)).toBe(
+      false,
+    );
   });
 
   test('is not offered after a refused pharmacy message', () => {
@@ -71,14 +76,14 @@ describe('signing on the row', () => {
       },
     ];
 
-    expect(canSignOnRow(buildSnapshot({ feedRefusals }), buildAdministration(), NOW)).toBe(false);
+    expect(canSignOnRow(buildSnapshot({ feedRefusals }), buildAdministration(), clock)).toBe(false);
   });
 
   test('is not offered soon after a late previous dose', () => {
     const lateDose = buildGivenAdministration({ id: 'late', actedAt: toInstant('11:19') });
     const patient = buildSnapshot({ administrations: [lateDose] });
 
-    expect(canSignOnRow(patient, buildAdministration(), NOW)).toBe(false);
+    expect(canSignOnRow(patient, buildAdministration(), clock)).toBe(false);
   });
 });
 
