@@ -24,7 +24,8 @@ export function useSyncTriggers(): void {
     const connection = openLiveConnection({
       openSocket: openLiveSocket,
       getToken: () => store.getState().session.token,
-      onChange: requestSync,
+      onPatientChange: (change) => void store.dispatch(synchronize(change)),
+      onUnknownChange: requestSync,
     });
     const unsubscribeFromStore = store.subscribe(connection.sendChangedToken);
 

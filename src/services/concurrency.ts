@@ -1,5 +1,8 @@
 export type RunExclusive = <Result>(task: () => Promise<Result>) => Promise<Result>;
-export type RunCoalesced = (task: () => Promise<void>) => Promise<void>;
+export type RunCoalesced<Item> = (
+  item: Item,
+  task: (items: Item[]) => Promise<void>,
+) => Promise<void>;
 
 /** Runs tasks one at a time, in call order. A task must not await another task of the same mutex. */
 export function createMutex(): RunExclusive {
@@ -12,16 +15,18 @@ export function createMutex(): RunExclusive {
 }
 
 /**
- * Runs one task at a time and merges the calls that arrive meanwhile into one further run.
- * Each call resolves after a run that started later than the call.
+ * Runs one task at a time and merges the calls that arrive meanwhile into one further run, which
+ * receives the items of all of them. Each call resolves after a run that started later than the call.
  */
-export function createCoalescer(): RunCoalesced {
+export function createCoalescer<Item>(): RunCoalesced<Item> {
   const runExclusive = createMutex();
+  const waitingItems: Item[] = [];
   let nextRun: Promise<void> | null = null;
-  return (task) => {
+  return (item, task) => {
+    waitingItems.push(item);
     nextRun ??= runExclusive(() => {
       nextRun = null;
-      return task();
+      return task(waitingItems.splice(0));
     });
     return nextRun;
   };

@@ -1,6 +1,7 @@
 import type { StateFromReducersMapObject, ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 
 import type { RunCoalesced, RunExclusive } from '@/services/concurrency';
+import type { PatientChange } from '@/services/live-connection';
 import type { Services } from '@/services/services';
 
 import type { QueueStorage } from './persistence/queue-storage';
@@ -23,6 +24,8 @@ export const sliceReducers = {
 
 export type RootState = StateFromReducersMapObject<typeof sliceReducers>;
 
+export type SyncScope = 'full' | PatientChange;
+
 export type ThunkContext = {
   services: Services;
   sessionStorage: SessionStorage;
@@ -32,7 +35,7 @@ export type ThunkContext = {
    * sees the state of the session in which it was scheduled.
    */
   withStorageLock: RunExclusive;
-  coalesceSync: RunCoalesced;
+  coalesceSync: RunCoalesced<SyncScope>;
 };
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContext, UnknownAction>;

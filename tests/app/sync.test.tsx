@@ -127,8 +127,24 @@ test('a failed sync offers a retry', async () => {
   expect(screen.queryByText('Sync failed')).not.toBeOnTheScreen();
 });
 
+function receiveSocketMessage(app, message) {
+  return act(async () => app.sockets[0]!.onmessage({ data: JSON.stringify(message) }));
+}
+
+test('a socket event brings the patient that it names', async () => {
+  const app = await renderApp();
+  await receiveSocketMessage(app, { type: 'ready' });
+  await app.sync();
+  const henk = buildSnapshot({ id: 'patient-henk', name: 'Henk Bakker', administrations: [] });
+  app.api.setSnapshot(henk);
+
+  await receiveSocketMessage(app, { type: 'patient_changed', patientId: henk.id, revision: 1 });
+
+  expect(await screen.findByText('Henk Bakker')).toBeOnTheScreen();
+});
+
 test.each([
-  ['a socket event', (app) => act(async () => app.sockets[0]!.onmessage({ data: '{}' }))],
+  ['a socket that connects', (app) => receiveSocketMessage(app, { type: 'ready' })],
   ['a push', (app) => act(async () => app.emitPush({ data: {}, isOpened: false }))],
   ['a return to the foreground', (app) => app.setAppState('active')],
   ['the 30-second poll', (app) => app.advanceTime(30_000)],

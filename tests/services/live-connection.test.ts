@@ -2,11 +2,13 @@ import { openLiveConnection } from '@/services/live-connection';
 
 import { createFakeSocket } from '../support/fake-phone';
 
+const READY = { data: '{"type":"ready"}' };
+
 function connect() {
   jest.useFakeTimers();
   const sockets: ReturnType<typeof createFakeSocket>[] = [];
   const getToken = jest.fn(() => 'token-1');
-  const onChange = jest.fn();
+  const callbacks = { onPatientChange: jest.fn(), onUnknownChange: jest.fn() };
   function openSocket() {
     sockets.push(createFakeSocket());
     return sockets.at(-1)!;
@@ -14,8 +16,8 @@ function connect() {
   return {
     sockets,
     getToken,
-    onChange,
-    connection: openLiveConnection({ openSocket, getToken, onChange }),
+    ...callbacks,
+    connection: openLiveConnection({ openSocket, getToken, ...callbacks }),
   };
 }
 
@@ -54,12 +56,55 @@ test('authenticates again after reconnecting', () => {
   expect(sockets[1]!.send).toHaveBeenCalledWith('{"token":"token-1"}');
 });
 
+test('reports a changed patient with the revision', () => {
+  const { sockets, onPatientChange } = connect();
+  sockets[0]!.onmessage(READY);
+
+  sockets[0]!.onmessage({ data: '{"type":"patient_changed","patientId":"henk","revision":7}' });
+
+  expect(onPatientChange.mock.calls).toEqual([[{ id: 'henk', revision: 7 }]]);
+});
+
+test('asks for a sync after each connect', () => {
+  const { sockets, onUnknownChange } = connect();
+  sockets[0]!.onmessage(READY);
+  sockets[0]!.onclose({ code: 1006 });
+  jest.advanceTimersByTime(1_000);
+
+  sockets[1]!.onmessage(READY);
+
+  expect(onUnknownChange).toHaveBeenCalledTimes(2);
+});
+
+test('does not ask for a sync when the server confirms a renewed token', () => {
+  const { sockets, onUnknownChange } = connect();
+  sockets[0]!.onmessage(READY);
+  onUnknownChange.mockClear();
+
+  sockets[0]!.onmessage(READY);
+
+  expect(onUnknownChange).not.toHaveBeenCalled();
+});
+
+test.each(['{"type":"access_changed"}', '{"type":"patient_changed"}', 'not JSON'])(
+  'asks for a sync after the message %s',
+  (data) => {
+    const { sockets, onUnknownChange } = connect();
+    sockets[0]!.onmessage(READY);
+    onUnknownChange.mockClear();
+
+    sockets[0]!.onmessage({ data });
+
+    expect(onUnknownChange).toHaveBeenCalledTimes(1);
+  },
+);
+
 test('asks for a sync when the server ends the session', () => {
-  const { sockets, onChange } = connect();
+  const { sockets, onUnknownChange } = connect();
 
   sockets[0]!.onclose({ code: 4401 });
 
-  expect(onChange).toHaveBeenCalledTimes(1);
+  expect(onUnknownChange).toHaveBeenCalledTimes(1);
 });
 
 test('does not reconnect once it is closed', () => {

@@ -142,6 +142,128 @@ test('counts a server error as a failed sync while online', async () => {
   expect(store.getState().connection).toMatchObject({ isOnline: true, hasSyncFailed: true });
 });
 
+describe('a change that names a patient and a revision', () => {
+  const MARIA_CHANGE = { id: 'patient-maria', revision: 2 };
+  const HENK_CHANGE = { id: 'patient-henk', revision: 2 };
+
+  /** Both patients are cached at revision 1, and the server has revision 2. */
+  async function startOutdatedStore() {
+    const snapshots = [buildSnapshot({ revision: 1 }), { ...HENK, revision: 1 }];
+    const { store, api, services } = await startStore({ snapshots });
+    snapshots.forEach(api.setSnapshot);
+    const initialRequestCount = api.getRequests().length;
+    return {
+      store,
+      api,
+      services,
+      getRevision: (patientId: string) => selectPatient(store.getState(), patientId)?.revision,
+      listNewRequests: () =>
+        api
+          .getRequests()
+          .slice(initialRequestCount)
+          .map(({ url, params }) => ({ url, params })),
+    };
+  }
+
+  test('takes one request, for that patient', async () => {
+    const { store, listNewRequests } = await startOutdatedStore();
+
+    await store.dispatch(synchronize(HENK_CHANGE));
+
+    expect(listNewRequests()).toEqual([
+      { url: '/patient-snapshots', params: { id: ['patient-henk'] } },
+    ]);
+  });
+
+  test('takes no request when the phone has that revision', async () => {
+    const { store, listNewRequests } = await startOutdatedStore();
+
+    await store.dispatch(synchronize({ id: 'patient-henk', revision: 1 }));
+
+    expect(listNewRequests()).toEqual([]);
+  });
+
+  test('shares a request with the changes that arrive with it', async () => {
+    const { store, listNewRequests } = await startOutdatedStore();
+    const changes = [HENK_CHANGE, MARIA_CHANGE, { ...HENK_CHANGE, revision: 3 }];
+
+    await Promise.all(changes.map((change) => store.dispatch(synchronize(change))));
+
+    expect(listNewRequests()).toEqual([
+      { url: '/patient-snapshots', params: { id: ['patient-henk', 'patient-maria'] } },
+    ]);
+  });
+
+  test('does not narrow a full sync that is requested with it', async () => {
+    const { store, getRevision } = await startOutdatedStore();
+
+    await Promise.all([store.dispatch(synchronize(HENK_CHANGE)), store.dispatch(synchronize())]);
+
+    expect(getRevision('patient-maria')).toBe(2);
+  });
+
+  test('is downloaded when it arrives during a download of an older revision', async () => {
+    const { store, api, getRevision } = await startOutdatedStore();
+    const response = createDeferred<FakeResponse>();
+    api.setResponse(SNAPSHOTS_ROUTE, () => response.promise);
+    void store.dispatch(synchronize(HENK_CHANGE));
+    await settle();
+    api.setResponse(SNAPSHOTS_ROUTE, undefined);
+    api.setSnapshot(HENK);
+
+    const sync = store.dispatch(synchronize({ id: 'patient-henk', revision: 3 }));
+    response.resolve({ body: [{ ...HENK, revision: 2 }] });
+    await sync;
+
+    expect(getRevision('patient-henk')).toBe(3);
+  });
+
+  test('is downloaded with the next change after its request failed', async () => {
+    const { store, api, getRevision } = await startOutdatedStore();
+    api.setResponse(SNAPSHOTS_ROUTE, buildErrorResponse(500, 'internal_error'));
+    await store.dispatch(synchronize(HENK_CHANGE));
+    api.setResponse(SNAPSHOTS_ROUTE, undefined);
+
+    await store.dispatch(synchronize(MARIA_CHANGE));
+
+    expect(getRevision('patient-henk')).toBe(2);
+  });
+
+  test('evicts that patient from memory and storage when the server omits them', async () => {
+    const { store, api, services } = await startOutdatedStore();
+    api.snapshots = [];
+
+    await store.dispatch(synchronize(HENK_CHANGE));
+
+    expect(Object.keys(store.getState().patients)).toEqual(['patient-maria']);
+    expect(services.bulkStorage.items.has('session/patient/patient-henk')).toBe(false);
+  });
+
+  test('does not count as a complete download', async () => {
+    const { store } = await startOutdatedStore();
+    await settle(10_000);
+
+    await store.dispatch(synchronize(HENK_CHANGE));
+
+    expect(store.getState().connection.lastSyncedAt).toBe(NOW);
+  });
+
+  test('is discarded when its response belongs to an earlier sign-in', async () => {
+    const { store, api } = await startOutdatedStore();
+    const response = createDeferred<FakeResponse>();
+    api.setResponse(SNAPSHOTS_ROUTE, () => response.promise);
+    const sync = store.dispatch(synchronize(HENK_CHANGE));
+    await settle();
+    await store.dispatch(signOut());
+    await store.dispatch(signIn());
+
+    response.resolve({ body: [HENK] });
+    await sync;
+
+    expect(store.getState().patients).toEqual({});
+  });
+});
+
 describe('server time', () => {
   test('corrects a phone that is two hours fast, also after an offline restart', async () => {
     const { store, api, phone } = await startStore();

@@ -94,6 +94,9 @@ class LiveConnection:
                     raise ConnectionError("the hub lost its database connection")
                 case AccessChanged():
                     await self.authenticate_user()
+                    # A new team's earlier changes were not sent, so the app must synchronize.
+                    if self.is_relevant(event):
+                        await self.websocket.send_json({"type": event.type})
                 # Checked again, because the user may have left the team while the event waited.
                 case PatientChanged() if self.is_relevant(event):
                     self.decode_token()

@@ -123,7 +123,18 @@ async def test_user_who_left_a_team_gets_no_more_of_its_changes(
     await change_new_patient(team)
     remaining_patient_id = await change_new_patient(other_team)
 
+    assert await receive_message(socket) == {"type": "access_changed"}
     assert (await receive_message(socket))["patientId"] == remaining_patient_id
+
+
+async def test_user_who_joined_a_team_is_told(
+    open_socket, nurse, nurse_client, team, other_team, run_service
+):
+    socket = await open_socket(nurse_client)
+
+    await run_service(set_user_teams, user_id=nurse.id, team_ids=[team.id, other_team.id])
+
+    assert await receive_message(socket) == {"type": "access_changed"}
 
 
 @pytest.mark.parametrize("message", ['{"token": "invalid"}', '{"token": 1}', "text", b"bytes"])

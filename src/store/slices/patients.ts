@@ -21,11 +21,8 @@ export const patientsSlice = createSlice({
         state[snapshot.id] = { snapshot, sentWrites };
       }
     },
-    patientsListed(state, { payload }: PayloadAction<string[]>) {
-      const listedIds = new Set(payload);
-      for (const patientId of Object.keys(state)) {
-        if (!listedIds.has(patientId)) delete state[patientId];
-      }
+    patientsEvicted(state, { payload }: PayloadAction<string[]>) {
+      for (const patientId of payload) delete state[patientId];
     },
   },
   extraReducers: (builder) =>
@@ -49,4 +46,4 @@ export const patientsSlice = createSlice({
       .addCase(sessionWiped, () => initialState),
 });
 
-export const { patientsListed, snapshotsReceived } = patientsSlice.actions;
+export const { patientsEvicted, snapshotsReceived } = patientsSlice.actions;
