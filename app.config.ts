@@ -31,7 +31,6 @@ const config: ExpoConfig = {
     // expo-image-picker needs WRITE_EXTERNAL_STORAGE to open the camera before Android 10.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],

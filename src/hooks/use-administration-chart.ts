@@ -7,11 +7,12 @@ import type { PatientView } from '@/models/patient-view';
 import { getLocalDate } from '@/models/time';
 import { useListAdministrationsQuery } from '@/store/endpoints/chart';
 
+import { useFetchedDoses } from './use-fetched-doses';
 import { useIsOnline } from './use-is-online';
-import { useZonedNow } from './use-zoned-now';
+import { useListClock } from './use-list-clock';
 
 export function useAdministrationChart(patient: PatientView) {
-  const clock = useZonedNow();
+  const clock = useListClock();
   const isOnline = useIsOnline();
   const [weeksAgo, setWeeksAgo] = useState(0);
   const today = getLocalDate(clock.now, clock.timeZone);
@@ -21,7 +22,8 @@ export function useAdministrationChart(patient: PatientView) {
     { patientId: patient.id, from: week.from, to: week.to, revision: patient.revision },
     { skip: !isOnline },
   );
-  const fetchedDoses = data?.from === week.from ? data.administrations : undefined;
+  const weekResult = data?.from === week.from ? data : undefined;
+  const fetchedDoses = useFetchedDoses(patient, weekResult?.administrations);
   const chart = useMemo(
     () => buildAdministrationChart(patient, fetchedDoses ?? [], week, clock),
     [patient, fetchedDoses, week, clock],

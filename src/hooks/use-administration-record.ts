@@ -4,6 +4,7 @@ import type { RecordState } from '@/models/administration-record';
 import { getErrorCodeText, getErrorText } from '@/models/error-text';
 import { useGetAdministrationQuery } from '@/store/endpoints/administrations';
 
+import { useFetchedDoses } from './use-fetched-doses';
 import { usePatient } from './use-patient';
 import { useSync } from './use-sync';
 
@@ -11,19 +12,21 @@ import { useSync } from './use-sync';
 export function useAdministrationRecord(patientId: string, administrationId: string): RecordState {
   const patient = usePatient(patientId);
   const { isLoaded } = useSync();
-  const cachedDose = patient?.administrations.find(({ id }) => id === administrationId);
+  const isRequestedDose = ({ id }: { id: string }) => id === administrationId;
+  const cachedDose = patient?.administrations.find(isRequestedDose);
   const query = useGetAdministrationQuery(
     patient && !cachedDose ? { administrationId, revision: patient.revision } : skipToken,
   );
+  const fetchedDose = useFetchedDoses(patient, query.data && [query.data])?.find(isRequestedDose);
 
   if (!patient) return { kind: isLoaded ? 'patientUnavailable' : 'loading' };
   if (cachedDose) return { kind: 'ready', patient, administration: cachedDose };
 
   const retry = () => void query.refetch();
   if (query.isError) return { kind: 'failed', message: getErrorText(query.error), retry };
-  if (query.data?.id !== administrationId) return { kind: 'loading' };
-  if (query.data.patientId !== patientId) {
+  if (!fetchedDose) return { kind: 'loading' };
+  if (fetchedDose.patientId !== patientId) {
     return { kind: 'failed', message: getErrorCodeText('not_found'), retry };
   }
-  return { kind: 'ready', patient, administration: query.data };
+  return { kind: 'ready', patient, administration: fetchedDose };
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import type { Announcement } from '@/models/api';
 import type { PatientView } from '@/models/patient-view';
+import { getPatientRoute } from '@/models/routes';
 
 import { useCurrentUser } from './use-current-user';
 import { useListClock } from './use-list-clock';
@@ -9,7 +10,7 @@ import { useMarkAnnouncementRead } from './use-mark-announcement-read';
 
 export function useAnnouncements({ id, announcements }: PatientView) {
   const user = useCurrentUser();
-  const editorRoute = `/patient/${id}/announcement`;
+  const editorRoute = `${getPatientRoute(id)}/announcement`;
   return {
     announcements,
     userId: user.id,

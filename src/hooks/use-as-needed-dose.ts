@@ -3,11 +3,11 @@ import { useRef, useState } from 'react';
 
 import { type AsNeededOrder, findPreparedDose, summarizeAsNeededOrder } from '@/models/as-needed';
 import type { AsNeededEntry } from '@/models/as-needed-form';
-import { getNextAllowedTime } from '@/models/as-needed-limits';
+import { getAsNeededWarnings } from '@/models/as-needed-warnings';
 import { formatDose } from '@/models/dose-format';
 import type { PatientView } from '@/models/patient-view';
 import type { WriteDraft } from '@/models/queued-write';
-import { type ConfirmationFlags, createLimitWarning } from '@/models/signing-warnings';
+import { type ConfirmationFlags, mergeConfirmationFlags } from '@/models/signing-warnings';
 import { toIsoInstant } from '@/models/time';
 import { createId } from '@/services/ids';
 
@@ -25,6 +25,7 @@ export function useAsNeededDose(patient: PatientView, order: AsNeededOrder) {
   const showToast = useToast();
   const confirmation = useConfirmation<{ title: string; message: string }>();
   const [administrationId] = useState(createId);
+  const [shownOrder] = useState(order);
   // The screen can still be tapped while it slides away.
   const isSaved = useRef(false);
 
@@ -34,9 +35,8 @@ export function useAsNeededDose(patient: PatientView, order: AsNeededOrder) {
     administrations: patient.administrations.filter(({ id }) => id !== administrationId),
   };
 
-  function findLimitWarning(now: number) {
-    const nextAllowedTime = getNextAllowedTime(patientBeforeDose, order, now);
-    return nextAllowedTime === null ? undefined : createLimitWarning(nextAllowedTime, clock);
+  function getWarnings(now: number) {
+    return getAsNeededWarnings(patientBeforeDose, { order, shownOrder }, { ...clock, now });
   }
 
   function createPreparation(entry: AsNeededEntry, preparedAt: string): WriteDraft {
@@ -46,21 +46,22 @@ export function useAsNeededDose(patient: PatientView, order: AsNeededOrder) {
     return { kind: 'prepareAsNeeded', patientId: patient.id, body };
   }
 
-  function createSignature(flags: ConfirmationFlags | undefined, actedAt: string): WriteDraft {
+  function createSignature(flags: ConfirmationFlags, actedAt: string): WriteDraft {
     const body = { ...flags, id: createId(), version: 1, action: 'given', actedAt } as const;
     return { kind: 'act', patientId: patient.id, administrationId, body };
   }
 
   async function signDose(entry: AsNeededEntry): Promise<boolean> {
-    const warning = findLimitWarning(getNow());
-    if (warning) {
-      const subject = `${order.drug} ${formatDose(entry.dose, order.unit)} for ${patient.name}`;
-      const question = { title: warning.title, message: `${subject}. ${warning.message}` };
+    const subject = `${order.drug} ${formatDose(entry.dose, order.unit)} for ${patient.name}`;
+    const warnings = getWarnings(getNow());
+    for (const { title, message } of warnings) {
+      const question = { title, message: `${subject}. ${message}` };
       if (!(await confirmation.askQuestion(question))) return false;
     }
 
     const actedAt = toIsoInstant(getNow());
-    const drafts = [createPreparation(entry, actedAt), createSignature(warning?.flags, actedAt)];
+    const flags = mergeConfirmationFlags(warnings);
+    const drafts = [createPreparation(entry, actedAt), createSignature(flags, actedAt)];
     if (!(await enqueueWrites(drafts))) return false;
     void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
     showToast(`${order.drug} signed as given`);
@@ -78,9 +79,9 @@ export function useAsNeededDose(patient: PatientView, order: AsNeededOrder) {
   return {
     administrationId,
     summary: summarizeAsNeededOrder(patientBeforeDose, order, clock),
-    limitWarning: findLimitWarning(clock.now),
+    warnings: getWarnings(clock.now),
     preparedDose: findPreparedDose(patientBeforeDose, order, clock.now),
-    limitDialog: confirmation.dialog,
+    confirmationDialog: confirmation.dialog,
     saveDose,
   };
 }

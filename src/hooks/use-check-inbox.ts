@@ -1,7 +1,7 @@
 import { isAwaitingDecision } from '@/models/check-inbox';
 import { selectInboxChecks } from '@/store/check-selectors';
+import { selectIsOnDuty } from '@/store/selectors';
 
-import { useCurrentUser } from './use-current-user';
 import { useNow } from './use-now';
 import { useAppSelector } from './use-store';
 
@@ -11,6 +11,6 @@ export function useCheckInbox() {
   return {
     pendingItems: items.filter((item) => isAwaitingDecision(item, now)),
     earlierItems: items.filter((item) => !isAwaitingDecision(item, now)).reverse(),
-    isOnDuty: useCurrentUser().onDuty,
+    isOnDuty: useAppSelector(selectIsOnDuty),
   };
 }

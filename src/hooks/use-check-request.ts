@@ -38,7 +38,6 @@ export function useCheckRequest(administrationId: string) {
       return true;
     } catch (error) {
       setErrorText(getErrorText(error));
-      void checkers.refetch();
       return false;
     }
   }

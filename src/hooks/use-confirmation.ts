@@ -18,6 +18,8 @@ export function useConfirmation<Question>() {
   }
 
   function closeDialog(isConfirmed: boolean) {
+    // A touch on the backdrop while the dialog fades out must not change the answer.
+    if (!isVisible) return;
     if (pending.current) pending.current.isConfirmed = isConfirmed;
     setIsVisible(false);
   }

@@ -1,10 +1,8 @@
 import { getErrorText } from '@/models/error-text';
-import { toMilliseconds } from '@/models/time';
 import { useUpdateProfileMutation } from '@/store/endpoints/account';
-import { selectRenderTime } from '@/store/selectors';
+import { selectIsOnDuty } from '@/store/selectors';
 import { dutyOfferDismissed } from '@/store/slices/session';
 
-import { useCurrentUser } from './use-current-user';
 import { useAppDispatch, useAppSelector } from './use-store';
 import { useToast } from './use-toast';
 
@@ -18,10 +16,7 @@ type Duty = {
 export function useDuty(): Duty {
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const { onDuty, onDutyUntil } = useCurrentUser();
-  const hasDutyEnded = useAppSelector(
-    (state) => onDutyUntil !== null && selectRenderTime(state) >= toMilliseconds(onDutyUntil),
-  );
+  const isOnDuty = useAppSelector(selectIsOnDuty);
   const [updateProfile, { isLoading, originalArgs }] = useUpdateProfileMutation();
 
   async function setOnDuty(value: boolean): Promise<void> {
@@ -32,7 +27,7 @@ export function useDuty(): Duty {
   }
 
   return {
-    isOnDuty: onDuty && !hasDutyEnded,
+    isOnDuty,
     pendingValue: isLoading ? originalArgs?.onDuty : undefined,
     setOnDuty,
   };

@@ -1,8 +1,14 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
-/** Goes back, or to the start if a link opened this screen directly. */
+/** Leaves this screen: goes back, or to the start if a link opened it directly. */
 export function useGoBack(): () => void {
   const router = useRouter();
-  return useCallback(() => (router.canGoBack() ? router.back() : router.replace('/')), [router]);
+  const navigation = useNavigation();
+  return useCallback(() => {
+    // A request can finish after the user has left, and must not close the screen that is now open.
+    if (!navigation.isFocused()) return;
+    if (router.canGoBack()) router.back();
+    else router.replace('/');
+  }, [router, navigation]);
 }

@@ -15,6 +15,7 @@ import {
 import { parseInr } from '@/models/inr-value';
 import type { MeterResult } from '@/models/meter-reading';
 import type { PatientView } from '@/models/patient-view';
+import { getPatientRoute } from '@/models/routes';
 import { createId } from '@/services/ids';
 
 import { useConfirmation } from './use-confirmation';
@@ -72,7 +73,7 @@ export function useInrForm(patient: PatientView, meterResult?: MeterResult) {
     if (!(await enqueueWrites([{ kind: 'recordInr', patientId: patient.id, body }]))) return;
     showToast(`INR ${formatInr(body.value)} saved for ${patient.name}`);
     discardGuard.allowLeaving();
-    router.dismissTo(`/patient/${patient.id}/inr`);
+    router.dismissTo(`${getPatientRoute(patient.id)}/inr`);
   }
 
   async function submit(): Promise<void> {

@@ -4,7 +4,7 @@ import { countTeamDoses, getDayWindow } from '@/models/listed-doses';
 import { createPatientSearch } from '@/models/patient-search';
 
 import { useListClock } from './use-list-clock';
-import { usePatientOrder } from './use-patient-order';
+import { useUrgencySort } from './use-urgency-sort';
 import { useTeamPatients } from './use-team-patients';
 
 export function usePatientList({ isRefreshing }: { isRefreshing: boolean }) {
@@ -15,7 +15,7 @@ export function usePatientList({ isRefreshing }: { isRefreshing: boolean }) {
 
   const day = useMemo(() => getDayWindow(clock), [clock]);
   const counts = useMemo(() => countTeamDoses(teamPatients, day), [teamPatients, day]);
-  const sortedPatients = usePatientOrder(teamPatients, day, isRefreshing);
+  const sortedPatients = useUrgencySort(teamPatients, day, isRefreshing);
   const searchPatients = useMemo(() => createPatientSearch(sortedPatients), [sortedPatients]);
   const patients = useMemo(() => searchPatients(deferredQuery), [searchPatients, deferredQuery]);
 

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 
 import type { AdministrationView, PatientView } from '@/models/patient-view';
 import type { PatientRound } from '@/models/rounds';
-import { getDoseRoute } from '@/models/routes';
+import { getDoseRoute, getPatientRoute } from '@/models/routes';
 
 import { useListClock } from './use-list-clock';
 import { usePhoneCall } from './use-phone-call';
@@ -36,7 +36,7 @@ export function useRoundActions() {
       callNumber,
       openDose: ({ patientId, id }: AdministrationView) =>
         router.navigate(getDoseRoute(patientId, id)),
-      openPatient: ({ id }: PatientView) => router.navigate(`/patient/${id}`),
+      openPatient: ({ id }: PatientView) => router.navigate(getPatientRoute(id)),
       openNotGivenSheet: (patientRound: PatientRound) => showSheet('notGiven', patientRound),
       openPostponeSheet: (patientRound: PatientRound) => showSheet('postpone', patientRound),
     };

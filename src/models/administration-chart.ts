@@ -29,7 +29,7 @@ export type ChartStatus =
 
 type DoseGroup = Group<AdministrationView>;
 
-/** The snapshot wins over a fetched row, because it includes the user's unsent writes. */
+/** The snapshot wins over a fetched row, because it is the newer while a week is fetched again. */
 function listWeekDoses(
   patient: PatientView,
   fetchedDoses: Administration[],

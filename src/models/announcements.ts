@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Announcement, Schemas } from './api';
 import type { Badge } from './badge';
 import { formatCount } from './dose-format';
+import { createTextSchema } from './text-schema';
 import { formatDateAndTime, type ZonedNow } from './time';
 
 export const MAX_TITLE_LENGTH = 80;
@@ -10,18 +11,9 @@ export const MAX_BODY_LENGTH = 2000;
 
 export type AnnouncementValues = z.input<typeof announcementSchema>;
 
-// The server counts code points, and zod's `max` counts UTF-16 units.
-function createTextSchema(maxLength: number, emptyMessage: string) {
-  return z
-    .string()
-    .trim()
-    .min(1, emptyMessage)
-    .refine((text) => [...text].length <= maxLength, `Use at most ${maxLength} characters.`);
-}
-
 export const announcementSchema = z.object({
-  title: createTextSchema(MAX_TITLE_LENGTH, 'Give the announcement a title.'),
-  body: createTextSchema(MAX_BODY_LENGTH, 'Write what your team should know.'),
+  title: createTextSchema(MAX_TITLE_LENGTH).min(1, 'Give the announcement a title.'),
+  body: createTextSchema(MAX_BODY_LENGTH).min(1, 'Write what your team should know.'),
   priority: z.enum(['normal', 'important']),
   shared: z.boolean(),
 });

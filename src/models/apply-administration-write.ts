@@ -1,6 +1,7 @@
 import type { Order, Schemas } from './api';
 import { findApproval } from './double-check';
-import type { AdministrationView } from './patient-view';
+import type { AdministrationView, PatientView } from './patient-view';
+import { reopenDose, UNSIGNED_FIELDS } from './reopen-dose';
 import { MINUTE_MS, getLocalDate, toIsoInstant, toMilliseconds } from './time';
 
 export type WriteAuthor = { id: string; name: string; timeZone: string };
@@ -33,11 +34,12 @@ export function applyCorrection(
   administration: AdministrationView,
   request: Schemas['CorrectionRequest'],
   author: WriteAuthor,
+  patient: PatientView,
 ): AdministrationView {
   if (administration.version !== request.version) return administration;
   const corrected =
     request.status === 'due'
-      ? reopen(administration)
+      ? reopenDose(administration, patient)
       : sign(administration, request.status, request, author);
   return { ...corrected, isCorrected: true };
 }
@@ -54,6 +56,8 @@ export function createAsNeededAdministration(
     id: request.id,
     orderId: order.id,
     patientId,
+    strength: request.strength ?? order.strength,
+    unit: request.unit ?? order.unit,
     dose: request.dose,
     indication: request.indication,
     scheduledDate: getLocalDate(request.preparedAt, author.timeZone),
@@ -69,24 +73,11 @@ export function createAsNeededAdministration(
     isScheduledBeforeLink: false,
     isCorrected: false,
     cancellationCause: null,
-    effect: null,
-    exceedsLimit: false,
-    laterAdvisedDose: null,
     doubleCheckId: null,
     doubleChecks: [],
     reports: [],
   };
 }
-
-const UNSIGNED_FIELDS = {
-  status: 'due',
-  actedAt: null,
-  recordedAt: null,
-  actedBy: null,
-  actedByName: null,
-  reason: null,
-  note: null,
-} as const;
 
 function isRecorded(
   { actedBy, actedAt, isCorrected }: AdministrationView,
@@ -119,10 +110,6 @@ function sign(
     dose: entry.dose ?? administration.dose,
     doubleCheckId: approval?.id ?? administration.doubleCheckId,
   };
-}
-
-function reopen(administration: AdministrationView): AdministrationView {
-  return { ...administration, ...UNSIGNED_FIELDS, version: administration.version + 1 };
 }
 
 function postpone(administration: AdministrationView, minutes: number): AdministrationView {

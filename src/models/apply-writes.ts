@@ -41,7 +41,7 @@ function applyWrite(patient: PatientView, write: PendingWrite, author: WriteAuth
       );
     case 'correct':
       return updateAdministration(draft.administrationId, (row) =>
-        applyCorrection(row, draft.body, author),
+        applyCorrection(row, draft.body, author, patient),
       );
     case 'noteEffect':
       return updateAdministration(draft.administrationId, (row) => ({

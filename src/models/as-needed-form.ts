@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { type AsNeededOrder, formatAllowedDose, getDoseRange } from './as-needed';
 import { parseQuantity } from './quantity';
+import { createTextSchema } from './text-schema';
 
 const MAX_REASON_LENGTH = 200;
 
@@ -20,11 +21,7 @@ function parseAllowedDose(order: AsNeededOrder, text: string): number | null {
 export function createAsNeededSchema(order: AsNeededOrder) {
   return z
     .object({
-      reason: z
-        .string()
-        .trim()
-        .min(1, 'Say why this dose is needed.')
-        .max(MAX_REASON_LENGTH, `Use at most ${MAX_REASON_LENGTH} characters.`),
+      reason: createTextSchema(MAX_REASON_LENGTH).min(1, 'Say why this dose is needed.'),
       quantity: z
         .string()
         .transform((text) => parseAllowedDose(order, text))

@@ -2,13 +2,13 @@ import { findAnticoagulationService } from './anticoagulation';
 import type { Profile } from './api';
 import type { AttentionItem } from './attention';
 import { createCall, findCoordinatorPhone, type PhoneCall } from './phone-call';
-import { getDoseRoute } from './routes';
+import { getDoseRoute, getPatientRoute } from './routes';
 
 export type AttentionAction = PhoneCall | { label: string; route: string };
 
 /** The screen that shows the item's record. */
 export function getAttentionRoute(item: AttentionItem): string {
-  const patientRoute = `/patient/${item.patient.id}`;
+  const patientRoute = getPatientRoute(item.patient.id);
   if ('administration' in item) return getDoseRoute(item.patient.id, item.administration.id);
   return item.kind === 'feed_refused' ? `${patientRoute}?tab=medication` : `${patientRoute}/inr`;
 }
@@ -23,7 +23,7 @@ export function getAttentionAction(
     case 'missed_dose':
       return { label: 'Late entry', route: getAttentionRoute(item) };
     case 'measurement_overdue':
-      return { label: 'Measure', route: `/patient/${patient.id}/inr/measure` };
+      return { label: 'Measure', route: `${getPatientRoute(patient.id)}/inr/measure` };
     case 'feed_refused':
       return createCall('Call pharmacy', item.refusal.pharmacyPhone);
     case 'inr_send_failed':

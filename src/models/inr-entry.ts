@@ -5,6 +5,7 @@ import { formatInr } from './dose-format';
 import type { InrRemark } from './inr-format';
 import { MAX_INR, MIN_INR, isHighInr, isValidInr, parseInr, roundInr } from './inr-value';
 import type { MeterResult } from './meter-reading';
+import { createTextSchema } from './text-schema';
 import { toIsoInstant } from './time';
 
 export const MAX_INR_NOTE_LENGTH = 1000;
@@ -64,12 +65,7 @@ export function createInrFormSchema({ isFromMeter, servicePhone, getNow }: Schem
       .number()
       .refine((instant) => instant <= getNow(), 'The time cannot be in the future.'),
     remarks: z.array(z.enum(['bleeding', 'missed_doses', 'new_medicine'])),
-    note: z
-      .string()
-      .refine(
-        (note) => [...note].length <= MAX_INR_NOTE_LENGTH,
-        `Use at most ${MAX_INR_NOTE_LENGTH} characters.`,
-      ),
+    note: createTextSchema(MAX_INR_NOTE_LENGTH),
     isSharedWithPharmacy: z.boolean(),
   });
 }

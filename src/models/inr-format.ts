@@ -55,7 +55,7 @@ export function formatMeasurementSummary(
   return range ? `${time} · target\u00a0${formatTargetRange(range)}` : time;
 }
 
-/** "Based on INR 2.7 (Today 09:40)". */
+/** "Based on INR 2.7 (today 09:40)". */
 export function formatAdviceBasis(advice: Advice, clock: ZonedNow): string {
   const time = formatInlineDateAndTime(advice.inrMeasuredAt, clock);
   return `Based on INR\u00a0${formatInr(advice.inrValue)} (${time})`;

@@ -68,9 +68,14 @@ function isSameDrugAtSameTime(first: Order, second: Order): boolean {
 }
 
 /** Sorted by drug, so that two orders for the same drug are adjacent. */
-export function summarizeOrders(orders: Order[], { now, timeZone }: ZonedNow): OrderSummary[] {
+export function summarizeOrders(
+  cachedOrders: Order[],
+  { now, timeZone }: ZonedNow,
+): OrderSummary[] {
   const today = getLocalDate(now, timeZone);
-  return [...orders]
+  // A snapshot from before midnight still holds an order that ended yesterday.
+  const orders = cachedOrders.filter(({ endDate }) => endDate === null || endDate >= today);
+  return orders
     .sort((a, b) => a.drug.localeCompare(b.drug) || a.startDate.localeCompare(b.startDate))
     .map((order) => {
       const badges: Badge[] = order.highRisk ? [highRiskBadge] : [];

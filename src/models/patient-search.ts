@@ -13,8 +13,8 @@ const NAME_INDEX_OPTIONS = {
 };
 
 /**
- * Names match in any word order, ignoring accents and small typing errors. Care numbers match only
- * exactly, because a number with one different digit belongs to a different patient.
+ * Names match in any word order, ignoring accents and small typing errors. A care number must contain
+ * the query exactly, because a number with one different digit belongs to a different patient.
  */
 export function createPatientSearch<Item extends Searchable>(patients: Item[]) {
   let nameIndex: Fuse<Item> | undefined;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getDoseRoute } from './routes';
+import { getDoseRoute, getPatientRoute } from './routes';
 
 const pushDataSchema = z.object({
   kind: z.enum([
@@ -18,7 +18,7 @@ const pushDataSchema = z.object({
 export function getPushRoute(data: unknown): string | null {
   const push = pushDataSchema.safeParse(data).data;
   if (!push) return null;
-  const patientRoute = `/patient/${push.patientId}`;
+  const patientRoute = getPatientRoute(push.patientId);
   switch (push.kind) {
     case 'check_requested':
       return '/checks';

@@ -4,7 +4,7 @@ import { formatDoseTitle, formatInr } from './dose-format';
 import { getErrorCodeText } from './error-text';
 import type { PatientView } from './patient-view';
 import type { WriteDraft } from './queued-write';
-import { getDoseRoute } from './routes';
+import { getDoseRoute, getPatientRoute } from './routes';
 import { formatInlineRecentTime, formatRecentTime, type ZonedNow } from './time';
 import type { QueueEntry, Refusal } from './write-queue';
 
@@ -64,7 +64,7 @@ function getAdministrationId(draft: WriteDraft): string | null {
 }
 
 function getRoute(draft: WriteDraft, dose: Administration | undefined): string {
-  const patientRoute = `/patient/${draft.patientId}`;
+  const patientRoute = getPatientRoute(draft.patientId);
   if (dose) return getDoseRoute(draft.patientId, dose.id);
   return draft.kind === 'recordInr' ? `${patientRoute}/inr` : patientRoute;
 }

@@ -6,13 +6,14 @@ import { useSessionStatus } from '@/hooks/use-session-status';
 import { useAppSelector } from '@/hooks/use-store';
 import { describeStoredRecords } from '@/models/connection-notice';
 import { IDLE_TIMEOUT_MS } from '@/models/idle-timer';
+import { selectSession, selectWaitingEntries } from '@/store/selectors';
 
 /** Keeps the local notification about unsent records in step with the queue. */
 export function useUnsentReminder(): void {
   const { notifier } = useServices();
   const status = useSessionStatus();
-  const recordCount = useAppSelector(({ session, queue }) =>
-    session.status === 'signedIn' ? queue.entries.length : session.storedRecordCount,
+  const recordCount = useAppSelector((state) =>
+    selectSession(state) ? selectWaitingEntries(state).length : state.session.storedRecordCount,
   );
 
   useEffect(() => {

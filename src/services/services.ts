@@ -13,7 +13,7 @@ export type SecureStorage = {
   removeItem(key: string): Promise<void>;
 };
 
-/** Bulk storage. The app writes only ciphertext and record counts to it. */
+/** Large values. The app writes only ciphertext to it. */
 export type BulkStorage = SecureStorage & { getAllKeys(): Promise<readonly string[]> };
 
 export type NetworkMonitor = {

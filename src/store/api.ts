@@ -29,5 +29,6 @@ const sendQuery: BaseQueryFn<AxiosRequestConfig, unknown, ApiFailure> = async (
 export const api = createApi({
   baseQuery: sendQuery,
   refetchOnMountOrArgChange: true,
+  tagTypes: ['Checkers'],
   endpoints: () => ({}),
 });

@@ -8,7 +8,7 @@ import {
 import { readPhoneClock } from '@/services/phone-clock';
 
 import { sendRequest } from './request';
-import { selectSession } from './selectors';
+import { isCurrentSession, selectSession } from './selectors';
 import { endSession, saveSession } from './session-persistence';
 import { clockSetBack, clockTicked } from './slices/clock';
 import {
@@ -37,7 +37,7 @@ function renewTokenAfterInput(minIntervalMs: number): AppThunk<Promise<void>> {
     const response = await dispatch(
       sendRequest<Partial<Schemas['SessionToken']>>({ method: 'POST', url: '/auth/renew' }),
     ).catch(() => null);
-    if (selectSession(getState())?.id !== session.id) return;
+    if (!isCurrentSession(getState(), session.id)) return;
     dispatch(response?.token ? tokenRenewed(response.token) : renewalFailed());
     await dispatch(saveSession());
   };

@@ -3,7 +3,8 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { applyPendingWrites } from '@/models/apply-writes';
 import type { Profile } from '@/models/api';
 import type { PatientView } from '@/models/patient-view';
-import { toPendingWrites, type QueueEntry } from '@/models/write-queue';
+import type { PendingWrite } from '@/models/queued-write';
+import { toPendingWrites, type QueueEntry, type SentWrite } from '@/models/write-queue';
 
 import { selectProfile, selectTeam, selectWaitingEntries } from './selectors';
 import type { CachedPatient } from './slices/lifecycle';
@@ -11,21 +12,37 @@ import type { RootState } from './state';
 
 const nameCollator = new Intl.Collator('en');
 
-// Memoized on each argument's identity, so a view changes only when its own patient does.
-const buildPatientView = weakMapMemoize(
-  ({ snapshot, sentWrites }: CachedPatient, user: Profile, ...waitingEntries: QueueEntry[]) =>
-    applyPendingWrites(snapshot, toPendingWrites(sentWrites, waitingEntries), user),
+// Both are memoized on each argument's identity, so a view changes only when its own patient does.
+const applyMemoizedWrites = weakMapMemoize(applyPendingWrites);
+const listMemoizedWrites = weakMapMemoize((sentWrites: SentWrite[], ...entries: QueueEntry[]) =>
+  toPendingWrites(sentWrites, entries),
 );
 
+function listPendingWrites({ snapshot, sentWrites }: CachedPatient, entries: QueueEntry[]) {
+  const ownEntries = entries.filter(({ draft }) => draft.patientId === snapshot.id);
+  return listMemoizedWrites(sentWrites, ...ownEntries);
+}
+
 function getPatientView(cached: CachedPatient, user: Profile, entries: QueueEntry[]): PatientView {
-  const ownEntries = entries.filter(({ draft }) => draft.patientId === cached.snapshot.id);
-  return buildPatientView(cached, user, ...ownEntries);
+  return applyMemoizedWrites(cached.snapshot, listPendingWrites(cached, entries), user);
+}
+
+function selectCachedPatient(state: RootState, patientId: string): CachedPatient | undefined {
+  // patientId comes from a link and could name a property of Object.prototype.
+  return Object.hasOwn(state.patients, patientId) ? state.patients[patientId] : undefined;
 }
 
 export function selectPatient(state: RootState, patientId: string): PatientView | undefined {
-  // patientId comes from a link and could name a property of Object.prototype.
-  const cached = Object.hasOwn(state.patients, patientId) ? state.patients[patientId] : undefined;
+  const cached = selectCachedPatient(state, patientId);
   return cached && getPatientView(cached, selectProfile(state), selectWaitingEntries(state));
+}
+
+export function selectPendingWrites(
+  state: RootState,
+  patientId: string,
+): PendingWrite[] | undefined {
+  const cached = selectCachedPatient(state, patientId);
+  return cached && listPendingWrites(cached, selectWaitingEntries(state));
 }
 
 export const selectAllPatients = createSelector(

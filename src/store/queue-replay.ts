@@ -10,7 +10,12 @@ import {
 import { buildWriteRequest } from '@/services/write-requests';
 
 import { sendRequest } from './request';
-import { selectSession, selectSessionData, selectWaitingEntries } from './selectors';
+import {
+  isCurrentSession,
+  selectSession,
+  selectSessionData,
+  selectWaitingEntries,
+} from './selectors';
 import { writeRefused, writeSent } from './slices/queue';
 import { toastShown } from './slices/toast';
 import type { AppThunk } from './state';
@@ -58,15 +63,14 @@ export function replayQueue(): AppThunk<Promise<ApiFailure | null>> {
       const session = selectSession(getState());
       const [entry] = selectWaitingEntries(getState());
       if (!session || !entry) return null;
-      const isSameSession = () => selectSession(getState())?.id === session.id;
 
       try {
         const body = await dispatch(sendRequest(buildWriteRequest(entry.draft)));
-        if (!isSameSession()) return null;
+        if (!isCurrentSession(getState(), session.id)) return null;
         await dispatch(settleSentWrite({ entry, receipt: receiptSchema.parse(body) }));
       } catch (error) {
         const failure = toApiFailure(error);
-        if (!isRefusal(failure) || !isSameSession()) return failure;
+        if (!isRefusal(failure) || !isCurrentSession(getState(), session.id)) return failure;
         await dispatch(settleRefusedWrite(entry, failure));
       }
     }

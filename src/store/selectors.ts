@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { Profile, Team } from '@/models/api';
+import { toMilliseconds } from '@/models/time';
 
 import type { Session, SessionData } from './slices/lifecycle';
 import type { RootState } from './state';
@@ -8,6 +9,11 @@ import type { RootState } from './state';
 /** Null from the moment that the session is locked. */
 export function selectSession({ session }: RootState): Session | null {
   return session.status === 'signedIn' ? session.current : null;
+}
+
+/** False once the session with `sessionId` has ended, also if another has started since. */
+export function isCurrentSession(state: RootState, sessionId: string | undefined): boolean {
+  return sessionId !== undefined && selectSession(state)?.id === sessionId;
 }
 
 export function selectProfile({ session }: RootState): Profile {
@@ -45,6 +51,12 @@ export const selectRefusedEntries = createSelector(
 /** The server's time at the last clock tick. */
 export function selectRenderTime({ clock }: RootState): number {
   return clock.tickedAt + clock.offsetMs;
+}
+
+/** The profile's own `onDuty` is as old as the profile. */
+export function selectIsOnDuty(state: RootState): boolean {
+  const { onDuty, onDutyUntil } = selectProfile(state);
+  return onDuty && (onDutyUntil === null || selectRenderTime(state) < toMilliseconds(onDutyUntil));
 }
 
 /** The server's current time in epoch milliseconds. It reads the clock, so it is not a selector. */

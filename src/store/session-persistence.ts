@@ -24,7 +24,7 @@ export function endSession(reason: SignOutReason | null): AppThunk<Promise<void>
       await Promise.allSettled([
         sessionStorage.wipe(),
         Promise.resolve().then(() => services.fileCache.clear()),
-        queueStorage.countEntries().then((count) => dispatch(storedRecordsCounted(count))),
+        queueStorage.countUnsentEntries().then((count) => dispatch(storedRecordsCounted(count))),
       ]);
     });
   };

@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getRequestBodies } from '../support/administration-screen';
 import { buildAsNeededDose, buildAsNeededOrder } from '../support/as-needed-builders';
 import { buildAnnouncement, buildSnapshot, toInstant } from '../support/builders';
 import { renderApp } from '../support/render-app';
-import { chooseOption, getButton, pressButton } from '../support/screen';
+import { chooseOption, getButton, getOpenModal, pressButton } from '../support/screen';
 
 const PREPARE = 'POST /as-needed-doses';
 const RECORD_BUTTON = /^Record a dose: Paracetamol/;
@@ -147,6 +147,18 @@ describe('a dose past the limit', () => {
     expect(await getSignatures(app)).toMatchObject([{ body: { isLimitConfirmed: true } }]);
   });
 
+  test('stays confirmed if Cancel is touched while the dialog closes', async () => {
+    const app = await openForm({ doses: [buildAsNeededDose()] });
+    await fillForm(app);
+    await pressButton(app, 'Given');
+    await app.advanceTime(500);
+    await fireEvent.press(getButton('Yes, sign as given'));
+
+    await fireEvent.press(getButton('Cancel'));
+
+    expect(await getSignatures(app)).toHaveLength(1);
+  });
+
   test('is not recorded if the confirmation is cancelled', async () => {
     const app = await openForm({ doses: [buildAsNeededDose()] });
     await fillForm(app);
@@ -156,6 +168,36 @@ describe('a dose past the limit', () => {
     await app.advanceTime(500);
 
     expect(await getRequestBodies(app, PREPARE)).toEqual([]);
+  });
+});
+
+describe('an order that changes while its form is open', () => {
+  async function pressGivenAfterChange() {
+    const app = await openForm({ order: buildAsNeededOrder({ maxDose: null }) });
+    await chooseOption(app, 'Pain');
+    const changedOrder = buildAsNeededOrder({ dose: 2, maxDose: null });
+    app.api.setSnapshot(buildSnapshot({ orders: [changedOrder], administrations: [] }));
+    await app.sync();
+    await pressButton(app, 'Given');
+    return app;
+  }
+
+  test('asks before it signs for the new dose', async () => {
+    const app = await pressGivenAfterChange();
+
+    expect(
+      getOpenModal().getByText(/It was .*1\stablet.*It is now .*2\stablets/),
+    ).toBeOnTheScreen();
+    expect(await getRequestBodies(app, PREPARE)).toEqual([]);
+  });
+
+  test('signs for the new dose after the confirmation', async () => {
+    const app = await pressGivenAfterChange();
+
+    await pressButton(app, 'Yes, sign as given');
+    await app.advanceTime(500);
+
+    expect(await getRequestBodies(app, PREPARE)).toMatchObject([{ dose: 2 }]);
   });
 });
 

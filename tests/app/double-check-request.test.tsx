@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getRequestBodies, openAdministration } from '../support/administration-screen';
+import { DOSE_ROUTE, getRequestBodies, openAdministration } from '../support/administration-screen';
 import {
   INSULIN,
   buildAdministration,
@@ -10,6 +10,7 @@ import {
 } from '../support/builders';
 import { buildErrorResponse } from '../support/fake-api';
 import { chooseOption, getButton, pressButton } from '../support/screen';
+import { createDeferred } from '../support/store';
 
 const REQUEST = 'POST /double-checks';
 
@@ -146,6 +147,31 @@ describe('the request', () => {
     await pressButton(app, 'Send request');
 
     expect(await screen.findByText(/no longer on duty/)).toBeOnTheScreen();
+  });
+
+  test('no longer offers a colleague who turned out to be off duty', async () => {
+    const app = await openRequestForm();
+    await chooseOption(app, 'Noor Haddad');
+    app.api.setResponse(REQUEST, buildErrorResponse(409, 'checker_unavailable'));
+    app.api.setResponse('GET /administrations/administration-1/checkers', { body: [] });
+
+    await pressButton(app, 'Send request');
+
+    expect(await screen.findByText('No colleague is on duty')).toBeOnTheScreen();
+  });
+
+  test('that finishes after the nurse went back does not close another screen', async () => {
+    const app = await openRequestForm();
+    const response = createDeferred();
+    app.api.setResponse(REQUEST, () => response.promise);
+    await chooseOption(app, 'Noor Haddad');
+    await pressButton(app, 'Send request');
+    await pressButton(app, 'Back');
+
+    response.resolve({ body: buildDoubleCheck() });
+    await app.advanceTime(1000);
+
+    expect(app.getPathname()).toBe(DOSE_ROUTE);
   });
 
   test('explains a denied camera', async () => {

@@ -124,6 +124,21 @@ test('an as-needed dose appears and can be signed', () => {
   expect(patient.administrations).toMatchObject([{ id: 'dose-1', dose: 2, status: 'given' }]);
 });
 
+test('an as-needed dose keeps the strength that the nurse saw', () => {
+  const body = {
+    id: 'dose-1',
+    orderId: 'order-1',
+    strength: '250 mg',
+    preparedAt: toInstant('12:05'),
+  };
+
+  const patient = applyDrafts(buildSnapshot({ administrations: [] }), [
+    { kind: 'prepareAsNeeded', body },
+  ]);
+
+  expect(patient.administrations[0].strength).toBe('250 mg');
+});
+
 test('a queued INR value shows as queued', () => {
   const patient = applyDrafts(buildSnapshot(), [INR_DRAFT]);
 

@@ -55,3 +55,12 @@ test('the period includes the last day and time', () => {
 
   expect(summary.period).toBe('From 1 Dec 2026 through 20 Jan 2027 12:00');
 });
+
+test('an order is listed through its last day and no longer', () => {
+  const orders = [
+    buildOrder({ id: 'ended-yesterday', endDate: '2027-01-11' }),
+    buildOrder({ id: 'ends-today', endDate: '2027-01-12' }),
+  ];
+
+  expect(summarizeOrders(orders, clock).map(({ order }) => order.id)).toEqual(['ends-today']);
+});

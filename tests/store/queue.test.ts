@@ -233,6 +233,17 @@ describe('a refusal', () => {
     });
   });
 
+  test('does not count as unsent after sign-out', async () => {
+    const { store, api } = await startStore();
+    api.setResponse(ACT_ROUTE, CONFLICT);
+    await store.dispatch(enqueueWrites([buildActDraft()]));
+    await settle();
+
+    await store.dispatch(signOut());
+
+    expect(store.getState().session.storedRecordCount).toBe(0);
+  });
+
   test('is deleted once it is acknowledged', async () => {
     const { store, api, phone } = await startStore();
     api.setResponse(ACT_ROUTE, CONFLICT);

@@ -18,9 +18,12 @@ export const {
   endpoints: (build) => ({
     listCheckers: build.query<Schemas['CheckerResponse'][], string>({
       query: (administrationId) => ({ url: `/administrations/${administrationId}/checkers` }),
+      providesTags: ['Checkers'],
     }),
     requestDoubleCheck: build.mutation<DoubleCheck, Schemas['DoubleCheckRequest']>({
       query: (data) => ({ method: 'POST', url: '/double-checks', data }),
+      // The usual cause of a refusal is a checker who has gone off duty.
+      invalidatesTags: (_check, error) => (error ? ['Checkers'] : []),
     }),
     decideDoubleCheck: build.mutation<DoubleCheck, Schemas['DecisionRequest'] & { id: string }>({
       query: ({ id, ...data }) => ({ method: 'POST', url: `/double-checks/${id}/decide`, data }),

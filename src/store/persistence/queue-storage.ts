@@ -9,7 +9,8 @@ export type QueueStorage = {
   load(authorId: string): Promise<StoredQueue>;
   save(entry: QueueEntry): Promise<void>;
   remove(entry: EntryKey): Promise<void>;
-  countEntries(): Promise<number>;
+  /** The entries of all authors that are waiting or unreadable. A refused one has been sent. */
+  countUnsentEntries(): Promise<number>;
 };
 
 function getEntryName({ authorId, id }: EntryKey): string {
@@ -36,10 +37,17 @@ export function createQueueStorage(services: StorageServices): QueueStorage {
     return queue;
   }
 
+  async function countUnsentEntries(): Promise<number> {
+    const entries = await Promise.all(
+      (await storage.listNames()).map((name) => storage.read<QueueEntry>(name).catch(() => null)),
+    );
+    return entries.filter((entry) => !entry?.refusal).length;
+  }
+
   return {
     load,
     save: (entry) => storage.write(getEntryName(entry), entry),
     remove: (entry) => storage.remove(getEntryName(entry)),
-    countEntries: async () => (await storage.listNames()).length,
+    countUnsentEntries,
   };
 }

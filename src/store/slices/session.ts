@@ -11,7 +11,7 @@ type SessionState = {
   token: string | null;
   current: Session | null;
   signOutReason: SignOutReason | null;
-  /** The records of all authors that were on this phone when the last session ended. */
+  /** The unsent records of all authors that were on this phone when the last session ended. */
   storedRecordCount: number;
   /** The route of a link or notification, opened once a user is signed in. */
   requestedRoute: string | null;

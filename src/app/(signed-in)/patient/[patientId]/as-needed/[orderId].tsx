@@ -55,7 +55,7 @@ function AsNeededOrderGate({ patient }: { patient: PatientView }) {
 
 function AsNeededScreen({ patient, order }: { patient: PatientView; order: AsNeededOrder }) {
   const goBack = useGoBack();
-  const { administrationId, summary, limitWarning, preparedDose, limitDialog, saveDose } =
+  const { administrationId, summary, warnings, preparedDose, confirmationDialog, saveDose } =
     useAsNeededDose(patient, order);
   const form = useAsNeededForm(order);
   const isDefaultValue = useStore(form.store, (state) => state.isDefaultValue);
@@ -86,7 +86,7 @@ function AsNeededScreen({ patient, order }: { patient: PatientView; order: AsNee
         announcements={patient.announcements.filter(isUrgentAnnouncement)}
         onRead={useMarkAnnouncementRead()}
       />
-      {limitWarning && <WarningList warnings={[limitWarning]} />}
+      <WarningList warnings={warnings} />
       {preparedDose && (
         <Banner
           tone="warning"
@@ -97,9 +97,9 @@ function AsNeededScreen({ patient, order }: { patient: PatientView; order: AsNee
       )}
       <AsNeededOrderCard {...summary} order={order} />
       <AsNeededFields form={form} order={order} />
-      {limitDialog && (
+      {confirmationDialog && (
         <ConfirmationDialog
-          {...limitDialog}
+          {...confirmationDialog}
           icon="warning"
           tone="warning"
           confirmLabel="Yes, sign as given"

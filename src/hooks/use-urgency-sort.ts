@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 import type { DayWindow } from '@/models/listed-doses';
-import { getUrgencies, sortByUrgency } from '@/models/patient-order';
+import { getUrgencies, sortByUrgency } from '@/models/patient-urgency';
 import type { PatientView } from '@/models/patient-view';
 
 import { useSync } from './use-sync';
@@ -11,7 +11,7 @@ import { useSync } from './use-sync';
  * Sorts by urgency when the screen gains focus, loads or is refreshed. In between the order is
  * fixed, because a row that moves just before a tap opens the wrong patient.
  */
-export function usePatientOrder(
+export function useUrgencySort(
   patients: PatientView[],
   day: DayWindow,
   isRefreshing: boolean,
