@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
+import { canCorrect } from '@/models/administration-record';
 import type { Administration } from '@/models/api';
-import { findApproval } from '@/models/double-check';
 import { toSignedEntry, type CorrectionValues } from '@/models/signing-forms';
+import { getSigningOptions } from '@/models/signing-options';
 import { toIsoInstant } from '@/models/time';
 import { createId } from '@/services/ids';
 
@@ -20,14 +21,16 @@ export function useCorrectEntry(administration: Administration) {
   const showToast = useToast();
   // The correction applies to the entry that the user saw on opening the form.
   const [version] = useState(administration.version);
+  const [isAllowed] = useState(canCorrect(administration, user));
+  // The screen can still be tapped while it slides away.
+  const isSaved = useRef(false);
 
   const isNewDose = administration.status !== 'given';
-  const approval = findApproval(administration, user.id, now);
-  const checkedDose = administration.dose === null ? (approval?.dose ?? undefined) : undefined;
+  const { isApproved, checkedDose, needsDose } = getSigningOptions(administration, user.id, now);
 
   async function saveCorrection(values: CorrectionValues): Promise<boolean> {
     const { status } = values;
-    if (status === null) return false;
+    if (status === null || isSaved.current) return false;
     const { actedAt, reason, note, dose } = toSignedEntry(values);
     const entries = {
       given: { note, dose: dose ?? checkedDose },
@@ -43,15 +46,16 @@ export function useCorrectEntry(administration: Administration) {
       correctionReason: values.correctionReason.trim(),
     };
     const { patientId, id: administrationId } = administration;
-    const isSaved = await enqueueWrites([{ kind: 'correct', patientId, administrationId, body }]);
-    if (isSaved) showToast('Entry corrected');
-    return isSaved;
+    isSaved.current = await enqueueWrites([{ kind: 'correct', patientId, administrationId, body }]);
+    if (isSaved.current) showToast('Entry corrected');
+    return isSaved.current;
   }
 
   return {
+    isAllowed,
     needsCheck: isNewDose && administration.highRisk,
-    isApproved: approval !== undefined,
-    needsDose: administration.dose === null && checkedDose === undefined,
+    isApproved,
+    needsDose,
     saveCorrection,
   };
 }

@@ -9,9 +9,11 @@ import type { SignedEntry } from '@/models/signing-forms';
 import type { ConfirmationFlags } from '@/models/signing-warnings';
 import { toIsoInstant } from '@/models/time';
 import { createId } from '@/services/ids';
+import { selectPatient } from '@/store/patient-selectors';
 
 import { useEnqueueWrites } from './use-enqueue-writes';
 import { useGetNow } from './use-get-now';
+import { useAppStore } from './use-store';
 import { useToast } from './use-toast';
 
 type Entry = SignedEntry & ConfirmationFlags & { postponeMinutes?: number };
@@ -30,6 +32,7 @@ export function useSignDose() {
   const enqueueWrites = useEnqueueWrites();
   const getNow = useGetNow();
   const showToast = useToast();
+  const store = useAppStore();
 
   return useMemo(() => {
     // The second tap of a double tap arrives while the first write is still being stored.
@@ -60,7 +63,11 @@ export function useSignDose() {
       if (isSaved) {
         void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
         const subject = doses.length === 1 ? firstDose.drug : formatCount(doses.length, 'dose');
-        showToast(`${subject} ${ACTION_RESULTS[action]}`);
+        // The toast is still visible when the nurse has moved on to the next patient.
+        const patient = selectPatient(store.getState(), firstDose.patientId);
+        showToast(
+          [patient?.name, `${subject} ${ACTION_RESULTS[action]}`].filter(Boolean).join(': '),
+        );
       }
       return isSaved;
     }
@@ -74,5 +81,5 @@ export function useSignDose() {
       postpone: (doses: Administration[], postponeMinutes: number) =>
         saveAction(doses, 'postpone', { postponeMinutes }),
     };
-  }, [enqueueWrites, getNow, showToast]);
+  }, [enqueueWrites, getNow, showToast, store]);
 }

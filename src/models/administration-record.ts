@@ -7,7 +7,7 @@ import {
 import type { Administration, Profile } from './api';
 import { capitalize, formatAdministrationDose } from './dose-format';
 import { findLastGiven } from './last-given';
-import { formatBirthDate } from './patient-identity';
+import { formatPatientLabel } from './patient-identity';
 import type { AdministrationView, PatientView } from './patient-view';
 import { formatInlineRecentTime, formatRecentTime, type ZonedNow } from './time';
 
@@ -29,7 +29,7 @@ export function formatRecordSubtitle(
 ): string {
   const dueTime = formatInlineRecentTime(administration.dueAt, clock);
   const dose = administration.dose ? ` ${formatAdministrationDose(administration)}` : '';
-  return `${administration.drug}${dose}, ${dueTime}\n${patient.name} · ${formatBirthDate(patient.birthDate)}`;
+  return `${administration.drug}${dose}, ${dueTime}\n${formatPatientLabel(patient)}`;
 }
 
 export function canCorrect({ status, actedBy }: Administration, user: Profile): boolean {

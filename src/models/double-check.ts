@@ -17,16 +17,21 @@ export function isApprovalValid({ status, approvalExpiresAt }: DoubleCheck, at: 
   );
 }
 
+/** The approvals of `userId` that no entry has used, lapsed ones included. Oldest first. */
+export function listUnusedApprovals(administration: Administration, userId: string): DoubleCheck[] {
+  return administration.doubleChecks.filter(
+    ({ id, status, requestedBy }) =>
+      status === 'approved' && requestedBy === userId && id !== administration.doubleCheckId,
+  );
+}
+
 /** The approval with which `userId` may sign this dose as given at `actedAt`. */
 export function findApproval(
   administration: Administration,
   userId: string,
   actedAt: number,
 ): DoubleCheck | undefined {
-  return administration.doubleChecks.findLast(
-    (check) =>
-      check.requestedBy === userId &&
-      check.id !== administration.doubleCheckId &&
-      isApprovalValid(check, actedAt),
+  return listUnusedApprovals(administration, userId).findLast((check) =>
+    isApprovalValid(check, actedAt),
   );
 }

@@ -3,15 +3,14 @@ import { z } from 'zod';
 import { createActedAtSchema, type ActedAtBounds } from './acted-at';
 import type { NotGivenReason } from './api';
 import { parseQuantity } from './quantity';
-import type { ZonedNow } from './time';
+import type { Period } from './signing-options';
+import { formatInlineRecentTime, type ZonedNow } from './time';
 
 export const MAX_NOTE_LENGTH = 1000;
 
-export const LATE_GIVEN_PRESETS = [
-  'Given on time, signed late',
-  'Visit ran late',
-  'Patient asleep',
-];
+const ON_TIME_PRESET = 'Given on time, signed late';
+
+export const LATE_GIVEN_PRESETS = [ON_TIME_PRESET, 'Visit ran late', 'Patient asleep'];
 export const LATE_NOT_GIVEN_PRESETS = ['Signed late', 'Visit did not take place'];
 export const EFFECT_PRESETS = ['Helped', 'Helped a little', 'Did not help'];
 export const CORRECTION_PRESETS = ['Tapped the wrong button', 'Wrong dose signed', 'Wrong time'];
@@ -25,6 +24,8 @@ export type NotGivenValues = {
 };
 export type CorrectionValues = GivenValues &
   NotGivenValues & { status: 'given' | 'not_given' | 'due' | null; correctionReason: string };
+
+export type LateGivenBounds = ActedAtBounds & { dueAt: number; approvalPeriod?: Period };
 
 /** What a form adds to a write. Without `actedAt`, the write happens now. */
 export type SignedEntry = {
@@ -77,12 +78,41 @@ export function createNotGivenSchema(lateEntry: ActedAtBounds | undefined) {
     .superRefine(checkReason);
 }
 
-export function createGivenSchema(lateEntry: ActedAtBounds | undefined, needsDose: boolean) {
-  return z.object({
-    actedAt: lateEntry ? createActedAtSchema(lateEntry) : anyActedAtSchema,
-    dose: needsDose ? phoneDoseSchema : z.string(),
-    note: noteSchema.min(1, 'A note is required.'),
-  });
+/** Until the user picks a time, a note that says "on time" means the due time. Null means now. */
+export function getGivenTime(
+  { actedAt, note }: Omit<GivenValues, 'dose'>,
+  lateEntry: LateGivenBounds | undefined,
+): number | null {
+  if (actedAt !== null || !lateEntry || !note.startsWith(ON_TIME_PRESET)) return actedAt;
+  return Math.max(lateEntry.dueAt, lateEntry.approvalPeriod?.start ?? 0);
+}
+
+function checkLateGivenTime(
+  values: GivenValues,
+  lateEntry: LateGivenBounds,
+  context: z.RefinementCtx,
+): void {
+  const { approvalPeriod, clock } = lateEntry;
+  const actedAt = getGivenTime(values, lateEntry) ?? clock.now;
+  const minimum = approvalPeriod?.start ?? lateEntry.minimum;
+  checkField('actedAt', createActedAtSchema({ minimum, clock }), actedAt, context);
+  if (approvalPeriod && actedAt > approvalPeriod.end) {
+    const end = formatInlineRecentTime(approvalPeriod.end, clock);
+    const message = `The double check was valid until ${end}. For a later time, ask for a new one.`;
+    context.addIssue({ code: 'custom', path: ['actedAt'], message });
+  }
+}
+
+export function createGivenSchema(lateEntry: LateGivenBounds | undefined, needsDose: boolean) {
+  return z
+    .object({
+      actedAt: anyActedAtSchema,
+      dose: needsDose ? phoneDoseSchema : z.string(),
+      note: noteSchema.min(1, 'A note is required.'),
+    })
+    .superRefine((values, context) => {
+      if (lateEntry) checkLateGivenTime(values, lateEntry, context);
+    });
 }
 
 /** A report has no earliest time, because the server stores every one. */

@@ -1,8 +1,10 @@
 import { getCurrentStatus, isSignedStatus } from './administration-status';
-import type { Administration } from './api';
-import { findApproval } from './double-check';
+import type { Administration, DoubleCheck } from './api';
+import { isApprovalValid, listUnusedApprovals } from './double-check';
 import { getPostponeRange, isSignable, type MinuteRange } from './signing';
 import { toMilliseconds } from './time';
+
+export type Period = { start: number; end: number };
 
 /** What one user can record for one dose at a given time. */
 export type SigningOptions = {
@@ -10,10 +12,13 @@ export type SigningOptions = {
   isLate: boolean;
   needsCheck: boolean;
   canGive: boolean;
+  /** True if the approval has lapsed, and still covers a dose that was given while it was valid. */
+  canSignUnderLapsedApproval: boolean;
+  isApproved: boolean;
   /** True if the user may have given something that "Given" can't record, such as an earlier dose. */
   canReport: boolean;
-  /** When the double check was approved. A late entry can't be dated earlier. */
-  approvedAt: number | undefined;
+  /** When the user's latest approval is valid. A late entry must be dated within it. */
+  approvalPeriod: Period | undefined;
   /** On a day without advice: the mg that the checker approved, if there is a check. */
   checkedDose: number | undefined;
   /** True if "Given" must ask for the mg that the service named by phone. */
@@ -23,6 +28,11 @@ export type SigningOptions = {
   postponeRange: MinuteRange | null;
 };
 
+function getApprovalPeriod({ decidedAt, approvalExpiresAt }: DoubleCheck): Period | undefined {
+  if (decidedAt === null || approvalExpiresAt === null) return undefined;
+  return { start: toMilliseconds(decidedAt), end: toMilliseconds(approvalExpiresAt) };
+}
+
 export function getSigningOptions(
   administration: Administration,
   userId: string,
@@ -30,19 +40,23 @@ export function getSigningOptions(
 ): SigningOptions {
   const { dose, highRisk, actedBy, isAsNeeded, isChanged } = administration;
   const status = getCurrentStatus(administration, now);
-  const approval = findApproval(administration, userId, now);
+  const approval = listUnusedApprovals(administration, userId).at(-1);
+  const isApproved = approval !== undefined && isApprovalValid(approval, now);
   const isSignableNow = isSignable(administration, now);
   const isLate = status === 'missed';
-  const canGive = isSignableNow && dose !== 0 && (!highRisk || approval !== undefined);
+  const canGive = isSignableNow && dose !== 0 && (!highRisk || isApproved);
+  const needsCheck = isSignableNow && highRisk && dose !== 0;
   const isSignedByColleague = isSignedStatus(status) && actedBy !== userId && !isAsNeeded;
   const checkedDose = dose === null ? (approval?.dose ?? undefined) : undefined;
   return {
     isSignable: isSignableNow,
     isLate,
-    needsCheck: isSignableNow && highRisk && dose !== 0,
+    needsCheck,
     canGive,
+    canSignUnderLapsedApproval: needsCheck && approval !== undefined && !isApproved,
+    isApproved,
     canReport: canGive ? isChanged : isSignableNow || status === 'cancelled' || isSignedByColleague,
-    approvedAt: approval?.decidedAt ? toMilliseconds(approval.decidedAt) : undefined,
+    approvalPeriod: approval && getApprovalPeriod(approval),
     checkedDose,
     needsDose: dose === null && checkedDose === undefined,
     needsNote: isLate || dose === null,

@@ -135,6 +135,14 @@ describe('a correction', () => {
     expect(getButton('Correct this entry')).toBeEnabled();
   });
 
+  test("is not opened by a link to a colleague's entry", async () => {
+    const app = await openAdministration({ dose: colleaguesDose });
+
+    await app.navigate(`${DOSE_ROUTE}/correct`);
+
+    expect(app.getPathname()).toBe(DOSE_ROUTE);
+  });
+
   test('needs a reason', async () => {
     const app = await openAdministration({ dose: buildGivenAdministration() });
 

@@ -28,6 +28,14 @@ describe('Given', () => {
     expect(app.getPathname()).toBe('/patient/patient-maria');
   });
 
+  test('is confirmed with the name of the patient', async () => {
+    const app = await openAdministration();
+
+    await pressButton(app, 'Given');
+
+    expect(screen.getByText('Maria Visser: Metformin signed as given')).toBeOnTheScreen();
+  });
+
   test('is saved once after a double tap', async () => {
     const app = await openAdministration();
     app.services.bulkStorage.setItem.mockImplementationOnce(
@@ -240,6 +248,27 @@ describe('a late entry', () => {
     expect(await getRequestBodies(app)).toMatchObject([
       { action: 'given', actedAt: '2027-01-12T10:19:00.000Z', note: 'Visit ran late' },
     ]);
+  });
+
+  test('with the note "Given on time" is sent with the due time', async () => {
+    const app = await openAdministration({ dose: missedDose });
+
+    await pressButton(app, 'Given');
+    await chooseOption(app, 'Given on time, signed late');
+    await pressButton(app, 'Save');
+
+    expect(await getRequestBodies(app)).toMatchObject([{ actedAt: '2027-01-12T07:30:00.000Z' }]);
+  });
+
+  test('with the note "Given on time" keeps a time that the nurse picked', async () => {
+    const app = await openAdministration({ dose: missedDose });
+
+    await pressButton(app, 'Given');
+    await fireEvent(await screen.findByLabelText('Given at'), 'valueChange', toEpoch('08:50'));
+    await chooseOption(app, 'Given on time, signed late');
+    await pressButton(app, 'Save');
+
+    expect(await getRequestBodies(app)).toMatchObject([{ actedAt: '2027-01-12T07:50:00.000Z' }]);
   });
 
   test.each([

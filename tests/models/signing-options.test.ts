@@ -13,10 +13,10 @@ function getOptions(overrides) {
   return getSigningOptions(buildAdministration(overrides), 'user-sam', NOW);
 }
 
-test('a high-risk dose cannot be dated before its approval', () => {
+test('a high-risk dose can only be dated within its approval', () => {
   const options = getOptions({ ...INSULIN, doubleChecks: [buildApprovedCheck()] });
 
-  expect(options.approvedAt).toBe(toEpoch('12:04'));
+  expect(options.approvalPeriod).toEqual({ start: toEpoch('12:04'), end: toEpoch('13:04') });
 });
 
 test('a dose named by phone is the one that the checker approved', () => {

@@ -30,14 +30,16 @@ export function DoseCard({ administration, now }: Props) {
       <Row gap="md">
         <DosageFormTile medication={administration} size={isNarrow ? 'medium' : 'large'} />
         <Column gap="xs" isFlexible>
-          <AppText role="heading" variant="title">
-            {joinNumbersToUnits(drug)}
-          </AppText>
-          {!!strength && (
-            <AppText variant="caption" color="textSecondary">
-              {joinNumbersToUnits(strength)}
+          <Column gap="none">
+            <AppText role="heading" variant="title">
+              {joinNumbersToUnits(drug)}
             </AppText>
-          )}
+            {!!strength && (
+              <AppText variant="caption" color="textSecondary">
+                {joinNumbersToUnits(strength)}
+              </AppText>
+            )}
+          </Column>
           <ChipList badges={highRisk ? [highRiskBadge, statusBadge] : [statusBadge]} />
         </Column>
       </Row>

@@ -3,8 +3,10 @@ import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 import {
   LATE_GIVEN_PRESETS,
   createGivenSchema,
+  getGivenTime,
   toSignedEntry,
   type GivenValues,
+  type LateGivenBounds,
   type SignedEntry,
 } from '@/models/signing-forms';
 import type { SigningWarning } from '@/models/signing-warnings';
@@ -19,8 +21,8 @@ import { WarningList } from './warning-list';
 type Props = {
   isVisible: boolean;
   subtitle: string;
-  /** Set for a missed dose, which also takes the true time. */
-  lateEntry?: ActedAtPicker;
+  /** Set for a missed dose or a lapsed approval, which also take the true time. */
+  lateEntry?: ActedAtPicker & LateGivenBounds;
   needsDose: boolean;
   getWarnings: (actedAt: number | null) => SigningWarning[];
   onSave: (entry: SignedEntry) => Promise<unknown>;
@@ -30,22 +32,24 @@ type Props = {
 
 const defaultValues: GivenValues = { actedAt: null, dose: '', note: '' };
 
-/** "Given" for a dose that needs a note: a missed one, or one that the service named by phone. */
+/** "Given" for a dose that needs a note: a late entry, or one that the service named by phone. */
 export function GivenSheet({ lateEntry, needsDose, getWarnings, onSave, ...sheet }: Props) {
   const form = useForm({
     defaultValues,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: createGivenSchema(lateEntry, needsDose) },
-    onSubmit: ({ value }) => onSave(toSignedEntry(value)),
+    onSubmit: ({ value }) =>
+      onSave(toSignedEntry({ ...value, actedAt: getGivenTime(value, lateEntry) })),
   });
-  const { actedAt, dose, note } = useStore(form.store, (state) => state.values);
+  const values = useStore(form.store, (state) => state.values);
+  const actedAt = getGivenTime(values, lateEntry);
   const warnings = getWarnings(actedAt);
 
   return (
     <FormSheet
       {...sheet}
       title={lateEntry ? 'Late entry: given' : 'Given'}
-      hasUnsavedInput={`${dose}${note}`.trim() !== ''}
+      hasUnsavedInput={`${values.dose}${values.note}`.trim() !== ''}
       form={form}
       submitButton={{ label: warnings.length > 0 ? 'Confirm and save' : 'Save' }}
     >
@@ -57,7 +61,14 @@ export function GivenSheet({ lateEntry, needsDose, getWarnings, onSave, ...sheet
       )}
       {lateEntry && (
         <form.Field name="actedAt">
-          {(field) => <ActedAtField {...lateEntry} label="Given at" {...getFieldProps(field)} />}
+          {(field) => (
+            <ActedAtField
+              {...lateEntry}
+              label="Given at"
+              {...getFieldProps(field)}
+              value={actedAt}
+            />
+          )}
         </form.Field>
       )}
       <form.Field name="note">

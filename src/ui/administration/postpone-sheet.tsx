@@ -34,7 +34,7 @@ export function PostponeSheet({ dueAt, timeZone, range, onSave, ...sheet }: Prop
   const options = choices.map((minutes) => ({
     value: minutes,
     label: `Until ${formatClockTime(toMilliseconds(dueAt) + minutes * MINUTE_MS, timeZone)}`,
-    description: `${formatMinutes(minutes)} later`,
+    description: `${formatMinutes(minutes)} later than planned`,
   }));
 
   return (

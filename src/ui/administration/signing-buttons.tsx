@@ -3,12 +3,13 @@ import { Button } from '@/ui/primitives/button';
 import { ButtonRow } from '@/ui/primitives/button-row';
 
 export function SigningButtons({ actions }: { actions: AdministrationActions }) {
-  const { canGive, postponeRange } = actions.options;
+  const { canGive, needsDose, postponeRange } = actions.options;
   return (
     <>
       <Button
         label="Given"
         icon={canGive ? 'check' : 'locked'}
+        variant={needsDose ? 'tonal' : 'primary'}
         isDisabled={!canGive}
         ignoresRepeatedTap
         onPress={actions.startGiven}

@@ -1,5 +1,6 @@
 import type { AdministrationActions, SigningModal } from '@/models/administration-actions';
 import { formatRecordSubtitle, type AdministrationRecord } from '@/models/administration-record';
+import { toMilliseconds } from '@/models/time';
 import { ConfirmationDialog } from '@/ui/primitives/confirmation-dialog';
 
 import type { ActedAtPicker } from './acted-at-field';
@@ -19,7 +20,7 @@ type Props = {
 export function SigningModals({ record, actions, picker }: Props) {
   const { options } = actions;
   const subtitle = formatRecordSubtitle(record, picker.clock);
-  const lateEntry = options.isLate ? picker : undefined;
+  const dueAt = toMilliseconds(record.administration.dueAt);
   const getSheetProps = (modal: SigningModal) => ({
     isVisible: actions.openModal === modal,
     subtitle,
@@ -42,20 +43,24 @@ export function SigningModals({ record, actions, picker }: Props) {
       </ConfirmationDialog>
       <GivenSheet
         {...getSheetProps('given')}
-        lateEntry={lateEntry && { ...lateEntry, minimum: options.approvedAt ?? lateEntry.minimum }}
+        lateEntry={
+          options.isLate || options.canSignUnderLapsedApproval
+            ? { ...picker, dueAt, approvalPeriod: options.approvalPeriod }
+            : undefined
+        }
         needsDose={options.needsDose}
         getWarnings={actions.getGivenWarnings}
         onSave={actions.saveGiven}
       />
       <NotGivenSheet
         {...getSheetProps('notGiven')}
-        lateEntry={lateEntry}
+        lateEntry={options.isLate ? picker : undefined}
         warnings={actions.notGivenWarnings}
         onSave={actions.saveNotGiven}
       />
       <PostponeSheet
         {...getSheetProps('postpone')}
-        dueAt={record.administration.dueAt}
+        dueAt={dueAt}
         timeZone={picker.clock.timeZone}
         range={options.postponeRange}
         onSave={actions.savePostponement}

@@ -85,7 +85,7 @@ function CheckBanner({ state, clock, showsDose, isOnline, onWithdraw }: Props) {
           tone="success"
           icon="approved"
           title={`Approved by ${check.checkerName}`}
-          message={`${dose}Sign this dose by ${deadline}.`}
+          message={`${dose}This approval is valid until ${deadline}.`}
         />
       );
     }

@@ -1,4 +1,5 @@
 import { useStore } from '@tanstack/react-form';
+import { Redirect } from 'expo-router';
 
 import { useActedAtPicker } from '@/hooks/use-acted-at-picker';
 import { useConnectionStatus } from '@/hooks/use-connection-status';
@@ -8,6 +9,7 @@ import { useDoubleCheck } from '@/hooks/use-double-check';
 import { useGoBack } from '@/hooks/use-go-back';
 import type { AdministrationRecord } from '@/models/administration-record';
 import { summarizeDose } from '@/models/dose-summary';
+import { getDoseRoute } from '@/models/routes';
 import type { CorrectionValues } from '@/models/signing-forms';
 import { RouteAdministration } from '@/providers/route-administration';
 import { CorrectionFields } from '@/ui/administration/correction-fields';
@@ -32,7 +34,8 @@ function CorrectEntryScreen({ record }: { record: AdministrationRecord }) {
   const goBack = useGoBack();
   const picker = useActedAtPicker(administration);
   const doubleCheck = useDoubleCheck(record);
-  const { needsCheck, isApproved, needsDose, saveCorrection } = useCorrectEntry(administration);
+  const { isAllowed, needsCheck, isApproved, needsDose, saveCorrection } =
+    useCorrectEntry(administration);
   const form = useCorrectionForm(administration, picker, needsDose);
   const { values, isDefaultValue } = useStore(form.store, (state) => state);
   const { dialog, allowLeaving } = useDiscardGuard(!isDefaultValue);
@@ -45,6 +48,7 @@ function CorrectEntryScreen({ record }: { record: AdministrationRecord }) {
     goBack();
   }
 
+  if (!isAllowed) return <Redirect href={getDoseRoute(patient.id, administration.id)} />;
   return (
     <StackScreen
       title={TITLE}

@@ -17,6 +17,7 @@ import { getDoseNotices } from '@/models/dose-notices';
 import { getDoseRoute } from '@/models/routes';
 import { RouteAdministration } from '@/providers/route-administration';
 import { renderAdministrationFooter } from '@/ui/administration/administration-footer';
+import { AlreadyGivenButtons } from '@/ui/administration/already-given-buttons';
 import { DoseCard } from '@/ui/administration/dose-card';
 import { DoseNoticeList } from '@/ui/administration/dose-notice-list';
 import { HistorySection } from '@/ui/administration/history-section';
@@ -25,7 +26,6 @@ import { RecordFacts } from '@/ui/administration/record-facts';
 import { SigningModals } from '@/ui/administration/signing-modals';
 import { CheckPanel } from '@/ui/checks/check-panel';
 import { PatientHeader } from '@/ui/patient/patient-header';
-import { Button } from '@/ui/primitives/button';
 import { StackScreen } from '@/ui/primitives/stack-screen';
 import { ConnectionBanner } from '@/ui/sync/connection-banner';
 
@@ -63,18 +63,7 @@ function AdministrationScreen({ record }: { record: AdministrationRecord }) {
       <DoseCard administration={administration} now={clock.now} />
       {actions.options.needsCheck && <CheckPanel {...doubleCheck} />}
       <RecordFacts record={record} clock={clock} />
-      {actions.options.canReport && (
-        <Button
-          label={
-            administration.status === 'given'
-              ? 'Did you give it too? Report it'
-              : 'Already given? Report it'
-          }
-          variant="text"
-          size="small"
-          onPress={() => actions.showModal('report')}
-        />
-      )}
+      <AlreadyGivenButtons isGiven={administration.status === 'given'} actions={actions} />
       <HistorySection history={useAdministrationHistory(record)} />
       <SigningModals record={record} actions={actions} picker={useActedAtPicker(administration)} />
     </StackScreen>
