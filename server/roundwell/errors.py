@@ -3,6 +3,7 @@
 from collections.abc import Mapping, Sequence
 from http import HTTPStatus
 from typing import Any
+from uuid import UUID
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -73,6 +74,13 @@ class ConflictError(ApiError):
         super().__init__(409, code, message)
         if current is not None:
             self.body.current = current.model_dump(mode="json", by_alias=True)
+
+
+class IdAlreadyUsedError(ConflictError):
+    """The client's id is stored, but this request is no replay of the one that stored it."""
+
+    def __init__(self, request_id: UUID) -> None:
+        super().__init__("id_already_used", f"id {request_id} belongs to another request")
 
 
 class PayloadTooLargeError(ApiError):

@@ -7,7 +7,7 @@ from collections.abc import Mapping
 from datetime import date, time
 from decimal import Decimal
 from functools import cache
-from typing import Annotated, Any, TypeVar
+from typing import Annotated, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Request
@@ -167,26 +167,3 @@ def validate_feed_document(model: type[Model], document: object) -> Model:
         raise InvalidFieldsError(
             [build_field_error(details["loc"], details["msg"]) for details in first_errors]
         ) from error
-
-
-def describe_request_body(
-    model: type[BaseModel], media_type: str = "application/json"
-) -> dict[str, Any]:
-    """Return the `openapi_extra` of a route that reads `model` from its raw body."""
-    return {"requestBody": {"required": True, "content": describe_content(model, media_type)}}
-
-
-def describe_content(model: type[BaseModel], media_type: str) -> dict[str, Any]:
-    schema = model.model_json_schema()
-    definitions = schema.pop("$defs", {})
-    return {media_type: {"schema": inline_references(schema, definitions)}}
-
-
-def inline_references(node: object, definitions: Mapping[str, object]) -> object:
-    if isinstance(node, list):
-        return [inline_references(item, definitions) for item in node]
-    if not isinstance(node, dict):
-        return node
-    if "$ref" in node:
-        return inline_references(definitions[node["$ref"].rpartition("/")[2]], definitions)
-    return {key: inline_references(value, definitions) for key, value in node.items()}

@@ -24,7 +24,7 @@ from roundwell.deliveries.service import DeliveryListener
 from roundwell.double_checks.photos import delete_expired_photos
 from roundwell.logs import configure_logging
 from roundwell.operations.health import JobName, record_heartbeat
-from roundwell.operations.retention import delete_spent_rows
+from roundwell.operations.retention import delete_expired_rows
 from roundwell.settings import Settings
 
 DELIVERY_LISTENERS: dict[DeliveryTopic, DeliveryListener] = {
@@ -73,7 +73,9 @@ def build_jobs(
         ),
         Job(JobName.PHOTO_RETENTION, timedelta(hours=1), lambda: run_in_transaction(delete_photos)),
         Job(
-            JobName.ROW_RETENTION, timedelta(hours=1), lambda: run_in_transaction(delete_spent_rows)
+            JobName.ROW_RETENTION,
+            timedelta(hours=1),
+            lambda: run_in_transaction(delete_expired_rows),
         ),
     ]
 

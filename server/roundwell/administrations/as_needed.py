@@ -25,13 +25,13 @@ from roundwell.administrations.writes import (
     begin_write,
     build_conflict,
     build_receipt,
-    build_reused_id_error,
     lock_record_patient,
     record_event,
     replay_write,
 )
 from roundwell.auth.dependencies import Actor
 from roundwell.clock import check_not_in_future
+from roundwell.errors import IdAlreadyUsedError
 from roundwell.orders.models import MedicationOrder
 from roundwell.rows import ColumnValues, select_differences
 
@@ -82,7 +82,7 @@ async def prepare_as_needed_dose(
         row = build_prepared_row(order, request, actor=actor, is_team_patient=is_team_patient)
         await insert_rows(session, [row])
     elif stored is None or stored.order_id != request.order_id:
-        raise build_reused_id_error(request.id)
+        raise IdAlreadyUsedError(request.id)
 
     write = await begin_write(
         session,

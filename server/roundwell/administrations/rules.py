@@ -33,7 +33,6 @@ def find_approval_id(
         if (
             check.status is CheckStatus.APPROVED
             and (check.requested_by, check.dose) == (user_id, dose)
-            and check.id != administration.double_check_id
             and check.decided_at is not None
             and check.approval_expires_at is not None
             and check.decided_at - CLOCK_TOLERANCE <= at <= check.approval_expires_at

@@ -20,7 +20,7 @@ from roundwell.administrations.responses import (
 )
 from roundwell.administrations.schemas import AdministrationReceipt
 from roundwell.auth.dependencies import Actor
-from roundwell.errors import ConflictError, NotFoundError
+from roundwell.errors import ConflictError, IdAlreadyUsedError, NotFoundError
 from roundwell.orders.models import MedicationOrder
 from roundwell.patients.models import Patient, PatientLink
 from roundwell.patients.service import ANY_TEAM_ID, INCREMENT_REVISION, IS_TEAM_PATIENT
@@ -165,10 +165,6 @@ def build_conflict(write: Write, refusal: Refusal) -> ConflictError:
     return ConflictError(refusal, REFUSAL_MESSAGES[refusal], current)
 
 
-def build_reused_id_error(request_id: UUID) -> ConflictError:
-    return ConflictError("id_already_used", f"id {request_id} belongs to another request")
-
-
 async def has_changed_since(
     session: AsyncSession, write: Write, event: AdministrationEvent
 ) -> bool:
@@ -184,7 +180,7 @@ async def replay_write(session: AsyncSession, write: Write) -> AdministrationRec
     event = await session.get(AdministrationEvent, write.request_id)
     expected_origin = (write.actor.id, write.row["id"])
     if event is None or (event.user_id, event.administration_id) != expected_origin:
-        raise build_reused_id_error(write.request_id)
+        raise IdAlreadyUsedError(write.request_id)
     if event.refusal_code is not None:
         raise build_conflict(write, Refusal(event.refusal_code))
     # The receipt is the row as it is now, and a former team must not see what happened later.

@@ -17,8 +17,9 @@ from roundwell.audit.models import AuditAction
 from roundwell.audit.service import record_audit_entry
 from roundwell.auth.dependencies import FeedProvider
 from roundwell.clock import check_not_in_future
+from roundwell.decimals import format_decimal
 from roundwell.deliveries.schemas import PushData, PushKind
-from roundwell.errors import ConflictError, InvalidFieldError
+from roundwell.errors import ConflictError, IdAlreadyUsedError, InvalidFieldError
 from roundwell.patients.models import Patient
 from roundwell.patients.pushes import enqueue_team_push
 from roundwell.patients.service import lock_patient
@@ -59,7 +60,7 @@ def build_advice(message: AdviceMessage, *, patient_id: UUID, now: datetime) -> 
         is_current=False,
         # One spelling per number, so that 3 and 3.0 compare equal. abs() removes the sign of -0.
         doses_by_date={
-            day.date.isoformat(): f"{abs(day.dose_mg).normalize():f}" for day in message.days
+            day.date.isoformat(): format_decimal(abs(day.dose_mg)) for day in message.days
         },
         next_measurement_date=message.next_measurement_date,
         target_min=None if target is None else target.min,
@@ -114,9 +115,7 @@ async def receive_advice(
     stored = await session.get(DosingAdvice, message.id)
     if stored is not None:
         if stored.model_dump(include=MESSAGE_FIELDS) != advice.model_dump(include=MESSAGE_FIELDS):
-            raise ConflictError(
-                "id_already_used", f"advice {message.id} has other content; send a new id"
-            )
+            raise IdAlreadyUsedError(message.id)
         return AdviceFeedReceipt.model_validate(stored)
 
     validate_advice(advice, measurement, now)

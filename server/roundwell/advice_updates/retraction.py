@@ -7,7 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from roundwell.advice_updates.intake import replace_current_advice
 from roundwell.anticoagulation.advice import get_current_advice
-from roundwell.anticoagulation.measurements import lock_measurement
+from roundwell.anticoagulation.models import InrMeasurement
 from roundwell.anticoagulation.queries import get_measurement_response
 from roundwell.anticoagulation.schemas import InrResponse
 from roundwell.anticoagulation.sending import send_retraction
@@ -15,13 +15,14 @@ from roundwell.audit.models import AuditAction
 from roundwell.audit.service import record_audit_entry
 from roundwell.auth.dependencies import Actor
 from roundwell.errors import ForbiddenError
+from roundwell.patients.records import lock_team_record
 
 
 async def retract_measurement(
     session: AsyncSession, *, actor: Actor, measurement_id: UUID, now: datetime
 ) -> InrResponse:
-    measurement, patient = await lock_measurement(
-        session, actor=actor, measurement_id=measurement_id
+    measurement, patient = await lock_team_record(
+        session, InrMeasurement, actor=actor, record_id=measurement_id
     )
     if measurement.entered_by != actor.id and not actor.is_coordinator:
         raise ForbiddenError(

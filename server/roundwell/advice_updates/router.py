@@ -8,7 +8,8 @@ from roundwell.anticoagulation.schemas import InrResponse
 from roundwell.auth.dependencies import CurrentAnticoagulationService, CurrentUser
 from roundwell.clock import Now
 from roundwell.database import Database
-from roundwell.feed_input import FeedDocument, describe_request_body, validate_feed_document
+from roundwell.feed_input import FeedDocument, validate_feed_document
+from roundwell.feed_openapi import describe_request_body
 
 router = APIRouter(tags=["anticoagulation"])
 

@@ -1,7 +1,6 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from roundwell.announcements.models import Announcement, AnnouncementPriority, AnnouncementRead
@@ -16,24 +15,17 @@ from roundwell.audit.models import AuditAction
 from roundwell.audit.service import record_audit_entry
 from roundwell.auth.dependencies import Actor
 from roundwell.deliveries.schemas import PushData, PushKind
-from roundwell.errors import ConflictError, ForbiddenError, InvalidFieldError, NotFoundError
+from roundwell.errors import (
+    ForbiddenError,
+    IdAlreadyUsedError,
+    InvalidFieldError,
+    NotFoundError,
+)
 from roundwell.patients.models import Patient
 from roundwell.patients.pushes import enqueue_team_push
-from roundwell.patients.records import lock_owning_patient
+from roundwell.patients.records import lock_team_record
 from roundwell.patients.service import lock_team_patient
 from roundwell.schemas import WriteReceipt
-
-
-async def lock_announcement(
-    session: AsyncSession, *, actor: Actor, announcement_id: UUID
-) -> tuple[Announcement, Patient]:
-    patient = await lock_owning_patient(
-        session,
-        actor=actor,
-        statement=select(Announcement.patient_id).where(Announcement.id == announcement_id),
-        record_name=f"announcement {announcement_id}",
-    )
-    return await session.get_one(Announcement, announcement_id), patient
 
 
 def require_author(announcement: Announcement, actor: Actor) -> None:
@@ -93,7 +85,7 @@ async def create_announcement(
             now=now,
         )
     elif (announcement.patient_id, announcement.author_id) != (patient.id, actor.id):
-        raise ConflictError("id_already_used", f"id {request.id} belongs to another announcement")
+        raise IdAlreadyUsedError(request.id)
     return await get_announcement_response(session, announcement_id=request.id, user_id=actor.id)
 
 
@@ -105,8 +97,8 @@ async def update_announcement(
     content: AnnouncementContent,
     now: datetime,
 ) -> AnnouncementResponse:
-    announcement, patient = await lock_announcement(
-        session, actor=actor, announcement_id=announcement_id
+    announcement, patient = await lock_team_record(
+        session, Announcement, actor=actor, record_id=announcement_id
     )
     if announcement.deleted_at is not None:
         raise NotFoundError(f"announcement {announcement_id} is deleted")
@@ -134,8 +126,8 @@ async def update_announcement(
 async def delete_announcement(
     session: AsyncSession, *, actor: Actor, announcement_id: UUID, now: datetime
 ) -> None:
-    announcement, patient = await lock_announcement(
-        session, actor=actor, announcement_id=announcement_id
+    announcement, patient = await lock_team_record(
+        session, Announcement, actor=actor, record_id=announcement_id
     )
     require_author(announcement, actor)
     if announcement.deleted_at is not None:
@@ -158,8 +150,8 @@ async def mark_announcement_read(
     session: AsyncSession, *, actor: Actor, announcement_id: UUID, version: int, now: datetime
 ) -> WriteReceipt:
     """Accepts a deleted announcement, because the mark may have waited in the app's queue."""
-    announcement, patient = await lock_announcement(
-        session, actor=actor, announcement_id=announcement_id
+    announcement, patient = await lock_team_record(
+        session, Announcement, actor=actor, record_id=announcement_id
     )
     if version > announcement.version:
         raise InvalidFieldError("version", f"must be at most {announcement.version}, got {version}")

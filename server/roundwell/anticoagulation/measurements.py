@@ -17,24 +17,11 @@ from roundwell.audit.service import record_audit_entry
 from roundwell.auth.dependencies import Actor
 from roundwell.clock import check_not_in_future
 from roundwell.deliveries.models import SendStatus
-from roundwell.errors import ConflictError, InvalidFieldError
-from roundwell.patients.models import Patient
-from roundwell.patients.records import lock_owning_patient
+from roundwell.errors import ConflictError, IdAlreadyUsedError, InvalidFieldError
+from roundwell.patients.records import lock_team_record
 from roundwell.patients.service import lock_team_patient
 
 MAX_UNCONFIRMED_VALUE = Decimal("4.5")
-
-
-async def lock_measurement(
-    session: AsyncSession, *, actor: Actor, measurement_id: UUID
-) -> tuple[InrMeasurement, Patient]:
-    patient = await lock_owning_patient(
-        session,
-        actor=actor,
-        statement=select(InrMeasurement.patient_id).where(InrMeasurement.id == measurement_id),
-        record_name=f"measurement {measurement_id}",
-    )
-    return await session.get_one(InrMeasurement, measurement_id), patient
 
 
 def validate_measurement(request: InrRequest, now: datetime) -> None:
@@ -65,7 +52,7 @@ async def describe_insert_conflict(
     )
     patient_id = patient_ids.first()
     if patient_id is None:
-        return ConflictError("id_already_used", f"id {measurement.id} belongs to another value")
+        return IdAlreadyUsedError(measurement.id)
     result = f"this result of meter {measurement.meter_serial}"
     if patient_id == measurement.patient_id:
         return ConflictError("meter_result_duplicate", f"{result} is already stored")
@@ -124,8 +111,8 @@ async def record_measurement(
 async def resend_measurement(
     session: AsyncSession, *, actor: Actor, measurement_id: UUID, now: datetime
 ) -> InrResponse:
-    measurement, patient = await lock_measurement(
-        session, actor=actor, measurement_id=measurement_id
+    measurement, patient = await lock_team_record(
+        session, InrMeasurement, actor=actor, record_id=measurement_id
     )
     if measurement.send_status == SendStatus.FAILED:
         await retry_sending(session, measurement=measurement, patient=patient, now=now)

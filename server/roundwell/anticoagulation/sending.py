@@ -1,5 +1,6 @@
 """Measurements on their way to the anticoagulation service and the pharmacies."""
 
+from collections.abc import Iterable
 from datetime import date, datetime, time, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -15,8 +16,10 @@ from roundwell.database import SessionFactory
 from roundwell.deliveries.models import Delivery, DeliveryTopic, SendStatus
 from roundwell.deliveries.service import enqueue_provider_message, retry_deliveries_now
 from roundwell.orders.providers import list_linked_providers
+from roundwell.organisations.lookup import find_anticoagulation_service
 from roundwell.organisations.models import Organisation, Provider, ProviderKind, User
 from roundwell.patients.models import Patient
+from roundwell.patients.schemas import ProviderResponse
 from roundwell.patients.service import get_time_zone, lock_patient
 
 SELECT_UNADDRESSED_MEASUREMENTS = (
@@ -48,60 +51,49 @@ async def list_recipients(session: AsyncSession, *, measurement_id: UUID) -> lis
     return list(await session.exec(select(Provider).where(col(Provider.id).in_(provider_ids))))
 
 
-async def enqueue_observation(
+async def enqueue_observations(
     session: AsyncSession,
+    recipients: Iterable[Provider | ProviderResponse],
     *,
     measurement: InrMeasurement,
     patient: Patient,
-    provider_id: UUID,
-    provider_kind: ProviderKind,
     now: datetime,
 ) -> None:
-    is_for_service = provider_kind == ProviderKind.ANTICOAGULATION
     organisation = await session.get_one(Organisation, patient.organisation_id)
     author = await session.get_one(User, measurement.entered_by)
-    observation = build_observation(
-        measurement,
-        patient=patient,
-        performer_name=author.name,
-        care_number_system=organisation.care_number_system,
-        time_zone=ZoneInfo(organisation.time_zone),
-        # The nurse writes remarks for the service, and shares only the value with a pharmacy.
-        include_notes=is_for_service,
-    )
-    await enqueue_provider_message(
-        session,
-        topic=DeliveryTopic.INR,
-        provider_id=provider_id,
-        subject_id=measurement.id,
-        payload=observation,
-        now=now,
-    )
-    if is_for_service:
-        measurement.send_status = SendStatus.QUEUED
+    for recipient in recipients:
+        is_for_service = recipient.kind == ProviderKind.ANTICOAGULATION
+        observation = build_observation(
+            measurement,
+            patient=patient,
+            performer_name=author.name,
+            care_number_system=organisation.care_number_system,
+            time_zone=ZoneInfo(organisation.time_zone),
+            # The nurse writes remarks for the service, and shares only the value with a pharmacy.
+            include_notes=is_for_service,
+        )
+        await enqueue_provider_message(
+            session,
+            topic=DeliveryTopic.INR,
+            provider_id=recipient.id,
+            subject_id=measurement.id,
+            payload=observation,
+            now=now,
+        )
+        if is_for_service:
+            measurement.send_status = SendStatus.QUEUED
 
 
 async def send_to_service(
     session: AsyncSession, *, measurement: InrMeasurement, patient: Patient, now: datetime
 ) -> None:
     """Enqueue the measurement, or fail it if the organisation has no service."""
-    service_ids = await session.exec(
-        select(Provider.id).where(
-            Provider.organisation_id == patient.organisation_id,
-            Provider.kind == ProviderKind.ANTICOAGULATION,
-        )
-    )
-    service_id = service_ids.first()
-    if service_id is None:
+    service = await find_anticoagulation_service(session, organisation_id=patient.organisation_id)
+    if service is None:
         measurement.send_status = SendStatus.FAILED
         return
-    await enqueue_observation(
-        session,
-        measurement=measurement,
-        patient=patient,
-        provider_id=service_id,
-        provider_kind=ProviderKind.ANTICOAGULATION,
-        now=now,
+    await enqueue_observations(
+        session, [service], measurement=measurement, patient=patient, now=now
     )
 
 
@@ -109,16 +101,14 @@ async def send_to_pharmacies(
     session: AsyncSession, *, measurement: InrMeasurement, patient: Patient, now: datetime
 ) -> None:
     providers = await list_linked_providers(session, patient_ids=[patient.id])
-    for provider in providers.get(patient.id, []):
-        if provider.kind == ProviderKind.PHARMACY:
-            await enqueue_observation(
-                session,
-                measurement=measurement,
-                patient=patient,
-                provider_id=provider.id,
-                provider_kind=provider.kind,
-                now=now,
-            )
+    pharmacies = [
+        provider
+        for provider in providers.get(patient.id, [])
+        if provider.kind == ProviderKind.PHARMACY
+    ]
+    await enqueue_observations(
+        session, pharmacies, measurement=measurement, patient=patient, now=now
+    )
 
 
 async def send_retraction(
@@ -126,15 +116,10 @@ async def send_retraction(
 ) -> None:
     """Follow the value with its retraction. A failed attempt may still have reached a recipient."""
     await retry_deliveries_now(session, subject_id=measurement.id, now=now)
-    for provider in await list_recipients(session, measurement_id=measurement.id):
-        await enqueue_observation(
-            session,
-            measurement=measurement,
-            patient=patient,
-            provider_id=provider.id,
-            provider_kind=provider.kind,
-            now=now,
-        )
+    recipients = await list_recipients(session, measurement_id=measurement.id)
+    await enqueue_observations(
+        session, recipients, measurement=measurement, patient=patient, now=now
+    )
 
 
 async def retry_sending(

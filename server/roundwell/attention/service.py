@@ -12,7 +12,7 @@ from roundwell.attention.schemas import AcknowledgementRequest
 from roundwell.audit.models import AuditAction
 from roundwell.audit.service import record_audit_entry
 from roundwell.auth.dependencies import Actor
-from roundwell.errors import ConflictError, NotFoundError
+from roundwell.errors import IdAlreadyUsedError, NotFoundError
 from roundwell.orders.models import FeedRefusal
 from roundwell.patients.service import lock_team_patient
 from roundwell.schemas import WriteReceipt
@@ -69,7 +69,5 @@ async def acknowledge_item(
         request.kind,
         request.subject_id,
     ):
-        raise ConflictError(
-            "id_already_used", f"id {request.id} belongs to another acknowledgement"
-        )
+        raise IdAlreadyUsedError(request.id)
     return WriteReceipt(patient_revision=patient.revision)

@@ -52,8 +52,9 @@ async def create_provider(
         organisation = await get_organisation(session, organisation_name)
         if await lookup.find_provider(session, organisation_id=organisation.id, name=name):
             raise CommandError(f"a provider named {name!r} exists already")
-        same_kind = select(Provider).filter_by(organisation_id=organisation.id, kind=kind)
-        if kind == ProviderKind.ANTICOAGULATION and (await session.exec(same_kind)).first():
+        if kind == ProviderKind.ANTICOAGULATION and await lookup.find_anticoagulation_service(
+            session, organisation_id=organisation.id
+        ):
             raise CommandError("the organisation has an anticoagulation service already")
         provider = await service.create_provider(
             session,

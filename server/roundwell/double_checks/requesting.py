@@ -27,7 +27,7 @@ from roundwell.double_checks.queries import (
 )
 from roundwell.double_checks.schemas import DoubleCheckRequest
 from roundwell.double_checks.service import require_not_cancelled
-from roundwell.errors import ConflictError, InvalidFieldError
+from roundwell.errors import ConflictError, IdAlreadyUsedError, InvalidFieldError
 from roundwell.organisations.models import User
 from roundwell.patients.service import lock_team_patient
 
@@ -106,7 +106,7 @@ async def request_check(
     stored = await session.get(DoubleCheck, request.id)
     if stored is not None:
         if (stored.administration_id, stored.requested_by) != (request.administration_id, actor.id):
-            raise ConflictError("id_already_used", f"id {request.id} belongs to another check")
+            raise IdAlreadyUsedError(request.id)
         return await get_check_response(session, check_id=request.id, now=now)
 
     administration = await session.get_one(Administration, request.administration_id)

@@ -24,8 +24,8 @@ from roundwell.double_checks.schemas import DecisionRequest
 from roundwell.errors import ConflictError, ForbiddenError, InvalidFieldError
 from roundwell.organisations.models import User
 from roundwell.patients.models import Patient
-from roundwell.patients.records import lock_owning_patient
-from roundwell.patients.service import lock_patient
+from roundwell.patients.records import get_team_patient_id
+from roundwell.patients.service import lock_patient, lock_team_patient
 
 APPROVAL_LIFETIME = timedelta(minutes=60)
 
@@ -51,7 +51,7 @@ def require_pending(check: DoubleCheckResponse) -> None:
 async def lock_check(
     session: AsyncSession, *, actor: Actor, check_id: UUID
 ) -> tuple[DoubleCheck, Patient]:
-    patient = await lock_owning_patient(
+    patient_id = await get_team_patient_id(
         session,
         actor=actor,
         statement=select(Administration.patient_id)
@@ -59,6 +59,7 @@ async def lock_check(
         .where(DoubleCheck.id == check_id),
         record_name=f"check {check_id}",
     )
+    patient = await lock_team_patient(session, actor=actor, patient_id=patient_id)
     return await session.get_one(DoubleCheck, check_id), patient
 
 

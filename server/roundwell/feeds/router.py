@@ -7,7 +7,8 @@ from roundwell.auth.dependencies import CurrentPharmacy
 from roundwell.clock import Now
 from roundwell.database import Database
 from roundwell.errors import ApiError, ErrorResponse
-from roundwell.feed_input import FeedBody, describe_content, describe_request_body
+from roundwell.feed_input import FeedBody
+from roundwell.feed_openapi import describe_content, describe_request_body
 from roundwell.feeds.fhir.errors import ElementError
 from roundwell.feeds.fhir_intake import preview_fhir_message, receive_fhir_message
 from roundwell.feeds.order_intake import receive_order_message

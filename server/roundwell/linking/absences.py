@@ -7,14 +7,13 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from roundwell.administrations.generation import synchronize_administrations
-from roundwell.administrations.writes import build_reused_id_error
 from roundwell.audit.models import AuditAction
 from roundwell.audit.service import record_audit_entry
 from roundwell.auth.dependencies import Actor
-from roundwell.errors import ConflictError, InvalidFieldError
+from roundwell.errors import ConflictError, IdAlreadyUsedError, InvalidFieldError
 from roundwell.linking.schemas import AbsenceRequest
 from roundwell.patients.models import Absence, Patient
-from roundwell.patients.records import lock_owning_patient
+from roundwell.patients.records import lock_team_record
 from roundwell.patients.service import lock_team_patient
 from roundwell.schemas import MAX_INSTANT
 
@@ -74,7 +73,7 @@ async def create_absence(
     patient = await lock_team_patient(session, actor=actor, patient_id=patient_id)
     if stored := await session.get(Absence, request.id):
         if stored.patient_id != patient_id:
-            raise build_reused_id_error(request.id)
+            raise IdAlreadyUsedError(request.id)
         return stored
     check_period(request, now)
     absence = Absence(**request.model_dump(), patient_id=patient_id, created_by=actor.id)
@@ -89,13 +88,7 @@ async def end_absence(
     session: AsyncSession, *, actor: Actor, absence_id: UUID, ends_at: datetime, now: datetime
 ) -> Absence:
     """An end at or before the start withdraws the absence."""
-    patient = await lock_owning_patient(
-        session,
-        actor=actor,
-        statement=select(Absence.patient_id).where(Absence.id == absence_id),
-        record_name=f"absence {absence_id}",
-    )
-    absence = await session.get_one(Absence, absence_id)
+    absence, patient = await lock_team_record(session, Absence, actor=actor, record_id=absence_id)
     absence.ends_at = max(ends_at, absence.starts_at)
     await apply_absence(
         session, absence, actor=actor, patient=patient, action=AuditAction.ABSENCE_ENDED, now=now

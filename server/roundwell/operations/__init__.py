@@ -1,1 +1,1 @@
-"""Health and the retention of spent rows."""
+"""Health, retention and the audit export."""

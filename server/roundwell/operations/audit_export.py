@@ -15,6 +15,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from roundwell.administrations.models import Administration, AdministrationEvent, DoubleCheck
 from roundwell.audit.models import AuditEntry
+from roundwell.decimals import format_decimal
 from roundwell.organisations.models import Provider, User
 
 FORMULA_PREFIXES = ("=", "+", "-", "@")
@@ -111,7 +112,7 @@ def format_value(value: object, time_zone: ZoneInfo) -> str:
     if isinstance(value, datetime):
         return value.astimezone(time_zone).isoformat(timespec="seconds")
     if isinstance(value, Decimal):
-        return f"{value.normalize():f}"
+        return format_decimal(value)
     return escape_formulas(str(value))
 
 

@@ -1,4 +1,4 @@
-"""Deletes rows that have served their purpose. Care records and the audit trail are kept."""
+"""Deletes rows whose retention period has ended. Care records and the audit trail are kept."""
 
 from datetime import datetime, timedelta
 
@@ -14,7 +14,7 @@ DELIVERY_RETENTION = timedelta(days=30)
 ACCOUNT_REQUEST_RETENTION = timedelta(days=90)
 
 
-async def delete_spent_rows(session: AsyncSession, *, now: datetime) -> None:
+async def delete_expired_rows(session: AsyncSession, *, now: datetime) -> None:
     for statement in (
         delete(RateLimitCounter).where(col(RateLimitCounter.window_end) < now),
         delete(SignInSession).where(col(SignInSession.renewed_at) < now - SESSION_RETENTION),

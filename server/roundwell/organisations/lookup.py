@@ -1,4 +1,4 @@
-"""Finding records by the names that people type, whatever their letter case and spacing."""
+"""Finding an organisation's records. A name matches whatever its letter case and spacing."""
 
 from uuid import UUID
 
@@ -7,7 +7,14 @@ from sqlalchemy.orm import Mapped
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from roundwell.organisations.models import Organisation, Provider, Team, TeamMembership, User
+from roundwell.organisations.models import (
+    Organisation,
+    Provider,
+    ProviderKind,
+    Team,
+    TeamMembership,
+    User,
+)
 
 
 def match_name(column: Mapped[str], name: str) -> ColumnElement[bool]:
@@ -31,6 +38,15 @@ async def find_provider(
 ) -> Provider | None:
     statement = select(Provider).where(
         Provider.organisation_id == organisation_id, match_name(col(Provider.name), name)
+    )
+    return (await session.exec(statement)).first()
+
+
+async def find_anticoagulation_service(
+    session: AsyncSession, *, organisation_id: UUID
+) -> Provider | None:
+    statement = select(Provider).where(
+        Provider.organisation_id == organisation_id, Provider.kind == ProviderKind.ANTICOAGULATION
     )
     return (await session.exec(statement)).first()
 

@@ -1,8 +1,9 @@
 """Team-scoped access to a patient by way of one of its records."""
 
+from typing import Protocol, TypeVar
 from uuid import UUID
 
-from sqlmodel import col
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -10,6 +11,14 @@ from roundwell.auth.dependencies import Actor
 from roundwell.errors import NotFoundError
 from roundwell.patients.models import Patient
 from roundwell.patients.service import lock_team_patient
+
+
+class PatientRecord(Protocol):
+    id: UUID
+    patient_id: UUID
+
+
+Record = TypeVar("Record", bound=PatientRecord)
 
 
 async def get_team_patient_id(
@@ -28,11 +37,15 @@ async def get_team_patient_id(
     return patient_id
 
 
-async def lock_owning_patient(
-    session: AsyncSession, *, actor: Actor, statement: SelectOfScalar[UUID], record_name: str
-) -> Patient:
-    """Lock the patient whose id `get_team_patient_id` finds."""
+async def lock_team_record(
+    session: AsyncSession, table: type[Record], *, actor: Actor, record_id: UUID
+) -> tuple[Record, Patient]:
+    """Lock the record's patient, and only then read the record, so that it is current."""
     patient_id = await get_team_patient_id(
-        session, actor=actor, statement=statement, record_name=record_name
+        session,
+        actor=actor,
+        statement=select(table.patient_id).where(table.id == record_id),
+        record_name=f"{table.__name__} {record_id}",
     )
-    return await lock_team_patient(session, actor=actor, patient_id=patient_id)
+    patient = await lock_team_patient(session, actor=actor, patient_id=patient_id)
+    return await session.get_one(table, record_id), patient

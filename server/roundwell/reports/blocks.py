@@ -12,12 +12,12 @@ from roundwell.administrations.plan import is_generated
 from roundwell.administrations.schemas import AdministrationResponse
 from roundwell.administrations.status import SIGNED_STATUSES
 from roundwell.anticoagulation.advice import get_advised_dose
+from roundwell.decimals import format_decimal
 from roundwell.orders.models import DoseSource, MedicationOrder, OrderStatus
 from roundwell.orders.schedule import convert_to_instant, list_dose_times
 from roundwell.reports.cells import EMPTY_BOX, NO_DOSE, Cell, build_cancelled_cell, build_cell
 from roundwell.reports.headings import Heading, build_earlier_heading, build_heading
 from roundwell.reports.records import ChartRecords
-from roundwell.reports.wording import format_amount
 
 DEFAULT_AS_NEEDED_ROWS = 3
 MAX_EMPTY_AS_NEEDED_ROWS = 6
@@ -170,7 +170,7 @@ class BlockBuilder:
             if dose.status is not AdministrationStatus.CANCELLED:
                 amounts[dose.scheduled_date] = dose.dose
         cells = {
-            day: [Cell(text=NO_ADVICE_TEXT if amount is None else format_amount(amount))]
+            day: [Cell(text=NO_ADVICE_TEXT if amount is None else format_decimal(amount))]
             for day, amount in amounts.items()
         }
         return Row("mg", self.select_cells(cells, 0), is_for_signing=False)

@@ -5,6 +5,7 @@ from decimal import Decimal
 from zoneinfo import ZoneInfo
 
 from roundwell.administrations.models import CancellationCause, NotGivenReason, ReportKind
+from roundwell.decimals import format_decimal
 
 NO_BREAK_SPACE = "\u00a0"
 
@@ -56,16 +57,12 @@ PLURAL_UNITS = {
 }
 
 
-def format_amount(amount: Decimal) -> str:
-    return f"{amount.normalize():f}"
-
-
 def format_dose(amount: Decimal, unit: str) -> str:
     if amount == 1 and unit == "units":
         unit = "unit"
     elif amount > 1:
         unit = PLURAL_UNITS.get(unit, unit)
-    return f"{format_amount(amount)}{NO_BREAK_SPACE}{unit}"
+    return f"{format_decimal(amount)}{NO_BREAK_SPACE}{unit}"
 
 
 def format_drug_name(drug: str, strength: str) -> str:

@@ -4,7 +4,6 @@ from pathlib import Path
 
 import pytest
 
-from roundwell.organisations.models import Organisation
 from tests.support.anticoagulation import METER_RESULT, post_retraction, record_measurement
 from tests.support.deliveries import list_received_bodies
 
@@ -97,13 +96,10 @@ async def test_remarks_become_notes(send_observation):
     ]
 
 
+@pytest.mark.usefixtures("care_number_system")
 async def test_subject_is_identified_by_care_number_and_birth_date(
-    send_observation, anticoagulated_patient, organisation, session_factory
+    send_observation, anticoagulated_patient
 ):
-    async with session_factory.begin() as session:
-        stored = await session.get_one(Organisation, organisation.id)
-        stored.care_number_system = "https://linden.example/care-number"
-
     [subject] = (await send_observation())["contained"]
 
     assert subject["birthDate"] == anticoagulated_patient["birthDate"]

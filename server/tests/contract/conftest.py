@@ -7,7 +7,6 @@ from uuid import uuid4
 import pytest
 from PIL import Image
 
-from roundwell.organisations.models import Organisation
 from tests.support import announcements, anticoagulation, double_checks, fhir, rounds
 from tests.support.rounds import build_order, read_json
 
@@ -35,13 +34,6 @@ def encode_photo():
     output = BytesIO()
     Image.new("RGB", (8, 8)).save(output, format="JPEG")
     return output.getvalue()
-
-
-@pytest.fixture
-async def care_number_system(session_factory, organisation):
-    async with session_factory.begin() as session:
-        stored_organisation = await session.get_one(Organisation, organisation.id)
-        stored_organisation.care_number_system = fhir.CARE_NUMBER_SYSTEM
 
 
 @pytest.fixture

@@ -9,12 +9,11 @@ from uuid import uuid4
 import pytest
 
 from roundwell.auth.feed_keys import create_feed_key
-from roundwell.organisations.models import Organisation
 from tests.support.database import SERVER_DIRECTORY
 from tests.support.fhir import CARE_NUMBER_SYSTEM
 from tests.support.rounds import build_advice_order, read_json
 
-pytestmark = pytest.mark.usefixtures("anticoagulation_service")
+pytestmark = pytest.mark.usefixtures("anticoagulation_service", "care_number_system")
 
 GUIDE = (SERVER_DIRECTORY.parent / "docs" / "integration.md").read_text(encoding="utf-8")
 # Each command is followed by an excerpt of its response.
@@ -37,8 +36,6 @@ async def environment(
     live_url, session_factory, pharmacy, anticoagulation_service, measurement_id, clock
 ):
     async with session_factory.begin() as session:
-        organisation = await session.get_one(Organisation, pharmacy.organisation_id)
-        organisation.care_number_system = CARE_NUMBER_SYSTEM
         pharmacy_key, anticoagulation_key = [
             await create_feed_key(session, provider_id=provider.id, now=clock.now)
             for provider in (pharmacy, anticoagulation_service)

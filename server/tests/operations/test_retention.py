@@ -6,7 +6,7 @@ from roundwell.account_requests.models import AccountRequest
 from roundwell.auth.models import RateLimitCounter, SignInSession
 from roundwell.deliveries.models import Delivery, DeliveryTopic
 from roundwell.deliveries.service import enqueue_provider_message
-from roundwell.operations.retention import delete_spent_rows
+from roundwell.operations.retention import delete_expired_rows
 
 FORM = {"name": "Zoë", "email": "zoe@linden.example", "organisation": "Linden", "team": "North"}
 
@@ -15,7 +15,7 @@ FORM = {"name": "Zoë", "email": "zoe@linden.example", "organisation": "Linden",
 def count_rows_after(run_service, list_rows, clock):
     async def count_rows(model, **duration):
         clock.advance(**duration)
-        await run_service(delete_spent_rows, now=clock.now)
+        await run_service(delete_expired_rows, now=clock.now)
         return len(await list_rows(model))
 
     return count_rows

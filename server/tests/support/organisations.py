@@ -4,13 +4,15 @@ from datetime import time, timedelta
 from uuid import uuid4
 
 import pytest
+from sqlmodel import update
 
 from roundwell.auth.feed_keys import create_feed_key
 from roundwell.auth.sessions import create_sign_in_session
 from roundwell.organisations import service
-from roundwell.organisations.models import ProviderKind
+from roundwell.organisations.models import Organisation, ProviderKind
 from tests.support.clients import RenewingSessionAuth, build_bearer_header, create_client
 from tests.support.clock import TIME_ZONE
+from tests.support.fhir import CARE_NUMBER_SYSTEM
 
 
 @pytest.fixture
@@ -201,3 +203,18 @@ async def other_organisation_anticoagulation_client(
         other_organisation, ProviderKind.ANTICOAGULATION, "Harbour Anticoagulation Service"
     )
     return await create_provider_client(provider)
+
+
+@pytest.fixture
+def update_organisations(session_factory, organisation, other_organisation):
+    async def apply(**values):
+        async with session_factory.begin() as session:
+            ids = [organisation.id, other_organisation.id]
+            await session.exec(update(Organisation).where(Organisation.id.in_(ids)).values(values))
+
+    return apply
+
+
+@pytest.fixture
+async def care_number_system(update_organisations):
+    await update_organisations(care_number_system=CARE_NUMBER_SYSTEM)

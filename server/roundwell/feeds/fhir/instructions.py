@@ -3,11 +3,12 @@
 from collections.abc import Iterator
 from decimal import Decimal
 
+from roundwell.decimals import format_decimal
 from roundwell.feeds.fhir.datatypes import CodeableConcept
 from roundwell.feeds.fhir.dosage_types import Dosage, Repeat
 from roundwell.feeds.fhir.errors import ElementError, prefix_errors
 from roundwell.feeds.fhir.event_timing import describe_events
-from roundwell.feeds.fhir.quantities import TimeSpan, describe_quantity, format_number
+from roundwell.feeds.fhir.quantities import TimeSpan, describe_quantity
 
 
 def list_instructions(dosage: Dosage, repeat: Repeat) -> list[str]:
@@ -40,7 +41,7 @@ def describe_span(minimum: Decimal | None, maximum: Decimal | None, unit: str | 
     if not (largest and unit):
         return None
     span = TimeSpan(largest, unit)
-    return f"{format_number(minimum)} to {span}" if minimum and minimum != largest else str(span)
+    return f"{format_decimal(minimum)} to {span}" if minimum and minimum != largest else str(span)
 
 
 def describe_timing(repeat: Repeat, *, is_as_needed: bool) -> Iterator[str]:

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from typing import Self
 
+from roundwell.decimals import format_decimal
 from roundwell.feeds.fhir.datatypes import Quantity
 from roundwell.feeds.fhir.errors import ElementError, prefix_errors
 from roundwell.orders.input import MINUTES_PER_DAY
@@ -34,17 +35,13 @@ MONTHS_PER_UNIT = {"mo": 1, "a": 12}
 MINUTES_PER_MONTH = 30 * MINUTES_PER_DAY
 
 
-def format_number(number: Decimal | int) -> str:
-    return f"{Decimal(number).normalize():f}"
-
-
 @dataclass(frozen=True)
 class Amount:
     value: Decimal
     unit: str
 
     def __str__(self) -> str:
-        return f"{format_number(self.value)} {self.unit}"
+        return f"{format_decimal(self.value)} {self.unit}"
 
     def convert_to(self, unit: str) -> Decimal | None:
         """Return the value in `unit`, or None if that would take the product's strength."""
@@ -63,7 +60,7 @@ class TimeSpan:
 
     def __str__(self) -> str:
         plural = "" if self.value == 1 else "s"
-        return f"{format_number(self.value)} {TIME_UNIT_NAMES[self.unit]}{plural}"
+        return f"{format_decimal(self.value)} {TIME_UNIT_NAMES[self.unit]}{plural}"
 
     @classmethod
     def from_quantity(cls, quantity: Quantity) -> Self:
@@ -130,5 +127,5 @@ def read_unit(quantity: Quantity) -> str:
 def describe_quantity(quantity: Quantity) -> str:
     """Return a quantity as text, for one that is shown and never calculated with."""
     spelling = get_unit_spelling(quantity) or ""
-    value = "" if quantity.value is None else format_number(quantity.value)
+    value = "" if quantity.value is None else format_decimal(quantity.value)
     return f"{quantity.comparator or ''}{value} {find_unit(spelling) or spelling}".strip()
