@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { createLapsedApproval, createReplacedWeeklyDose } from '../support/late-doses';
 import { createScenario } from '../support/scenario';
 
 const LONG_DRUG = 'Beclometasone dipropionate with formoterol fumarate dihydrate';
@@ -81,4 +82,29 @@ test('warnings and long texts', async ({ openPhone, capture }) => {
   await press('Given');
   await expect(page.getByLabel('Dose advised by phone')).toBeVisible();
   await capture(page, 'dose-by-phone');
+});
+
+test('a lapsed approval', async ({ openPhone, capture }) => {
+  const { scenario, dose } = await createLapsedApproval();
+  const path = `/patient/${dose.patientId}/administration/${dose.id}`;
+  const { page } = await openPhone(scenario.users.nurse, { path });
+  const signButton = page.getByRole('button', { name: 'Given while approved? Sign it' });
+  await expect(signButton).toBeVisible();
+  await capture(page, 'approval-lapsed', { height: 1000 });
+  await signButton.click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText(/The double check was valid until/)).toBeVisible();
+  await capture(page, 'approval-lapsed-time');
+});
+
+test('a dose that comes too soon', async ({ openPhone, capture }) => {
+  const scenario = await createReplacedWeeklyDose();
+  const path = `/patient/${scenario.patient.id}`;
+  const { page } = await openPhone(scenario.users.nurse, { path });
+  await page.getByRole('button', { name: /^Alendronic acid.*Last given/ }).click();
+  await expect(page.getByText('Sooner than its schedule allows')).toBeVisible();
+  await capture(page, 'too-soon');
+  await page.getByRole('button', { name: 'Given', exact: true }).click();
+  await expect(page.getByText('Sign as given?')).toBeVisible();
+  await capture(page, 'too-soon-confirmation');
 });

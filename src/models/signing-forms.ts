@@ -4,6 +4,7 @@ import { createActedAtSchema, type ActedAtBounds } from './acted-at';
 import type { NotGivenReason } from './api';
 import { parseQuantity } from './quantity';
 import type { Period } from './signing-options';
+import { createTextSchema } from './text-schema';
 import { formatInlineRecentTime, type ZonedNow } from './time';
 
 export const MAX_NOTE_LENGTH = 1000;
@@ -35,10 +36,7 @@ export type SignedEntry = {
   dose?: number;
 };
 
-export const noteSchema = z
-  .string()
-  .trim()
-  .max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters.`);
+export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
 
 export const phoneDoseSchema = z
   .string()

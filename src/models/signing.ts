@@ -47,6 +47,7 @@ export function canSignOnRow(
     administration.doseSource === 'advice' ||
     administration.instructions !== null ||
     administration.isChanged ||
+    administration.isOutdated ||
     administration.isScheduledBeforeLink ||
     administration.reports.length > 0;
   const hasPatientWarning =

@@ -1,18 +1,21 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
-import { getRequestBodies } from '../support/administration-screen';
+import { getRequestBodies, openAdministration } from '../support/administration-screen';
 import {
   INSULIN,
   buildAdministration,
   buildDoubleCheck,
+  buildGivenAdministration,
   buildProfile,
   buildSnapshot,
   toInstant,
 } from '../support/builders';
 import { buildErrorResponse } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
-import { getButton } from '../support/screen';
+import { chooseOption, getButton, pressButton } from '../support/screen';
 
+const CORRECT = 'POST /administrations/administration-1/correct';
 const FUROSEMIDE_ACT = 'POST /administrations/furosemide/act';
 
 function tapButton(name, pageY = 600) {
@@ -40,6 +43,20 @@ describe('a second tap', () => {
     await tapButton(/^Given: Furosemide/);
 
     expect(await getRequestBodies(app, FUROSEMIDE_ACT)).toEqual([]);
+  });
+
+  test('does not save a correction twice', async () => {
+    const app = await openAdministration({ dose: buildGivenAdministration() });
+    await pressButton(app, 'Correct this entry');
+    await chooseOption(app, /should not have been signed/);
+    await chooseOption(app, 'Tapped the wrong button');
+    // Keeps the screen mounted, as it is while it slides away.
+    jest.spyOn(router, 'back').mockImplementationOnce(() => {});
+    await pressButton(app, 'Save correction');
+
+    await pressButton(app, 'Save correction');
+
+    expect(await getRequestBodies(app, CORRECT)).toHaveLength(1);
   });
 
   test('on another row signs that dose', async () => {

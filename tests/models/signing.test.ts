@@ -50,6 +50,7 @@ describe('signing on the row', () => {
     ['has instructions', { instructions: 'With food.' }],
     ['comes from advice', { doseSource: 'advice' }],
     ['has changed', { isChanged: true }],
+    ['is outdated', { isOutdated: true }],
     ['was scheduled before linking', { isScheduledBeforeLink: true }],
     ['has a report', { reports: [buildReport()] }],
     ['is early', { dueAt: toInstant('13:06') }],

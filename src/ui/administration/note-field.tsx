@@ -1,6 +1,5 @@
 import { MAX_NOTE_LENGTH } from '@/models/signing-forms';
-import { ChoiceChips } from '@/ui/primitives/choice-chips';
-import { Column } from '@/ui/primitives/flex';
+import { ChipGroup } from '@/ui/primitives/chip-group';
 import { TextField } from '@/ui/primitives/text-field';
 
 type Props = {
@@ -32,25 +31,25 @@ export function NoteField({
   }
 
   return (
-    <Column>
-      <TextField
-        label={label}
-        placeholder={placeholder}
-        requirement={isRequired ? 'required' : 'optional'}
-        multiline
-        maxCharacters={value.length > COUNTER_THRESHOLD ? MAX_NOTE_LENGTH : undefined}
-        value={value}
-        error={error}
-        onChangeText={onChange}
-      />
-      {presets && (
-        <ChoiceChips
-          label="Or tap to fill in"
-          options={presets.map((preset) => ({ value: preset, label: preset }))}
-          selectedValues={[value]}
-          onToggle={applyPreset}
-        />
-      )}
-    </Column>
+    <TextField
+      label={label}
+      placeholder={placeholder}
+      requirement={isRequired ? 'required' : 'optional'}
+      suggestions={
+        presets && (
+          <ChipGroup
+            label="Tap to fill in"
+            options={presets.map((preset) => ({ value: preset, label: preset }))}
+            selectedValues={[value]}
+            onToggle={applyPreset}
+          />
+        )
+      }
+      multiline
+      maxCharacters={value.length > COUNTER_THRESHOLD ? MAX_NOTE_LENGTH : undefined}
+      value={value}
+      error={error}
+      onChangeText={onChange}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { type Ref, use, useState } from 'react';
+import { type ReactNode, type Ref, use, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useTheme } from '@/ui/tokens/theme';
@@ -14,6 +14,8 @@ type Props = FieldProps &
     value: string;
     /** Shows a counter. Longer text is kept, so that pasting loses nothing; the form refuses it. */
     maxCharacters?: number;
+    /** Shown between the label and the input. */
+    suggestions?: ReactNode;
     suffix?: string;
     isLarge?: boolean;
     ref?: Ref<TextInput>;
@@ -25,6 +27,7 @@ export function TextField({
   hint,
   error,
   maxCharacters,
+  suggestions,
   suffix,
   isLarge,
   onFocus,
@@ -39,6 +42,7 @@ export function TextField({
 
   return (
     <FieldFrame label={label} requirement={requirement} hint={hint} error={error} counter={counter}>
+      {suggestions}
       <View
         style={[fieldStyles.box, isFocused && fieldStyles.focused, !!error && fieldStyles.invalid]}
       >
