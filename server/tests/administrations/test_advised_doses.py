@@ -189,3 +189,31 @@ async def test_dose_reported_on_a_replaced_order_cancels_the_repeat(
 
     expected = [("08:00", "cancelled"), ("08:30", "cancelled")]
     assert await list_statuses(nurse_client, patient) == expected
+
+
+async def test_zero_dose_cannot_be_corrected_to_given(
+    patient, advise_doses, get_dose, record_action, post_correction
+):
+    await advise_doses(patient, {MONDAY: 0})
+    not_given = await record_action(await get_dose(), "not_given", reason="clinical_hold")
+
+    assert read_error(await post_correction(not_given, "given")) == (409, "zero_dose")
+
+
+async def test_correction_to_not_given_removes_the_flag_of_different_advice(
+    patient, advise_doses, get_dose, record_action, post_correction
+):
+    given = await record_action(await get_dose(), dose=3, note="By phone")
+    await advise_doses(patient, {MONDAY: 1.5})
+
+    corrected = read_json(await post_correction(given, "not_given", reason="refused"))
+
+    assert corrected["laterAdvisedDose"] is None
+
+
+async def test_postponed_zero_dose_is_never_missed(patient, advise_doses, get_dose, record_action):
+    await advise_doses(patient, {MONDAY: 0})
+
+    postponed = await record_action(await get_dose(), "postpone", postponeMinutes=30)
+
+    assert postponed["missedAfter"] is None

@@ -6,8 +6,10 @@ import pytest
 from tests.support.clock import parse_local_time
 from tests.support.rounds import (
     build_as_needed_order,
+    build_order,
     get_administration,
     get_snapshot,
+    list_administrations,
     read_error,
     read_json,
 )
@@ -233,3 +235,79 @@ async def test_earlier_team_cannot_note_an_effect(
     await coordinator_client.post(f"/patients/{given['patientId']}/unlink")
 
     assert read_error(await post_effect(given)) == (409, "patient_unlinked")
+
+
+async def test_time_corrected_into_the_minimum_interval_is_flagged(post_dose_at, post_correction):
+    await post_dose_at("2027-01-11 08:00")
+    second = read_json(await post_dose_at("2027-01-11 12:00"))
+
+    response = await post_correction(second, "given", acted_at=parse_local_time("2027-01-11 11:00"))
+
+    assert read_json(response)["exceedsLimit"] is True
+
+
+async def test_correction_to_not_given_removes_the_flag_and_the_effect(
+    post_dose_at, post_effect, post_correction
+):
+    await post_dose_at("2027-01-11 08:00")
+    second = read_json(await post_dose_at("2027-01-11 09:00", isLimitConfirmed=True))
+    await post_effect(second)
+
+    corrected = read_json(await post_correction(second, "not_given", reason="refused"))
+
+    assert (corrected["exceedsLimit"], corrected["effect"]) == (False, None)
+
+
+async def test_report_on_a_dose_does_not_count_against_that_dose(
+    prepare_dose, record_action, post_action
+):
+    prepared = await prepare_dose()
+    await record_action(prepared, "report_given")
+
+    assert (await post_action(prepared)).status_code == 200
+
+
+async def test_minimum_interval_can_exceed_a_day(post_dose_at, send_orders):
+    await send_orders(build_as_needed_order(minIntervalMinutes=72 * 60))
+    await post_dose_at("2027-01-11 08:00")
+
+    assert read_error(await post_dose_at("2027-01-14 07:59")) == OVER_LIMIT
+
+
+async def test_dose_of_another_order_does_not_count_for_the_limits(
+    post_dose_at, send_orders, link_patient, record_action, nurse_client
+):
+    await send_orders(build_order(pharmacyRef="RX-2"))
+    [scheduled] = await list_administrations(nurse_client, await link_patient())
+    await record_action(scheduled)
+
+    assert (await post_dose_at("2027-01-11 08:05")).status_code == 200
+
+
+async def test_unlinking_cancels_the_prepared_dose(prepare_dose, link_patient, coordinator_client):
+    prepared = await prepare_dose()
+
+    await coordinator_client.post(f"/patients/{prepared['patientId']}/unlink")
+
+    await link_patient()
+    assert (await get_administration(coordinator_client, prepared))["status"] == "cancelled"
+
+
+async def test_stopped_order_cancels_the_prepared_dose(prepare_dose, send_orders, nurse_client):
+    prepared = await prepare_dose()
+
+    await send_orders(ORDER | {"status": "stopped"})
+
+    assert (await get_administration(nurse_client, prepared))["status"] == "cancelled"
+
+
+async def test_id_of_a_dose_of_another_order_is_refused(
+    prepare_dose, send_orders, link_patient, post_as_needed_dose, nurse_client
+):
+    prepared = await prepare_dose()
+    await send_orders(ORDER | {"pharmacyRef": "RX-2", "drug": "Ibuprofen"})
+    ibuprofen, _ = (await get_snapshot(nurse_client, await link_patient()))["orders"]
+
+    response = await post_as_needed_dose(ibuprofen["id"], id=prepared["id"])
+
+    assert read_error(response) == (409, "id_already_used")

@@ -133,3 +133,25 @@ async def test_given_during_a_dose_change_never_records_the_new_dose(
     row = await get_administration(nurse_client, due_administration)
 
     assert (row["status"], row["dose"], len(row["reports"])) in [("given", 1, 0), ("due", 2, 1)]
+
+
+async def test_two_refused_attempts_by_one_nurse_are_no_double_dose(
+    due_administration, send_orders, post_action, list_report_kinds
+):
+    await send_orders(build_order(status="stopped"))
+
+    await post_action(due_administration)
+    await post_action(due_administration)
+
+    assert await list_report_kinds(due_administration) == ["conflict", "conflict"]
+
+
+async def test_report_from_an_earlier_team_is_stored(
+    due_administration, post_action, coordinator_client, link_patient, list_report_kinds
+):
+    await coordinator_client.post(f"/patients/{due_administration['patientId']}/unlink")
+
+    await post_action(due_administration, "report_given")
+
+    await link_patient()
+    assert await list_report_kinds(due_administration) == ["conflict"]

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from tests.support.clock import parse_local_time
@@ -126,3 +128,32 @@ async def test_reopened_dose_that_was_postponed_takes_the_next_queued_entry(
     response = await post_action(reopened, version=reopened["eventVersion"])
 
     assert (reopened["status"], response.status_code) == ("postponed", 200)
+
+
+async def test_coordinator_who_changes_the_status_becomes_the_signer(
+    given, post_correction, coordinator_client
+):
+    response = await post_correction(
+        given, "not_given", reason="refused", client=coordinator_client
+    )
+
+    assert read_json(response)["actedByName"] == "Carla Smit"
+
+
+async def test_correction_cannot_date_an_entry_in_the_future(given, post_correction, clock):
+    response = await post_correction(given, "given", acted_at=clock.now + timedelta(seconds=121))
+
+    assert read_invalid_fields(response) == ["actedAt"]
+
+
+async def test_stale_correction_to_given_by_a_colleague_is_a_possible_double_dose(
+    due_administration, record_action, post_correction, coordinator_client
+):
+    not_given = await record_action(due_administration, "not_given", reason="refused")
+    await post_correction(not_given, "given")
+
+    response = await post_correction(not_given, "given", client=coordinator_client)
+
+    assert [report["kind"] for report in response.json()["current"]["reports"]] == [
+        "possible_double_dose"
+    ]

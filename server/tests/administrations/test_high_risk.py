@@ -151,3 +151,26 @@ async def test_corrected_time_keeps_the_check(
 
     assert corrected["doubleCheckId"] == check["id"]
     assert [check["status"] for check in corrected["doubleChecks"]] == ["approved"]
+
+
+async def test_approval_covers_a_phone_clock_that_is_two_minutes_slow(
+    administration, obtain_approval, post_action, clock
+):
+    await obtain_approval(administration)
+
+    response = await post_action(administration, acted_at=clock.now - timedelta(minutes=2))
+
+    assert response.status_code == 200
+
+
+async def test_correction_to_another_dose_does_not_keep_the_check(
+    create_linked_patient, obtain_approval, record_action, post_correction, nurse_client
+):
+    patient = await create_linked_patient(build_advice_order(highRisk=True))
+    [administration] = await list_administrations(nurse_client, patient)
+    await obtain_approval(administration, dose=3)
+    given = await record_action(administration, dose=3, note="By phone")
+
+    response = await post_correction(given, "given", dose=6)
+
+    assert read_error(response) == CHECK_REQUIRED

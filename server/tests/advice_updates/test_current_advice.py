@@ -3,7 +3,13 @@ import asyncio
 import pytest
 
 from roundwell.administrations.daily_generation import generate_due_days
-from tests.support.anticoagulation import build_days, feed_advice, list_advice, list_measurements
+from tests.support.anticoagulation import (
+    build_days,
+    feed_advice,
+    list_advice,
+    list_measurements,
+    record_measurement,
+)
 from tests.support.double_checks import list_check_statuses, post_decision, request_check
 from tests.support.rounds import list_administrations
 
@@ -183,3 +189,26 @@ async def test_days_that_downtime_left_out_keep_the_advice_of_that_time(
     )
 
     assert await list_doses() == [3, 3, 3, 2]
+
+
+async def test_later_advice_for_another_patient_does_not_outrank_this_one(
+    nurse_client, anticoagulation_client, linked_patient, earlier_measurement, list_doses
+):
+    other_measurement = await record_measurement(nurse_client, linked_patient)
+    await feed_advice(anticoagulation_client, other_measurement, days=build_days(6, 6))
+
+    await feed_advice(anticoagulation_client, earlier_measurement, days=build_days(3, 3))
+
+    assert await list_doses() == [3, 3]
+
+
+async def test_advice_leaves_the_value_of_another_patient_pending(
+    nurse_client, anticoagulation_client, linked_patient, measurement, send_deliveries
+):
+    await record_measurement(nurse_client, linked_patient)
+    await send_deliveries()
+
+    await feed_advice(anticoagulation_client, measurement)
+
+    [other_measurement] = await list_measurements(nurse_client, linked_patient)
+    assert other_measurement["adviceExpectedOn"] == "2027-01-11"

@@ -150,3 +150,15 @@ async def test_retraction_is_audited(coordinator_client, coordinator, measuremen
     [entry] = await list_rows(AuditEntry, AuditEntry.action == "inr_retracted")
 
     assert (entry.user_id, str(entry.subject_id)) == (coordinator.id, measurement["id"])
+
+
+async def test_retraction_does_not_repeat_the_sent_value(
+    nurse_client, measurement, provider_endpoints, send_deliveries
+):
+    await send_deliveries()
+
+    await post_retraction(nurse_client, measurement)
+    await send_deliveries()
+
+    bodies = list_received_bodies(provider_endpoints["anticoagulation"])
+    assert [body["status"] for body in bodies] == ["final", "entered-in-error"]

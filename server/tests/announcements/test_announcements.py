@@ -1,6 +1,7 @@
 import pytest
 
 from roundwell.audit.models import AuditEntry
+from roundwell.profiles.service import deactivate_user
 from tests.support.announcements import (
     create_announcement,
     delete_announcement,
@@ -228,3 +229,25 @@ async def test_outsider_cannot_list(outsider_client, linked_patient):
 @pytest.mark.parametrize("change", [put_announcement, delete_announcement, post_read_mark])
 async def test_outsider_cannot_change_it(outsider_client, announcement, change):
     assert (await change(outsider_client, announcement)).status_code == 404
+
+
+async def test_deletion_of_an_important_announcement_is_not_pushed(
+    coordinator_client, linked_patient, nurse, enable_push, list_pushes
+):
+    important = await create_announcement(coordinator_client, linked_patient, priority="important")
+    await enable_push(nurse)
+
+    await delete_announcement(coordinator_client, important)
+
+    assert await list_pushes() == []
+
+
+@pytest.mark.usefixtures("announcement", "checker")
+async def test_deactivated_user_is_no_teammate(
+    coordinator_client, linked_patient, nurse, run_service, clock
+):
+    await run_service(deactivate_user, user_id=nurse.id, now=clock.now)
+
+    [listed] = await list_announcements(coordinator_client, linked_patient)
+
+    assert listed["teammateCount"] == 1

@@ -1,3 +1,4 @@
+import httpx
 import pytest
 
 from roundwell.patients.models import Patient
@@ -153,3 +154,20 @@ async def test_provider_that_is_no_longer_linked_gets_a_withdrawal_instead_of_th
     assert [body["status"] for body in bodies] == ["active", "withdrawn"]
     statuses = await get_share_statuses(coordinator_client, anticoagulated_patient)
     assert statuses == {"Canal Pharmacy": "sent"}
+
+
+async def test_edit_stays_queued_when_only_the_original_has_arrived(
+    coordinator_client, linked_patient, shared_announcement, send_deliveries, provider_endpoints
+):
+    statuses = []
+
+    async def record_status(_request):
+        statuses.append(await get_share_statuses(coordinator_client, linked_patient))
+        return httpx.Response(200)
+
+    provider_endpoints["pharmacy"].side_effect = record_status
+    await put_announcement(coordinator_client, shared_announcement, title="Crushing")
+
+    await send_deliveries()
+
+    assert statuses == [{"Canal Pharmacy": "queued"}, {"Canal Pharmacy": "queued"}]

@@ -203,3 +203,9 @@ async def test_meter_result_of_another_organisation_blocks_nothing(
     response = await post_measurement(other_organisation_client, patient, **METER_RESULT)
 
     assert response.status_code == 200
+
+
+async def test_id_of_a_colleague_is_refused(checker_client, anticoagulated_patient, measurement):
+    response = await post_measurement(checker_client, anticoagulated_patient, id=measurement["id"])
+
+    assert read_error(response) == (409, "id_already_used")

@@ -12,6 +12,7 @@ from tests.support.anticoagulation import (
     feed_advice,
     list_measurements,
     post_resend,
+    post_retraction,
     record_measurement,
 )
 from tests.support.deliveries import list_received_bodies
@@ -282,3 +283,39 @@ async def test_worker_does_not_requeue_a_value_that_was_sent_since_its_query(
     await send_unaddressed_measurements(delayed_factory, now=clock.now)
 
     assert (await get_measurement())["sendStatus"] == "sent"
+
+
+@pytest.mark.usefixtures("other_organisation_anticoagulation_client")
+async def test_value_is_not_sent_to_the_service_of_another_organisation(
+    nurse_client, anticoagulated_patient
+):
+    measurement = await record_measurement(nurse_client, anticoagulated_patient)
+
+    assert measurement["sendStatus"] == "failed"
+
+
+async def test_value_retracted_before_there_was_a_service_is_never_sent(
+    nurse_client, anticoagulated_patient, create_service, provider_endpoints, send_deliveries
+):
+    measurement = await record_measurement(nurse_client, anticoagulated_patient)
+    await post_retraction(nurse_client, measurement)
+    await create_service()
+
+    await post_resend(nurse_client, measurement)
+    await send_deliveries()
+
+    assert provider_endpoints["anticoagulation"].call_count == 0
+
+
+async def test_value_that_is_newer_than_the_advice_awaits_advice(
+    nurse_client, anticoagulation_client, anticoagulated_patient, measurement, send_deliveries
+):
+    await feed_advice(anticoagulation_client, measurement)
+    await record_measurement(
+        nurse_client, anticoagulated_patient, measuredAt="2027-01-11T08:00:00+01:00"
+    )
+
+    await send_deliveries()
+
+    measurements = await list_measurements(nurse_client, anticoagulated_patient)
+    assert [item["adviceExpectedOn"] for item in measurements] == ["2027-01-11", None]

@@ -161,3 +161,15 @@ async def test_rate_limit_is_per_client_address(create_limited_app):
     await post_id_token(create_client(app), "text")
 
     assert (await post_id_token(other_client, "text")).status_code == 401
+
+
+async def test_id_token_with_another_valid_signature_is_still_accepted_once(
+    client, provider, nurse
+):
+    claims = provider.build_claims(nurse.external_subject)
+    # An elliptic-curve signature is randomized, so the two tokens differ only in it.
+    id_tokens = [provider.issue_token(nurse.external_subject, **claims) for _ in range(2)]
+
+    responses = [await post_id_token(client, id_token) for id_token in id_tokens]
+
+    assert [response.status_code for response in responses] == [200, 401]

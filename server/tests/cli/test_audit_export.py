@@ -54,10 +54,10 @@ async def test_event_row_names_the_dose_and_its_checker(
 
 
 async def test_trail_holds_nothing_of_another_patient(
-    export_trail, send_orders, create_linked_patient
+    export_trail, send_orders, high_risk_dose, record_action
 ):
     await send_orders(build_order())
-    await create_linked_patient(build_order(pharmacyRef="RX-2"), care_number="C2002")
+    await record_action(high_risk_dose, "not_given", reason="refused")
 
     assert {row["actor"] for row in await export_trail()} == {"Canal Pharmacy"}
 

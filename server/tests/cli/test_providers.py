@@ -68,3 +68,15 @@ async def test_revoked_key_is_refused(run_command, read_table, anonymous_client,
     await run_command(f"feed-key revoke {key_id}")
 
     assert (await post_empty_advice(anonymous_client, key)).status_code == 401
+
+
+@pytest.mark.usefixtures("pharmacy_client", "key")
+async def test_keys_are_listed_for_one_provider(read_table):
+    assert len(await read_table("feed-key list 'Canal Pharmacy'")) == 1
+
+
+@pytest.mark.usefixtures("pharmacy", "other_organisation")
+async def test_provider_of_another_organisation_gets_no_key(run_command):
+    result = await run_command("feed-key create 'Canal Pharmacy' -o 'Harbour Care'")
+
+    assert result.stderr == "Error: the organisation has no provider named 'Canal Pharmacy'\n"

@@ -66,3 +66,19 @@ async def test_reactivation_allows_only_new_sessions(
     new_client = await create_user_client(nurse)
     assert (await new_client.get("/me")).status_code == 200
     assert (await nurse_client.get("/me")).status_code == 401
+
+
+async def test_deactivation_keeps_the_session_of_a_colleague(run_command, nurse, checker_client):
+    await run_command(f"user deactivate {nurse.external_subject}")
+
+    assert (await checker_client.get("/me")).status_code == 200
+
+
+async def test_session_that_started_during_the_deactivation_is_refused(
+    run_command, nurse, create_user_client
+):
+    await run_command(f"user deactivate {nurse.external_subject}")
+
+    client = await create_user_client(nurse)
+
+    assert (await client.get("/me")).status_code == 401

@@ -1,6 +1,7 @@
 import hashlib
 import hmac
 import json
+from uuid import uuid4
 
 import httpx
 import pytest
@@ -144,3 +145,16 @@ async def test_failed_message_does_not_hold_back_another_provider(
     await send_messages()
 
     assert list_texts(provider_endpoints["anticoagulation"]) == ["second"]
+
+
+async def test_failed_message_does_not_hold_back_another_subject(
+    enqueue_message, send_messages, provider_endpoints
+):
+    route = provider_endpoints["pharmacy"].respond(503)
+    await enqueue_message("first")
+    await send_messages()
+    await enqueue_message("second", subject_id=uuid4())
+
+    await send_messages()
+
+    assert list_texts(route) == ["first", "second"]

@@ -9,7 +9,13 @@ from tests.support.double_checks import (
     post_withdrawal,
     request_check,
 )
-from tests.support.rounds import read_error, read_invalid_fields
+from tests.support.rounds import (
+    build_as_needed_order,
+    get_snapshot,
+    read_error,
+    read_invalid_fields,
+    read_json,
+)
 
 
 async def test_approval_is_valid_for_60_minutes(checker_client, pending_check, clock):
@@ -213,3 +219,39 @@ async def test_outsider_cannot_decide(outsider_client, pending_check):
 
 async def test_outsider_cannot_withdraw(outsider_client, pending_check):
     assert (await post_withdrawal(outsider_client, pending_check)).status_code == 404
+
+
+async def test_rejection_keeps_the_approval_of_another_requester(
+    nurse_client, checker_client, coordinator_client, high_risk_dose, pending_check, checker, clock
+):
+    await post_decision(checker_client, pending_check)
+    clock.advance(minutes=1)
+    second_check = await request_check(coordinator_client, high_risk_dose, checker)
+
+    await post_decision(checker_client, second_check, "rejected", note="Wrong strength")
+
+    assert await list_check_statuses(nurse_client, high_risk_dose) == ["approved", "rejected"]
+
+
+async def test_rejection_keeps_the_approval_of_another_dose(
+    nurse_client, checker_client, pending_check, create_administration, obtain_approval
+):
+    other_dose = await create_administration(highRisk=True)
+    await obtain_approval(other_dose)
+
+    await post_decision(checker_client, pending_check, "rejected", note="Wrong strength")
+
+    assert await list_check_statuses(nurse_client, other_dose) == ["approved"]
+
+
+async def test_decision_is_refused_once_the_prepared_dose_has_lapsed(
+    create_linked_patient, post_as_needed_dose, nurse_client, checker_client, checker, clock
+):
+    patient = await create_linked_patient(build_as_needed_order() | {"highRisk": True})
+    [order] = (await get_snapshot(nurse_client, patient))["orders"]
+    prepared = read_json(await post_as_needed_dose(order["id"]))
+    clock.advance(minutes=110)
+    check = await request_check(nurse_client, prepared, checker)
+    clock.advance(minutes=10)
+
+    assert read_error(await post_decision(checker_client, check)) == (409, "cancelled")

@@ -3,7 +3,6 @@ import json
 import pytest
 
 from roundwell.orders.models import FeedRefusal
-from roundwell.organisations.models import ProviderKind
 from roundwell.patients.models import Patient
 from tests.support.fhir import (
     CARE_NUMBER_SYSTEM,
@@ -212,13 +211,32 @@ async def test_anticoagulation_key_is_refused(anticoagulation_client, path):
 
 
 async def test_allergy_of_another_pharmacy_stays_that_pharmacys_to_withdraw(
-    pharmacy_client, create_provider, create_provider_client, organisation, list_rows
+    pharmacy_client, second_pharmacy_client, list_rows
 ):
-    provider = await create_provider(organisation, ProviderKind.PHARMACY, "Hospital Pharmacy")
     await post_bundle(pharmacy_client, build_allergy("Penicillin"))
-    await post_bundle(await create_provider_client(provider), build_allergy("Latex"))
+    await post_bundle(second_pharmacy_client, build_allergy("Latex"))
     refuted = build_allergy("Penicillin", verificationStatus={"coding": [{"code": "refuted"}]})
 
     await post_bundle(pharmacy_client, refuted)
 
     assert [patient.allergies for patient in await list_rows(Patient)] == [["Latex"]]
+
+
+@pytest.mark.parametrize(
+    "other_identifier",
+    [
+        {"system": CARE_NUMBER_SYSTEM, "value": "C0001", "use": "old"},
+        {"system": "urn:insurer", "value": "C0001"},
+    ],
+    ids=["former care number", "other system"],
+)
+async def test_only_the_current_care_number_identifies_the_patient(
+    pharmacy_client, other_identifier
+):
+    patient = build_patient(
+        identifier=[other_identifier, {"system": CARE_NUMBER_SYSTEM, "value": "C1001"}]
+    )
+
+    response = await pharmacy_client.post("/feed/fhir", json=build_bundle(patient, build_request()))
+
+    assert response.json() == {"careNumber": "C1001", "pharmacyRefs": ["rx-1#1"]}

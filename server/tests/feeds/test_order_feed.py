@@ -96,6 +96,7 @@ async def test_unreadable_body_is_refused(pharmacy_client, body):
         (build_as_needed_order(maxDose=0.5), "asNeeded"),
         (build_advice_order(dose=3), "dose"),
         (build_advice_order(unit="tablet"), "unit"),
+        (build_advice_order(schedule=[], asNeeded={}), "asNeeded"),
         (build_advice_order(schedule=["08:00", "18:00"]), "schedule"),
     ],
 )

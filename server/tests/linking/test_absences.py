@@ -200,3 +200,27 @@ async def test_dose_moved_into_an_absence_is_not_missed_at_its_earlier_time(
     await post_end(nurse_client, absence, returned_at)
 
     assert await list_statuses(nurse_client, patient) == [("18:00", "cancelled")]
+
+
+async def test_absence_may_overlap_that_of_another_patient(
+    patient, create_linked_patient, post_absence
+):
+    await post_absence(await create_linked_patient(care_number="C2002"))
+
+    assert (await post_absence(patient)).status_code == 200
+
+
+async def test_id_of_the_absence_of_another_patient_is_refused(
+    patient, create_linked_patient, post_absence
+):
+    other = read_json(await post_absence(await create_linked_patient(care_number="C2002")))
+
+    assert read_error(await post_absence(patient, id=other["id"])) == (409, "id_already_used")
+
+
+async def test_ended_absence_leaves_the_snapshot(patient, post_absence, nurse_client, clock):
+    read_json(await post_absence(patient, ends_at=NOON))
+
+    clock.set_local_time("2027-01-11 12:00")
+
+    assert (await get_snapshot(nurse_client, patient))["absences"] == []

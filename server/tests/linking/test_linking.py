@@ -192,3 +192,15 @@ async def test_unlinking_during_downtime_keeps_the_missed_doses_of_earlier_days(
 
     await link_patient()
     assert await list_statuses(coordinator_client, patient, "2027-01-13") == [("08:00", "missed")]
+
+
+async def test_linking_again_leaves_the_doses_of_yesterday_cancelled(
+    patient, link_patient, coordinator_client, clock
+):
+    await post_unlink(coordinator_client, patient)
+    clock.advance(days=1)
+
+    await link_patient()
+
+    statuses = await list_statuses(coordinator_client, patient, "2027-01-11")
+    assert statuses == [("08:00", "cancelled"), ("18:00", "cancelled")]

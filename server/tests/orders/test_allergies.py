@@ -2,7 +2,6 @@
 
 import pytest
 
-from roundwell.organisations.models import ProviderKind
 from tests.support.rounds import build_message, get_snapshot, read_json
 
 
@@ -12,12 +11,13 @@ async def patient(create_linked_patient):
 
 
 @pytest.fixture
-async def send_second_pharmacy_allergies(create_provider, create_provider_client, organisation):
-    provider = await create_provider(organisation, ProviderKind.PHARMACY, "Hospital Pharmacy")
-    client = await create_provider_client(provider)
-
+def send_second_pharmacy_allergies(second_pharmacy_client):
     async def send(allergies):
-        read_json(await client.post("/feed/orders", json=build_message(allergies=allergies)))
+        read_json(
+            await second_pharmacy_client.post(
+                "/feed/orders", json=build_message(allergies=allergies)
+            )
+        )
 
     return send
 
@@ -42,3 +42,13 @@ async def test_pharmacy_removes_only_its_own_allergy(
     await send_orders(allergies=[])
 
     assert (await get_snapshot(nurse_client, patient))["allergies"] == ["Latex"]
+
+
+async def test_allergy_of_another_patient_is_not_listed(
+    send_orders, create_linked_patient, nurse_client
+):
+    await send_orders(careNumber="C2002", allergies=["Latex"])
+
+    patient = await create_linked_patient(allergies=["Penicillin"])
+
+    assert (await get_snapshot(nurse_client, patient))["allergies"] == ["Penicillin"]

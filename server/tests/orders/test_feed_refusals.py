@@ -144,3 +144,23 @@ async def test_message_with_unreadable_text_is_shown_to_the_team(
     await pharmacy_client.post("/feed/orders", content=body.replace(b"Maria Visser", name))
 
     assert len(await list_refusals()) == 1
+
+
+async def test_order_from_another_pharmacy_resolves_no_refusal(
+    send_invalid_orders, second_pharmacy_client, list_refusals
+):
+    await send_invalid_orders("RX-1")
+
+    await second_pharmacy_client.post("/feed/orders", json=build_message(build_order()))
+
+    assert len(await list_refusals()) == 1
+
+
+async def test_equal_reference_at_another_pharmacy_is_not_shown_to_the_team(
+    second_pharmacy_client, list_refusals
+):
+    message = build_message(build_order(dose=-1), careNumber="C2002")
+
+    await second_pharmacy_client.post("/feed/orders", json=message)
+
+    assert await list_refusals() == []

@@ -167,3 +167,28 @@ async def test_concurrent_first_messages_create_one_patient(send_orders, list_ro
 
     assert len(await list_rows(Patient)) == 1
     assert len(await list_rows(MedicationOrder)) == 1
+
+
+async def test_delayed_message_does_not_restore_an_earlier_name(send_orders, list_rows, clock):
+    await send_orders(name="Maria Bakker", issued_at=clock.now)
+
+    await send_orders(name="Maria Visser", issued_at=clock.now - timedelta(hours=1))
+
+    assert [patient.name for patient in await list_rows(Patient)] == ["Maria Bakker"]
+
+
+async def test_advice_order_of_another_patient_is_no_second_one(send_orders, pharmacy_client):
+    await send_orders(build_advice_order())
+    message = build_message(build_advice_order(pharmacyRef="RX-2"), careNumber="C2002")
+
+    response = await pharmacy_client.post("/feed/orders", json=message)
+
+    assert response.status_code == 200
+
+
+async def test_stop_may_end_an_order_before_its_first_day(send_orders, list_rows):
+    await send_orders(build_order(startDate="2027-02-01"))
+
+    await send_orders(build_order(startDate="2027-02-01", endDate="2027-01-11", status="stopped"))
+
+    assert [order.status for order in await list_rows(MedicationOrder)] == ["stopped"]

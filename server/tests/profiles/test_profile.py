@@ -76,3 +76,14 @@ async def test_sign_out_clears_duty_and_the_push_token(nurse_client, list_rows):
 
     [user] = await list_rows(User)
     assert (user.on_duty_until, user.push_token) == (None, None)
+
+
+async def test_sign_out_keeps_the_push_token_of_a_colleague(
+    nurse_client, checker_client, list_rows
+):
+    await checker_client.put("/me/push-token", json=REGISTRATION)
+
+    await nurse_client.post("/auth/sign-out")
+
+    tokens = {user.name: user.push_token for user in await list_rows(User)}
+    assert tokens == {"Nora Visser": None, "Bram de Wit": "phone-token"}

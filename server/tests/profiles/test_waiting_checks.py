@@ -39,3 +39,11 @@ async def test_extending_duty_keeps_a_waiting_check(get_check_status, checker_cl
     await checker_client.patch("/me", json={"onDuty": True})
 
     assert await get_check_status() == "pending"
+
+
+async def test_another_user_going_off_duty_keeps_a_waiting_check(
+    get_check_status, coordinator_client
+):
+    await coordinator_client.patch("/me", json={"onDuty": False})
+
+    assert await get_check_status() == "pending"

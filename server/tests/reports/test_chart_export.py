@@ -4,6 +4,7 @@ import pytest
 from pypdf import PdfReader
 
 from roundwell.audit.models import AuditAction, AuditEntry
+from tests.support.double_checks import post_decision
 from tests.support.rounds import (
     build_advice_order,
     build_as_needed_order,
@@ -219,3 +220,30 @@ async def test_report_shows_the_dose_that_the_nurse_entered(
     await record_action(dose, "report_given", dose=1.5)
 
     assert "without a double check, 1.5 mg, 11 Jan 2027 08:00" in await read_text(patient["id"])
+
+
+@pytest.mark.usefixtures("high_risk_dose")
+async def test_order_of_another_patient_is_not_listed(linked_patient, read_text):
+    text = await read_text(linked_patient["id"])
+
+    assert ("Metformin" in text, "Oxycodone" in text) == (True, False)
+
+
+@pytest.mark.usefixtures("measurement")
+async def test_inr_of_another_patient_is_not_listed(linked_patient, read_text):
+    assert "INR results" not in await read_text(linked_patient["id"])
+
+
+async def test_high_risk_order_is_marked(high_risk_dose, read_text):
+    assert "HIGH RISK: DOUBLE CHECK" in await read_text(high_risk_dose["patientId"])
+
+
+async def test_rejected_check_is_noted(
+    high_risk_dose, request_nurse_check, checker_client, read_text
+):
+    check = await request_nurse_check(high_risk_dose)
+    await post_decision(checker_client, check, "rejected", note="Wrong strength")
+
+    text = await read_text(high_risk_dose["patientId"])
+
+    assert "Double check rejected Bram de Wit 11 Jan 2027 08:00 Wrong strength" in text

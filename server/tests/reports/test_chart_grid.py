@@ -10,6 +10,7 @@ from roundwell.reports.blocks import BlockBuilder
 from roundwell.reports.cells import EMPTY_BOX, NO_DOSE
 from roundwell.reports.initials import assign_initials, collect_names
 from roundwell.reports.records import load_chart_records
+from tests.support.anticoagulation import post_retraction, record_measurement
 from tests.support.clock import TIME_ZONE
 from tests.support.rounds import build_advice_order, build_as_needed_order, build_order, read_json
 
@@ -146,3 +147,25 @@ def test_people_who_share_initials_are_numbered():
     names = {1: "Nora Visser", 2: "Nadia de Vries", 3: "Đặng Ánh", 4: "Noor"}
 
     assert assign_initials(names) == {1: "NV2", 2: "NV1", 3: "ĐÁ", 4: "NO"}
+
+
+async def test_retracted_inr_is_not_flagged_as_newer(
+    create_linked_patient, advise_doses, nurse_client, clock, load_block
+):
+    patient = await create_linked_patient(build_advice_order())
+    await advise_doses(patient, {"2027-01-11": 3})
+    clock.advance(minutes=5)
+    measurement = await record_measurement(nurse_client, patient, measuredAt=clock.now.isoformat())
+
+    await post_retraction(nurse_client, measurement)
+
+    assert (await load_block(patient["id"])).heading.tags == []
+
+
+async def test_generated_dose_of_zero_has_no_box(create_linked_patient, advise_doses, load_block):
+    patient = await create_linked_patient(build_advice_order(endDate="2027-01-12"))
+    await advise_doses(patient, {"2027-01-11": 0, "2027-01-12": 3})
+
+    _, signing_row = (await load_block(patient["id"])).rows
+
+    assert list_open_days(signing_row) == [12]

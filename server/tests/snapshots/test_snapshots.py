@@ -237,3 +237,22 @@ async def test_write_during_the_read_leaves_the_revision_older_than_the_data(
 
     assert snapshot["administrations"][0]["status"] == "given"
     assert snapshot["revision"] == patient["revision"]
+
+
+@pytest.mark.usefixtures("other_organisation_anticoagulation_client")
+async def test_snapshot_names_no_service_of_another_organisation(
+    create_linked_patient, nurse_client
+):
+    snapshot = await get_snapshot(nurse_client, await create_linked_patient(build_advice_order()))
+
+    assert [provider["name"] for provider in snapshot["providers"]] == ["Canal Pharmacy"]
+
+
+async def test_old_missed_dose_stays_after_an_acknowledgement_of_another_kind(
+    patient, first_dose, list_snapshot_ids, acknowledge, clock
+):
+    await acknowledge(patient, "advice_differs", first_dose)
+
+    clock.advance(days=5)
+
+    assert first_dose["id"] in await list_snapshot_ids(patient)

@@ -218,3 +218,9 @@ def update_organisations(session_factory, organisation, other_organisation):
 @pytest.fixture
 async def care_number_system(update_organisations):
     await update_organisations(care_number_system=CARE_NUMBER_SYSTEM)
+
+
+@pytest.fixture
+async def second_pharmacy_client(create_provider, create_provider_client, organisation):
+    provider = await create_provider(organisation, ProviderKind.PHARMACY, "Hospital Pharmacy")
+    return await create_provider_client(provider)

@@ -185,3 +185,10 @@ def test_unclear_steps_are_refused(first, second, second_sequence, refused_index
     element = get_refused_element(request)
 
     assert element == f"MedicationRequest.dosageInstruction[{refused_index}].sequence"
+
+
+def test_duration_whose_unit_contradicts_its_code_is_refused():
+    duration = {"boundsDuration": {"value": 2, "unit": "days", "code": "wk"}}
+    request = build_request(build_dosage(MORNING | duration), authoredOn="2027-01-11")
+
+    assert get_refused_element(request) == f"{REPEAT_PATH}.boundsDuration.unit"

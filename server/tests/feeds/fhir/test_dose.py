@@ -148,3 +148,22 @@ def test_as_needed_dosage_on_certain_weekdays_is_refused():
     request = build_request(build_as_needed({"dayOfWeek": ["mon"]}))
 
     assert get_refused_element(request) == f"{DOSAGE_PATH}.timing.repeat.dayOfWeek"
+
+
+def test_range_whose_bounds_have_unrelated_units_is_refused():
+    dose_range = {"low": build_quantity(1, "TAB"), "high": build_quantity(1000, "mg")}
+    request = build_request(build_as_needed(doseAndRate=[{"doseRange": dose_range}]))
+
+    assert get_refused_element(request) == f"{DOSAGE_PATH}.doseAndRate[0].doseRange.high"
+
+
+def test_maximum_for_part_of_a_day_is_no_daily_maximum():
+    order = map_dosage(build_as_needed(maxDosePerPeriod=build_maximum(1000, "mg", hours=6)))
+
+    assert order["asNeeded"]["maxAdministrationsPer24Hours"] is None
+
+
+def test_two_concurrent_as_needed_dosages_are_refused():
+    request = build_request(build_as_needed(), build_as_needed(dose=1000))
+
+    assert get_refused_element(request) == "MedicationRequest.dosageInstruction[1].timing"

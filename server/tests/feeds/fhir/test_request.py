@@ -155,3 +155,61 @@ def test_bundle_with_more_than_200_orders_is_refused():
 
 def test_other_resource_type_is_refused():
     assert get_refused_element({"resourceType": "MedicationStatement"}) == "Resource.resourceType"
+
+
+@pytest.mark.parametrize("method", ["DELETE", "PATCH"])
+def test_entry_that_deletes_or_patches_is_refused(method):
+    entry = {"resource": build_request(), "request": {"method": method}}
+
+    assert (
+        get_refused_element(build_bundle() | {"entry": [entry]}) == "Bundle.entry[0].request.method"
+    )
+
+
+def test_nested_bundle_is_refused():
+    bundle = build_bundle(build_request(), build_bundle(build_request(id="rx-2", status="stopped")))
+
+    assert get_refused_element(bundle) == "Bundle.entry[1].resource"
+
+
+def test_reference_to_two_different_medications_is_refused():
+    other_medication = MEDICATION | {"code": {"text": "Methotrexate"}}
+    bundle = build_bundle(MEDICATION, other_medication, build_referring_request("Medication/m1"))
+
+    assert get_refused_element(bundle) == "Bundle.entry[2].resource"
+
+
+def test_medication_that_was_entered_in_error_is_refused():
+    request = build_referring_request(
+        "#m1", contained=[MEDICATION | {"status": "entered-in-error"}]
+    )
+
+    assert get_refused_element(request) == "MedicationRequest.contained[0].status"
+
+
+def test_strength_of_a_combination_names_each_ingredient():
+    ingredients = [
+        {"itemCodeableConcept": {"text": name}, "strength": {"numerator": build_quantity(mg, "mg")}}
+        for name, mg in [("Paracetamol", 500), ("Codeine", 30)]
+    ]
+    medication = MEDICATION | {"code": {"text": "Co-codamol"}, "ingredient": ingredients}
+
+    (order,) = map_orders(build_referring_request("#m1", contained=[medication]))
+
+    assert order["strength"] == "Paracetamol 500 mg + Codeine 30 mg"
+
+
+def test_extension_that_restricts_a_dosage_is_refused():
+    extension = {"url": "http://hl7.org/fhir/StructureDefinition/dosage-conditions"}
+    request = build_request(build_dosage(extension=[extension]))
+
+    assert get_refused_element(request) == f"{DOSAGE_PATH}.extension[0]"
+
+
+def test_repeated_high_risk_extension_is_refused():
+    extensions = [{"url": HIGH_RISK_URL, "valueBoolean": value} for value in (True, False)]
+
+    assert (
+        get_refused_element(build_request(extension=extensions))
+        == "MedicationRequest.extension[1].url"
+    )
