@@ -39,6 +39,17 @@ function createServiceCall(patient: PatientView): PhoneCall | undefined {
   return createCall('Call the service', findAnticoagulationService(patient)?.phone);
 }
 
+function createPharmacyCall(
+  { orders, providers }: PatientView,
+  { orderId }: Administration,
+): PhoneCall | undefined {
+  const pharmacyName = orders.find(({ id }) => id === orderId)?.pharmacyName;
+  return createCall(
+    'Call the pharmacy',
+    providers.find(({ name }) => name === pharmacyName)?.phone,
+  );
+}
+
 function getRecordNotices(
   patient: PatientView,
   { reports, exceedsLimit, laterAdvisedDose }: Administration,
@@ -95,7 +106,12 @@ function getOrderNotices(
   const intervalWarning = findIntervalWarning(patient, administration, clock);
   if (intervalWarning) {
     const { title, message } = intervalWarning;
-    notices.push({ tone: 'danger', title, message });
+    notices.push({
+      tone: 'danger',
+      title,
+      message,
+      call: createPharmacyCall(patient, administration),
+    });
   }
   if (administration.isScheduledBeforeLink) {
     notices.push({ tone: 'warning', title: SCHEDULED_BEFORE_LINK_TEXT });

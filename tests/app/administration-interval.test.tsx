@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getRequestBodies, openAdministration } from '../support/administration-screen';
 import { buildOrder, buildSnapshot, toInstant } from '../support/builders';
 import { renderApp } from '../support/render-app';
-import { pressButton } from '../support/screen';
+import { getButton, pressButton } from '../support/screen';
 
 describe('a weekly dose that the pharmacy moved from yesterday to today', () => {
   const actedAt = toInstant('12:00', '2027-01-11');
@@ -30,6 +30,12 @@ describe('a weekly dose that the pharmacy moved from yesterday to today', () => 
     await openAdministration({ patient });
 
     expect(screen.getByText(/Metformin was last given yesterday 12:00/)).toBeOnTheScreen();
+  });
+
+  test('offers a call to the pharmacy', async () => {
+    await openAdministration({ patient });
+
+    expect(getButton('Call the pharmacy')).toBeEnabled();
   });
 
   test('is not signed by one tap', async () => {
