@@ -34,7 +34,7 @@ async def connect_to_database(database_url: str, name: str) -> asyncpg.Connectio
     return await asyncpg.connect(database_url, database=name, timeout=CONNECT_TIMEOUT_SECONDS)
 
 
-async def create_database(database_url: str, name: str) -> None:
+async def recreate_database(database_url: str, name: str) -> None:
     server = await connect_to_database(database_url, "postgres")
     try:
         await server.execute(f"DROP DATABASE IF EXISTS {quote_identifier(name)} WITH (FORCE)")
@@ -43,32 +43,42 @@ async def create_database(database_url: str, name: str) -> None:
         await server.close()
 
 
-async def mark_database_if_empty(database_url: str, name: str) -> bool:
-    """Return whether the database is marked as development data."""
+async def has_rows(connection: asyncpg.Connection) -> bool:
+    tables = await connection.fetch(
+        "SELECT relid::regclass::text FROM pg_stat_user_tables WHERE relname <> 'alembic_version'"
+    )
+    for (table_name,) in tables:
+        if await connection.fetchval(f"SELECT EXISTS (SELECT FROM {table_name})"):
+            return True
+    return False
+
+
+async def mark_database(database_url: str, name: str) -> None:
+    """Mark the database as development data. Refuse an unmarked one that has rows."""
     connection = await connect_to_database(database_url, name)
     try:
-        if not await connection.fetchval("SELECT count(*) FROM pg_stat_user_tables"):
-            await connection.execute(
-                f"COMMENT ON DATABASE {quote_identifier(name)} IS '{DEVELOPMENT_MARKER}'"
-            )
-        comment: str | None = await connection.fetchval(
+        comment = await connection.fetchval(
             "SELECT shobj_description(oid, 'pg_database') FROM pg_database WHERE datname = $1", name
         )
-        return comment == DEVELOPMENT_MARKER
+        if comment == DEVELOPMENT_MARKER:
+            return
+        if await has_rows(connection):
+            raise DatabaseSetupError(
+                f"Database {name} holds data that these scripts did not create: "
+                "drop it yourself, or name another database in DATABASE_URL."
+            )
+        await connection.execute(
+            f"COMMENT ON DATABASE {quote_identifier(name)} IS '{DEVELOPMENT_MARKER}'"
+        )
     finally:
         await connection.close()
 
 
 async def is_creation_needed(database_url: str, name: str, *, is_reset: bool) -> bool:
     try:
-        is_marked = await mark_database_if_empty(database_url, name)
+        await mark_database(database_url, name)
     except asyncpg.InvalidCatalogNameError:
         return True
-    if is_reset and not is_marked:
-        raise DatabaseSetupError(
-            f"Database {name} holds data that these scripts did not create: "
-            "drop it yourself, or name another database in DATABASE_URL."
-        )
     return is_reset
 
 
@@ -76,8 +86,8 @@ async def ensure_database(database_url: str, *, is_reset: bool) -> None:
     name = get_database_name(database_url)
     try:
         if await is_creation_needed(database_url, name, is_reset=is_reset):
-            await create_database(database_url, name)
-            await mark_database_if_empty(database_url, name)
+            await recreate_database(database_url, name)
+            await mark_database(database_url, name)
     except OSError as error:
         raise DatabaseSetupError(
             "PostgreSQL does not answer: start it, or set DATABASE_URL to its address."
