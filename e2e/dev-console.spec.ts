@@ -16,6 +16,14 @@ async function openConsole(page: Page, scenario: Scenario) {
   await page.getByLabel('Organisation').selectOption(scenario.organisationId);
 }
 
+async function startCheck(page: Page, name: RegExp) {
+  const [phoneWindow] = await Promise.all([
+    page.waitForEvent('popup'),
+    page.getByRole('button', { name }).click(),
+  ]);
+  return phoneWindow;
+}
+
 function sendInr(scenario: Scenario) {
   return scenario.api.nurse.post('/inr', {
     id: randomUUID(),
@@ -30,9 +38,32 @@ test.describe('dev console', () => {
   test('shows the steps of a prepared acceptance check', async ({ page }) => {
     await page.goto(CONSOLE_URL);
 
-    await page.getByRole('button', { name: /Linking a patient/ }).click();
+    await startCheck(page, /Linking a patient/);
 
-    await expect(page.getByText('Tap “Link patient”, enter 118340 and confirm.')).toBeVisible();
+    await expect(
+      page.getByText('Tap “Link patient”, enter 118340, find the patient and link her.'),
+    ).toBeVisible();
+  });
+
+  test('replaces the phone window when the next acceptance check starts', async ({ page }) => {
+    await page.goto(CONSOLE_URL);
+    const firstPhone = await startCheck(page, /Empty team/);
+
+    const secondPhone = await startCheck(page, /Linking a patient/);
+
+    await expect(secondPhone.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
+    expect(firstPhone.isClosed()).toBe(true);
+  });
+
+  test('reads times that only a comma separates', async ({ page }) => {
+    const scenario = await createScenario({ patients: [{}] });
+    await openConsole(page, scenario);
+    await expect(page.getByText('No active orders.')).toBeVisible();
+    await page.getByLabel('Times').fill('08:00,20:00');
+
+    await page.getByRole('button', { name: 'Send order' }).click();
+
+    await expect(page.getByText('08:00, 20:00', { exact: true })).toBeVisible();
   });
 
   test('sends an order that is due now', async ({ page }) => {

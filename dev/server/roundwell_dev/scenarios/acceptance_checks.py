@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from roundwell_dev.accounts import CHECKER, COORDINATOR, EMPTY_TEAM_USER, NURSE
-from roundwell_dev.scenarios.specs import PatientSpec, ScenarioSpec
+from roundwell_dev.scenarios.specs import FIRST_CARE_NUMBER, PatientSpec, ScenarioSpec
 from roundwell_dev.simulators.pharmacy import OrderSpec
 
 INSULIN = OrderSpec.model_validate(
@@ -29,14 +29,13 @@ PHENPROCOUMON = OrderSpec.model_validate(
 )
 
 PATIENT_NAME = PatientSpec().name
-CARE_NUMBER = "118340"
 
 ROUTINE_PATIENT = PatientSpec(orders=[OrderSpec()])
 HIGH_RISK_PATIENT = PatientSpec(orders=[INSULIN])
 ANTICOAGULATED_PATIENT = PatientSpec(anticoagulant=True, orders=[PHENPROCOUMON])
 
 SIGN_IN = f"Sign in as {NURSE.name}."
-OPEN_ROUTINE_DOSE = f"Open {PATIENT_NAME}, then the Metformin dose."
+SIGN_ROUTINE_DOSE = f"Open {PATIENT_NAME} and tap “Given”."
 OPEN_HIGH_RISK_DOSE = f"Open {PATIENT_NAME}, then the Insulin aspart dose."
 OPEN_MANUAL_ENTRY = f"Open {PATIENT_NAME}, then INR, then “Manual entry”."
 
@@ -66,14 +65,10 @@ ACCEPTANCE_CHECKS = [
     ),
     AcceptanceCheck(
         "Linking a patient",
-        [
-            PatientSpec(
-                care_number=CARE_NUMBER, is_linked=False, orders=[OrderSpec(schedule=["08:00"])]
-            )
-        ],
+        [PatientSpec(is_linked=False, orders=[OrderSpec(schedule=["08:00"])])],
         [
             f"Sign in as {COORDINATOR.name}.",
-            f"Tap “Link patient”, enter {CARE_NUMBER} and confirm.",
+            f"Tap “Link patient”, enter {FIRST_CARE_NUMBER}, find the patient and link her.",
             f"Open {PATIENT_NAME}.",
         ],
         "The patient is listed, and today's 08:00 dose shows as due.",
@@ -81,13 +76,17 @@ ACCEPTANCE_CHECKS = [
     AcceptanceCheck(
         "Registering an administration",
         [ROUTINE_PATIENT],
-        [SIGN_IN, OPEN_ROUTINE_DOSE, "Tap “Given”."],
+        [SIGN_IN, SIGN_ROUTINE_DOSE],
         "The dose shows as given, with the time and the nurse's name.",
     ),
     AcceptanceCheck(
         "Reason required",
         [ROUTINE_PATIENT],
-        [SIGN_IN, OPEN_ROUTINE_DOSE, "Tap “Not given” and save without choosing a reason."],
+        [
+            SIGN_IN,
+            f"Open {PATIENT_NAME}, then the Metformin dose.",
+            "Tap “Not given”, then “Save” without a reason.",
+        ],
         "Nothing is saved, and the reason is marked as required.",
     ),
     AcceptanceCheck(
@@ -96,21 +95,21 @@ ACCEPTANCE_CHECKS = [
         [
             SIGN_IN,
             OPEN_HIGH_RISK_DOSE,
-            f"Request a double check from {CHECKER.name}.",
-            f"Press “Approve” on this page, or approve as {CHECKER.name} in a second tab.",
+            f"Tap “Request double check”, choose {CHECKER.name} and send the request.",
+            f"Press “Approve” on this page, or approve as {CHECKER.name} on a second phone.",
         ],
         "“Given” becomes enabled for the requester.",
     ),
     AcceptanceCheck(
         "Self-check blocked",
         [HIGH_RISK_PATIENT],
-        [SIGN_IN, OPEN_HIGH_RISK_DOSE, "Start a double check request."],
-        "The signed-in nurse is not among the colleagues to choose from.",
+        [SIGN_IN, OPEN_HIGH_RISK_DOSE, "Tap “Request double check”."],
+        f"{NURSE.name} is not among the colleagues to choose from.",
     ),
     AcceptanceCheck(
         "Check expiry",
         [PatientSpec(orders=[INSULIN], has_pending_check=True)],
-        [SIGN_IN, OPEN_HIGH_RISK_DOSE, "Press “Age 31 minutes” on this page."],
+        [SIGN_IN, OPEN_HIGH_RISK_DOSE, "Press “Skip 31 minutes” on this page."],
         "The pending check shows as expired.",
     ),
     AcceptanceCheck(
@@ -123,7 +122,7 @@ ACCEPTANCE_CHECKS = [
         "Out-of-range INR",
         [ANTICOAGULATED_PATIENT],
         [SIGN_IN, OPEN_MANUAL_ENTRY, "Enter 9.5 and try to send it."],
-        "The field shows an error, and no delivery appears on this page.",
+        "The field shows an error, and the form stays open with nothing sent.",
     ),
     AcceptanceCheck(
         "Advice arrival",
@@ -142,10 +141,10 @@ ACCEPTANCE_CHECKS = [
         [
             SIGN_IN,
             "Choose “Offline” in the dev panel above the app.",
-            OPEN_ROUTINE_DOSE,
-            "Tap “Given”, then choose “Online” in the dev panel.",
+            SIGN_ROUTINE_DOSE,
+            "Look at the banner and the dose, then choose “Online”.",
         ],
-        "The offline banner shows and the record waits. Back online, it is sent.",
+        "The banner shows and the dose is “waiting to send”. Online, it gets the nurse's name.",
     ),
     AcceptanceCheck(
         "Bluetooth denied",
@@ -155,6 +154,6 @@ ACCEPTANCE_CHECKS = [
             "Choose “Permission denied” in the dev panel above the app.",
             f"Open {PATIENT_NAME}, then INR, then “Measure”.",
         ],
-        "An explanation appears, with manual entry as the way on.",
+        "An explanation appears, with a “Manual entry” button.",
     ),
 ]

@@ -19,10 +19,9 @@ from roundwell_dev.scenarios.inr_history import (
     record_sent_measurement,
 )
 from roundwell_dev.scenarios.participants import Participants, load_participants
-from roundwell_dev.scenarios.specs import PatientSpec, ScenarioSpec
+from roundwell_dev.scenarios.specs import FIRST_CARE_NUMBER, PatientSpec, ScenarioSpec
 from roundwell_dev.simulators.pharmacy import build_order, send_orders
 
-FIRST_CARE_NUMBER = 118340
 # Doses that came due more recently are left for the user to sign.
 OPEN_DOSE_AGE = timedelta(minutes=45)
 ANNOUNCEMENT_AGE = timedelta(hours=3)

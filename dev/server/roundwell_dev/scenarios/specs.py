@@ -11,6 +11,9 @@ from roundwell.schemas import ApiRequest
 from roundwell_dev.simulators.anticoagulation_service import DEFAULT_DOSES_MG
 from roundwell_dev.simulators.pharmacy import OrderSpec
 
+# Patients without a `care_number` are numbered from here.
+FIRST_CARE_NUMBER = 118340
+
 
 class PatientSpec(ApiRequest):
     name: str = "Maria Visser"

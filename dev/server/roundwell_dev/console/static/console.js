@@ -1,10 +1,11 @@
+import { renderAcceptanceCheck, renderSteps } from './acceptance-checks.js';
 import { callDevApi } from './api.js';
-import { createElement, getElement, renderList } from './dom.js';
+import { getElement, renderList } from './dom.js';
 import { renderPanels } from './panels.js';
+import { openPhone, replaceCheckPhone } from './phone-window.js';
 
 const POLL_INTERVAL_MS = 2000;
 const STATUS_DURATION_MS = 5000;
-const PHONE_WINDOW_FEATURES = 'popup,noopener,width=400,height=860';
 
 let statusTimer;
 
@@ -22,7 +23,8 @@ function getOrganisationPath() {
   return `/organisations/${getElement('organisation').value}`;
 }
 
-function splitWords(text) {
+/** A comma without a space after it is a decimal separator. */
+function splitDoses(text) {
   return text.split(/,?\s+/).filter(Boolean);
 }
 
@@ -62,7 +64,7 @@ const actions = {
   stopOrder: ({ id }) => runAction('The order is stopped.', `/orders/${id}/stop`),
   postAdvice: ({ patientId }) =>
     runAction('The advice is posted.', `/patients/${patientId}/advice`, {
-      dosesMg: splitWords(getElement('doses').value),
+      dosesMg: splitDoses(getElement('doses').value),
     }),
 };
 
@@ -75,7 +77,7 @@ function sendOrder(event) {
     ...fields,
     form: null,
     highRisk: Boolean(highRisk),
-    schedule: times.trim() ? splitWords(times) : null,
+    schedule: times.match(/[^\s,]+/g),
   });
 }
 
@@ -84,37 +86,20 @@ function setOutage({ target: { checked: isFailing } }) {
   return runAction(text, `${getOrganisationPath()}/outage`, { isFailing }, 'PUT');
 }
 
-async function prepareCheck(check, button) {
+async function startCheck(check) {
+  // Before the first await, because a browser blocks a window that opens long after the click.
+  replaceCheckPhone();
   const scenario = await callDevApi('POST', '/scenarios', { source: check.name });
   await refreshOrganisations();
   getElement('organisation').value = scenario.organisationId;
-  for (const row of button.parentElement.children) row.ariaCurrent = String(row === button);
-  getElement('steps-title').textContent = scenario.title;
-  getElement('steps').replaceChildren(
-    createElement(
-      'p',
-      { className: 'muted' },
-      `The data is ready. Press “Open a phone” and use the logins under “${scenario.title}”.`,
-    ),
-    createElement('ol', {}, ...check.steps.map((step) => createElement('li', {}, step))),
-    createElement('p', { className: 'expected' }, `Expected: ${check.expected}`),
-  );
+  renderSteps(scenario.title, check);
   await refreshPanels();
 }
 
-function renderAcceptanceCheck(check, index) {
-  const button = createElement(
-    'button',
-    { className: 'row', onclick: () => prepareCheck(check, button).catch(showError) },
-    createElement('span', { className: 'avatar' }, String(index + 1)),
-    createElement('strong', { className: 'grow' }, check.title),
-  );
-  return button;
-}
-
 const handleRefresh = () => refreshPanels().catch(showError);
+const handleCheckSelect = (check) => startCheck(check).catch(showError);
 
-getElement('open-phone').onclick = () => window.open('/dev/app', '_blank', PHONE_WINDOW_FEATURES);
+getElement('open-phone').onclick = openPhone;
 getElement('organisation').onchange = handleRefresh;
 getElement('patient').onchange = handleRefresh;
 getElement('outage').onchange = setOutage;
@@ -123,5 +108,7 @@ getElement('order-form').onsubmit = sendOrder;
 await refreshOrganisations();
 await handleRefresh();
 const acceptanceChecks = await callDevApi('GET', '/acceptance-checks');
-renderList('acceptance-checks', acceptanceChecks, renderAcceptanceCheck);
+renderList('acceptance-checks', acceptanceChecks, (check, index) =>
+  renderAcceptanceCheck(check, index, handleCheckSelect),
+);
 setInterval(handleRefresh, POLL_INTERVAL_MS);

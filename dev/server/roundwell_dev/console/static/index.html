@@ -32,7 +32,7 @@
             <h2 id="steps-title">Steps</h2>
             <div id="steps" class="card">
               <p class="muted">
-                Choose an acceptance check to get fresh data and the steps to follow.
+                Choose an acceptance check. It opens a phone on fresh data, and its steps show here.
               </p>
             </div>
           </section>
@@ -49,7 +49,7 @@
                   <div id="measurements"></div>
                   <div class="fields divided">
                     <label class="span-two"
-                      >Daily mg to advise, repeated<input id="doses" value="3 1.5"
+                      >Daily doses in mg, as a repeating pattern<input id="doses" value="3, 1.5"
                     /></label>
                   </div>
                 </div>
@@ -68,7 +68,7 @@
                     <label>Strength<input name="strength" value="100 mg" required /></label>
                     <label>Dose<input name="dose" value="1" inputmode="decimal" required /></label>
                     <label>Unit<input name="unit" value="tablet" required /></label>
-                    <label>Times<input name="times" placeholder="Now" /></label>
+                    <label>Times<input name="times" placeholder="Now, or 08:00, 20:00" /></label>
                     <label class="checkbox"
                       ><input type="checkbox" name="highRisk" />High risk</label
                     >

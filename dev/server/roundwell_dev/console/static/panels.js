@@ -23,7 +23,7 @@ function renderCheck(check, actions) {
       { className: 'inline' },
       createButton('Approve', () => actions.approveCheck(check), 'button'),
       createButton('Reject', () => actions.rejectCheck(check)),
-      createButton('Age 31 minutes', () => actions.ageCheck(check)),
+      createButton('Skip 31 minutes', () => actions.ageCheck(check)),
     ),
   );
 }
