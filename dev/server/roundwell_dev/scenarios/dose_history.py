@@ -43,7 +43,7 @@ async def request_dose_check(
 
 
 def choose_signer_and_checker(participants: Participants, due_at: datetime) -> tuple[Actor, Actor]:
-    team = [participants.nurse, participants.checker, participants.coordinator]
+    team = participants.team
     local_time = due_at.astimezone(participants.nurse.time_zone)
     index = local_time.toordinal() + local_time.hour // SHIFT_HOURS
     return team[index % len(team)], team[(index + 1) % len(team)]

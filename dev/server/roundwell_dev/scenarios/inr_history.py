@@ -84,6 +84,7 @@ async def record_inr_visit(
         doses_mg=visit.doses_mg,
         now=advised_at,
     )
-    await mark_advice_read(
-        session, actor=participants.nurse, advice_id=advice.id, now=advised_at + READ_DELAY
-    )
+    for reader in participants.team:
+        await mark_advice_read(
+            session, actor=reader, advice_id=advice.id, now=advised_at + READ_DELAY
+        )

@@ -26,6 +26,10 @@ class Participants:
     pharmacy: FeedProvider
     anticoagulation_service: FeedProvider
 
+    @property
+    def team(self) -> list[Actor]:
+        return [self.nurse, self.checker, self.coordinator]
+
     def localize_time(self, day: date, local_time: time = time.min) -> datetime:
         return datetime.combine(day, local_time, self.nurse.time_zone)
 
