@@ -1,19 +1,29 @@
 import { expect, test } from './support/fixtures';
+import { getPatientPath } from './support/paths';
 import { createScenario } from './support/scenario';
 
-test('an absence cancels the coming doses until the patient returns', async ({ openPhone }) => {
+async function addHospitalStay(openPhone) {
   const scenario = await createScenario({ patients: [{ orders: [{ dueInMinutes: [180] }] }] });
-  const { page } = await openPhone(scenario.users.nurse, {
-    path: `/patient/${scenario.patient.id}/absence`,
-  });
-
+  const path = getPatientPath(scenario, '/absence');
+  const { page } = await openPhone(scenario.users.nurse, { path });
   await page.getByRole('button', { name: 'Add absence' }).click();
   await page.getByRole('radio', { name: 'In hospital' }).click();
   await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('button', { name: 'Record return' })).toBeVisible();
+  return { scenario, page };
+}
 
-  await expect
-    .poll(() => scenario.getAdministration())
-    .toMatchObject({ status: 'cancelled', cancellationCause: 'hospital' });
+test('an absence cancels the coming doses', async ({ openPhone }) => {
+  const { scenario } = await addHospitalStay(openPhone);
+
+  expect(await scenario.getAdministration()).toMatchObject({
+    status: 'cancelled',
+    cancellationCause: 'hospital',
+  });
+});
+
+test('a return makes the coming doses due again', async ({ openPhone }) => {
+  const { scenario, page } = await addHospitalStay(openPhone);
 
   await page.getByRole('button', { name: 'Record return' }).click();
   await page.getByRole('button', { name: 'Save' }).click();

@@ -7,7 +7,7 @@ import { createScenario } from './support/scenario';
 const FAILURE_TEXT = 'Sign-in failed, try again.';
 
 for (const choice of ['Unknown account', 'Deactivated account', 'Refuse sign-in']) {
-  test(`Sign-in fails after "${choice}" on the provider's page`, async ({ openPhone }) => {
+  test(`sign-in fails after "${choice}" on the provider's page`, async ({ openPhone }) => {
     const phone = await openPhone();
     const providerPage = await phone.openSignInPage();
 
@@ -17,7 +17,7 @@ for (const choice of ['Unknown account', 'Deactivated account', 'Refuse sign-in'
   });
 }
 
-test('Sign-in fails while the provider is unreachable', async ({ openPhone }) => {
+test('sign-in fails while the provider is unreachable', async ({ openPhone }) => {
   const { page } = await openPhone();
   await page.route('**/.well-known/openid-configuration', (route) => route.abort());
 
@@ -26,7 +26,7 @@ test('Sign-in fails while the provider is unreachable', async ({ openPhone }) =>
   await expect(page.getByText(FAILURE_TEXT)).toBeVisible();
 });
 
-test('An account request reaches the administrator by mail', async ({ openPhone }) => {
+test('an account request reaches the administrator by mail', async ({ openPhone }) => {
   const { organisationName } = await createScenario('empty-team');
   const email = `${randomUUID()}@example.org`;
   const { page } = await openPhone();
@@ -39,19 +39,38 @@ test('An account request reaches the administrator by mail', async ({ openPhone 
   await page.getByRole('button', { name: 'Send request' }).click();
 
   await expect(page.getByRole('heading', { name: 'Request sent' })).toBeVisible();
-  await expect.poll(async () => JSON.stringify(await listMail())).toContain(email);
+  await expect
+    .poll(listMail)
+    .toContainEqual(
+      expect.objectContaining({
+        recipient: 'administrator@example.org',
+        body: expect.stringContaining(email),
+      }),
+    );
 });
 
-test('Signing out takes the user off duty and leaves no cache', async ({ openPhone }) => {
+async function signOut(page) {
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
+}
+
+test('signing out takes the user off duty', async ({ openPhone }) => {
   const scenario = await createScenario('registering-an-administration');
   const { page } = await openPhone(scenario.users.nurse, { path: '/settings' });
-  await page.getByRole('button', { name: 'Sign out' }).click();
 
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(page);
 
-  await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
   await expect.poll(() => scenario.api.nurse.get('/me')).toMatchObject({ onDuty: false });
-  await expect
-    .poll(() => page.evaluate(() => Object.keys(sessionStorage).join()))
-    .not.toContain('session');
+});
+
+test('signing out removes the token and the cached patients', async ({ openPhone }) => {
+  const scenario = await createScenario('registering-an-administration');
+  const { page } = await openPhone(scenario.users.nurse, { path: '/settings' });
+  const getStorageKeys = () => page.evaluate(() => Object.keys(sessionStorage).join());
+  await expect.poll(getStorageKeys).toContain(scenario.patient.id);
+
+  await signOut(page);
+
+  await expect.poll(getStorageKeys).not.toMatch(/bulk:|token/);
 });

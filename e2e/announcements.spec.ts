@@ -1,8 +1,9 @@
 import { expect, test } from './support/fixtures';
+import { getDosePath, getPatientPath } from './support/paths';
 import { createScenario } from './support/scenario';
 
 async function openEditor(openPhone, scenario) {
-  const path = `/patient/${scenario.patient.id}?tab=announcements`;
+  const path = getPatientPath(scenario, '?tab=announcements');
   const { page } = await openPhone(scenario.users.coordinator, { path });
   await page.getByRole('button', { name: 'New announcement' }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Swallowing problems');
@@ -12,8 +13,7 @@ async function openEditor(openPhone, scenario) {
 
 test("an important announcement reaches a nurse's open dose", async ({ openPhone }) => {
   const scenario = await createScenario('registering-an-administration');
-  const dose = await scenario.getAdministration();
-  const path = `/patient/${dose.patientId}/administration/${dose.id}`;
+  const path = getDosePath(await scenario.getAdministration());
   const nurse = await openPhone(scenario.users.nurse, { path });
   const page = await openEditor(openPhone, scenario);
 

@@ -1,12 +1,13 @@
 import { OXYCODONE, PARACETAMOL } from './support/as-needed-orders';
 import { expect, test } from './support/fixtures';
+import { getPatientPath } from './support/paths';
 import { createScenario } from './support/scenario';
 
 test('an as-needed dose that was given offline reaches the server with its effect', async ({
   openPhone,
 }) => {
   const scenario = await createScenario({ patients: [{ orders: [PARACETAMOL] }] });
-  const path = `/patient/${scenario.patient.id}`;
+  const path = getPatientPath(scenario);
   const { page, goOffline, goOnline } = await openPhone(scenario.users.nurse, { path });
   await page.getByRole('button', { name: /^Record a dose: Paracetamol/ }).click();
   await goOffline();
@@ -28,7 +29,7 @@ test('an as-needed dose that was given offline reaches the server with its effec
 test('a high-risk as-needed dose is given after its double check', async ({ openPhone }) => {
   const scenario = await createScenario({ patients: [{ orders: [OXYCODONE] }] });
   const { page } = await openPhone(scenario.users.nurse, {
-    path: `/patient/${scenario.patient.id}`,
+    path: getPatientPath(scenario),
   });
   await page.getByRole('button', { name: /^Record a dose: Oxycodone/ }).click();
   await page.getByRole('radio', { name: 'Severe pain' }).click();

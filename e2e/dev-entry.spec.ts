@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { getPatientPath } from './support/paths';
 import { startPhone } from './support/phone';
 import { createScenario } from './support/scenario';
 
@@ -23,7 +24,7 @@ test.describe('dev panel', () => {
     await page.getByRole('button', { name: 'Emit advice' }).click();
     await page.getByRole('button', { name: /^Open notification/ }).click();
 
-    await expect(page).toHaveURL(`/patient/${scenario.patient.id}/advice`);
+    await expect(page).toHaveURL(getPatientPath(scenario, '/advice'));
   });
 });
 

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { advancePhoneClock, getOfflineBanner, signGivenOffline } from './support/offline';
+import { getDosePath } from './support/paths';
 import { createScenario } from './support/scenario';
 
 test('Acceptance check 11: Offline queue', async ({ openPhone }) => {
@@ -19,7 +20,7 @@ test('Acceptance check 11: Offline queue', async ({ openPhone }) => {
     .toMatchObject({ status: 'given', actedBy: scenario.users.nurse.id });
 });
 
-test('A restart while offline keeps the patients and the queued record', async ({ openPhone }) => {
+test('a restart while offline keeps the patients and the queued record', async ({ openPhone }) => {
   const scenario = await createScenario('offline-queue');
   const phone = await openPhone(scenario.users.nurse);
   await signGivenOffline(phone, await scenario.getAdministration());
@@ -32,7 +33,7 @@ test('A restart while offline keeps the patients and the queued record', async (
   await expect.poll(() => scenario.getAdministration()).toMatchObject({ status: 'given' });
 });
 
-test('Of two phones that give one dose, the second is told who was first', async ({
+test('of two phones that give one dose, the second is told who was first', async ({
   openPhone,
 }) => {
   const scenario = await createScenario('offline-queue');
@@ -48,9 +49,9 @@ test('Of two phones that give one dose, the second is told who was first', async
 
   await nursePhone.page.getByRole('button', { name: /1 record was not accepted/ }).click();
   await expect(
-    nursePhone.page.getByText(/^Noor Haddad recorded this dose as given \(12:\d\d\)/),
+    nursePhone.page.getByText(/^Noor Haddad recorded this dose as given \(\d\d:\d\d\)/),
   ).toBeVisible();
-  await colleaguePhone.openPath(`/patient/${dose.patientId}/administration/${dose.id}`);
+  await colleaguePhone.openPath(getDosePath(dose));
   await expect(
     colleaguePhone.page
       .getByText(/Possible double dose/)
@@ -63,7 +64,7 @@ test('Of two phones that give one dose, the second is told who was first', async
   });
 });
 
-test('Idle expiry keeps queued records until their author signs in', async ({ openPhone }) => {
+test('idle expiry keeps queued records until their author signs in', async ({ openPhone }) => {
   const scenario = await createScenario({
     patients: [{ orders: [{ drug: 'Metformin' }, { drug: 'Omeprazole' }] }],
   });

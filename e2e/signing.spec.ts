@@ -1,9 +1,11 @@
 import { expect, test } from './support/fixtures';
+import { getDosePath, getPatientPath } from './support/paths';
+import { recordPostBodies } from './support/requests';
 import { createScenario } from './support/scenario';
 
 async function openDose(openPhone, scenario) {
   const dose = await scenario.getAdministration();
-  const phone = await openPhone(scenario.users.nurse, { path: `/patient/${scenario.patient.id}` });
+  const phone = await openPhone(scenario.users.nurse, { path: getPatientPath(scenario) });
   await phone.page
     .getByRole('button', { name: /^Metformin 500/ })
     .first()
@@ -19,32 +21,37 @@ test('Acceptance check 3: Registering an administration', async ({ openPhone }) 
   await page.getByRole('button', { name: 'Given', exact: true }).click();
 
   await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
-  await expect
-    .poll(() => scenario.getAdministration())
-    .toMatchObject({
-      status: 'given',
-      actedBy: scenario.users.nurse.id,
-      actedAt: expect.any(String),
-    });
+  await expect(
+    page.getByRole('button', { name: /^Metformin.*, Given, \d\d:\d\d · Sam de Wit/ }),
+  ).toBeVisible();
+  expect(await scenario.getAdministration()).toMatchObject({
+    status: 'given',
+    actedBy: scenario.users.nurse.id,
+    actedAt: expect.any(String),
+  });
 });
 
 test('Acceptance check 4: Reason required', async ({ openPhone }) => {
   const scenario = await createScenario('reason-required');
   const { page } = await openDose(openPhone, scenario);
+  const sentBodies = recordPostBodies(page, /\/act$/);
 
   await page.getByRole('button', { name: 'Not given', exact: true }).click();
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByText('A reason is required.')).toBeVisible();
-  expect(await scenario.getAdministration()).toMatchObject({ status: 'due' });
+  // Records are sent in order, so one without a reason would have gone before this one.
+  await page.getByRole('radio', { name: 'Patient refused' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect.poll(() => sentBodies).toMatchObject([{ action: 'not_given', reason: 'refused' }]);
 });
 
-test('postponing moves the due time', async ({ openPhone }) => {
+test('the longest postponement moves the due time by an hour', async ({ openPhone }) => {
   const scenario = await createScenario('registering-an-administration');
   const { page, dose } = await openDose(openPhone, scenario);
 
   await page.getByRole('button', { name: 'Postpone', exact: true }).click();
-  await page.getByRole('radio', { name: /1\sh later/ }).click();
+  await page.getByRole('radio').last().click();
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect
@@ -70,7 +77,7 @@ test('a correction keeps both entries in the history', async ({ openPhone }) => 
   const { page, openPath, dose } = await openDose(openPhone, scenario);
   await page.getByRole('button', { name: 'Given', exact: true }).click();
   await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
-  await openPath(`/patient/${dose.patientId}/administration/${dose.id}`);
+  await openPath(getDosePath(dose));
 
   await page.getByRole('button', { name: 'Correct this entry' }).click();
   await page.getByRole('radio', { name: 'It was not given' }).click();

@@ -21,6 +21,5 @@ export function createApiClient(bearerToken?: string) {
     post: <Result>(path: string, body?: unknown) => sendRequest<Result>('POST', path, body),
     put: <Result>(path: string, body: unknown) => sendRequest<Result>('PUT', path, body),
     patch: <Result>(path: string, body: unknown) => sendRequest<Result>('PATCH', path, body),
-    delete: (path: string) => sendRequest<void>('DELETE', path),
   };
 }

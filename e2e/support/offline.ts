@@ -1,10 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getDosePath } from './paths';
 import type { Phone } from './phone';
 
 /** Waits for the dose to be on the phone, goes offline, and signs it as given. */
 export async function signGivenOffline(phone: Phone, dose: { id: string; patientId: string }) {
-  await phone.openPath(`/patient/${dose.patientId}/administration/${dose.id}`);
+  await phone.openPath(getDosePath(dose));
   const givenButton = phone.page.getByRole('button', { name: /^Given/ });
   await expect(givenButton).toBeEnabled();
   await phone.goOffline();

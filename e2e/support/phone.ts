@@ -55,8 +55,6 @@ export async function startPhone(
   const phone = {
     page,
     openSignInPage: () => openSignInPage(page),
-    /** Completes the provider's page as `subject`, without waiting for the outcome. */
-    submitAccount: (subject: string) => submitAccount(page, subject),
     async signIn({ subject }: ScenarioUser) {
       await submitAccount(page, subject);
       await expect(page.getByRole('tab', { name: /Patients/ })).toBeVisible({
