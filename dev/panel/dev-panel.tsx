@@ -10,7 +10,7 @@ import { PushSection } from './push-section';
 
 const CONNECTION_LABELS = { online: 'Online', offline: 'Offline' };
 
-function describeCount(count: number): string | null {
+function formatNotificationCount(count: number): string | null {
   if (count === 0) return null;
   return count === 1 ? '1 notification' : `${count} notifications`;
 }
@@ -19,7 +19,9 @@ export function DevPanel() {
   const [isExpanded, setIsExpanded] = useState(false);
   const hasNoSignal = useSyncExternalStore(isOffline.subscribe, isOffline.get);
   const notifications = useSyncExternalStore(push.notifications.subscribe, push.notifications.get);
-  const status = [describeCount(notifications.length), hasNoSignal && 'no signal'].filter(Boolean);
+  const status = [formatNotificationCount(notifications.length), hasNoSignal && 'no signal'].filter(
+    Boolean,
+  );
 
   return (
     <>

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { exitWithMessage } from '../stack/processes';
+import { exitWithMessage } from '../stack/exit';
 
 const PLATFORMS = ['ios', 'android'];
 const MAX_BUNDLE_BYTES = 6_000_000;

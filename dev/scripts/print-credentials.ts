@@ -1,5 +1,5 @@
 import { developmentStack as stack } from '../stack/configuration';
-import { exitWithMessage } from '../stack/processes';
+import { exitWithMessage } from '../stack/exit';
 
 async function printCredentials() {
   const response = await fetch(`${stack.apiUrl}/dev/credentials`, { method: 'POST' }).catch(() =>

@@ -1,13 +1,8 @@
 import path from 'node:path';
 
 import { e2eStack as stack } from '../stack/configuration';
-import {
-  checkPortsAreFree,
-  prepareDatabase,
-  runCommand,
-  startProcesses,
-  waitUntilReady,
-} from '../stack/processes';
+import { checkPortsAreFree, waitUntilReady } from '../stack/ports';
+import { prepareDatabase, runCommand, startProcesses } from '../stack/processes';
 import { createStaticServer } from '../stack/static-server';
 
 async function startE2eStack() {

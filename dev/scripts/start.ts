@@ -1,12 +1,7 @@
 import type { TestLogin } from '../identity/pages';
 import { developmentStack as stack } from '../stack/configuration';
-import {
-  checkPortsAreFree,
-  prepareDatabase,
-  startProcesses,
-  waitUntilReady,
-  waitUntilServing,
-} from '../stack/processes';
+import { checkPortsAreFree, waitUntilReady, waitUntilServing } from '../stack/ports';
+import { prepareDatabase, startProcesses } from '../stack/processes';
 
 type SeedSummary = { logins: TestLogin[]; unlinkedCareNumber: string };
 
@@ -20,7 +15,8 @@ Roundwell is running. Ctrl-C stops it.
   Dev console   ${stack.apiUrl}/dev/console/
   API           ${stack.apiUrl}
 
-Press "Sign in" and pick a test login:
+The first visit builds the app, which can take a minute.
+Then press "Sign in" and pick a test login:
 
   ${logins.join('\n  ')}
 

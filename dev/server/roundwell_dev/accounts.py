@@ -1,7 +1,7 @@
 """The organisation, teams, test logins and providers that every scenario starts with."""
 
 from dataclasses import dataclass
-from datetime import datetime, time, timedelta
+from datetime import datetime, time
 from uuid import UUID
 
 from sqlmodel import col, select
@@ -12,9 +12,9 @@ from roundwell.auth.sessions import create_sign_in_session
 from roundwell.organisations import service
 from roundwell.organisations.models import Organisation, Provider, ProviderKind, User
 from roundwell.patients.service import get_time_zone
+from roundwell.profiles.service import DUTY_DURATION
 from roundwell_dev.settings import SIGNING_SECRET
 
-DUTY_DURATION = timedelta(hours=12)
 CARE_NUMBER_SYSTEM = "https://example.org/care-number"
 
 
@@ -34,6 +34,7 @@ UNKNOWN_USER = TestLogin("unknown", "Unknown account", "Was never given access t
 
 TEAM_LOGINS = (NURSE, CHECKER, COORDINATOR)
 ACTIVE_LOGINS = (*TEAM_LOGINS, EMPTY_TEAM_USER)
+FAILING_LOGINS = (UNKNOWN_USER, DEACTIVATED_USER)
 
 
 def build_subject(login: TestLogin, organisation_id: UUID) -> str:

@@ -21,7 +21,6 @@ class SignedInUser(ApiResponse):
     name: str
     subject: str
     token: str
-    team_id: UUID
 
 
 class Credentials(ApiResponse):
@@ -50,7 +49,6 @@ async def issue_credentials(
             name=actor.name,
             subject=build_subject(login, organisation_id),
             token=encode_session_token(session_id=actor.session_id, secret=secret, now=now).token,
-            team_id=actor.team_ids[0],
         )
 
     return Credentials(

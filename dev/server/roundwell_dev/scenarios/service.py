@@ -1,7 +1,7 @@
 """Preparing a scenario: a new organisation, so that scenarios never affect each other."""
 
 import secrets
-from datetime import UTC, date, datetime
+from datetime import UTC, datetime
 from uuid import UUID
 
 from pydantic import Field, SecretStr
@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from roundwell.errors import InvalidFieldError
 from roundwell.schemas import ApiRequest, ApiResponse
-from roundwell_dev.accounts import NURSE, create_test_organisation
+from roundwell_dev.accounts import create_test_organisation
 from roundwell_dev.scenarios.acceptance_checks import ACCEPTANCE_CHECKS
 from roundwell_dev.scenarios.builder import populate_organisation
 from roundwell_dev.scenarios.credentials import Credentials, issue_credentials
@@ -30,15 +30,12 @@ class ScenarioPatient(ApiResponse):
     id: UUID
     name: str
     care_number: str
-    birth_date: date
 
 
 class PreparedScenario(Credentials):
     title: str
     organisation_id: UUID
     organisation_name: str
-    time_zone: str
-    team_id: UUID
     patients: list[ScenarioPatient]
 
 
@@ -90,7 +87,5 @@ async def prepare_scenario(
         title=title,
         organisation_id=organisation.id,
         organisation_name=organisation.name,
-        time_zone=time_zone,
-        team_id=credentials.users[NURSE.role].team_id,
         patients=[ScenarioPatient.model_validate(patient) for patient in patients],
     )
