@@ -13,6 +13,7 @@ export function createConsoleActions({ organisationId }: PreparedScenario) {
   return {
     sendOrder: (patientId: string, order: OrderSpec) =>
       devApi.post<void>(`/dev/patients/${patientId}/orders`, order),
+    stopOrder: (orderId: string) => devApi.post<void>(`/dev/orders/${orderId}/stop`),
     decideCheck: (checkId: string, decision: 'approved' | 'rejected', note?: string) =>
       devApi.post<void>(`/dev/checks/${checkId}/decide`, { decision, note }),
     /** Makes the check 31 minutes older. */
