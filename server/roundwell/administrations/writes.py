@@ -170,7 +170,9 @@ async def has_changed_since(
 ) -> bool:
     if write.row["version"] != event.version:
         return True
-    # A report or an effect leaves the version as it is.
+    # A check, a report or an effect leaves the version as it is.
+    if any(check.created_at > event.recorded_at for check in write.row["double_checks"]):
+        return True
     params = {"administration_id": event.administration_id, "after": event.sequence_number}
     return bool(await fetch_rows(session, SELECT_LATER_EVENTS, params))
 

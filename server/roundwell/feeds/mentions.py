@@ -13,7 +13,7 @@ from roundwell.feed_input import FeedInstant, FeedText, fold_field_name
 from roundwell.feed_spellings import fold_code
 from roundwell.feeds.fhir.errors import ElementError, validate_element
 from roundwell.feeds.fhir.request_header import read_request_ref
-from roundwell.feeds.fhir.resources import Identified, Meta
+from roundwell.feeds.fhir.resources import MAX_ENTRIES, Identified, Meta
 from roundwell.orders.input import MAX_ORDERS_PER_MESSAGE, FeedCareNumber
 
 MAX_MENTIONED_PATIENTS = 20
@@ -82,6 +82,7 @@ def find_order_mentions(body: bytes) -> Mentions:
 def find_fhir_mentions(body: bytes, care_number_system: str | None) -> Mentions:
     objects = list_objects(body)
     requests = [item for item in objects if is_code(item.get("resourcetype"), "MedicationRequest")]
+    requests = requests[:MAX_ENTRIES]
     return build_mentions(
         care_numbers=(
             item.get("value")

@@ -76,9 +76,9 @@ def build_footer(records: ChartRecords) -> Flowable:
     state = records.state
     exported_at = format_instant(state.now, state.time_zone)
     return style.build_paragraph(
-        f"Roundwell · {records.organisation_name} · Team {records.team_name} · Exported by "
+        f"Roundwell · {records.organisation_name} · {records.team_name} · Exported by "
         f"{records.exported_by} on {exported_at} ({state.time_zone.key}); later entries and order "
-        "changes are not shown. The key follows the last order.",
+        "changes are not shown. Symbols are explained after the last medicine.",
         style.MUTED,
     )
 

@@ -121,3 +121,22 @@ async def test_replay_shows_a_former_team_no_later_order_change(
     response = await post_action(due_administration, "postpone", postponeMinutes=30, id=REQUEST_ID)
 
     assert read_error(response) == (409, "patient_unlinked")
+
+
+async def test_replay_shows_a_former_team_no_later_check(
+    create_administration,
+    record_action,
+    post_action,
+    request_nurse_check,
+    coordinator_client,
+    clock,
+):
+    dose = await create_administration(highRisk=True)
+    await record_action(dose, "not_given", reason="refused", id=REQUEST_ID)
+    clock.advance(minutes=1)
+    await request_nurse_check(dose)
+    await coordinator_client.post(f"/patients/{dose['patientId']}/unlink")
+
+    response = await post_action(dose, "not_given", reason="refused", id=REQUEST_ID)
+
+    assert read_error(response) == (409, "patient_unlinked")

@@ -247,3 +247,7 @@ async def test_rejected_check_is_noted(
     text = await read_text(high_risk_dose["patientId"])
 
     assert "Double check rejected Bram de Wit 11 Jan 2027 08:00 Wrong strength" in text
+
+
+async def test_footer_names_the_organisation_and_the_team(linked_patient, read_text):
+    assert "Linden Care · North · Exported by Nora Visser" in await read_text(linked_patient["id"])

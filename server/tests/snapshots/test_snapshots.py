@@ -4,6 +4,7 @@ import pytest
 
 from roundwell.snapshots import service
 from roundwell.snapshots.administrations import list_administrations_by_patient
+from tests.support.attention import post_acknowledgement
 from tests.support.rounds import (
     build_advice_order,
     build_as_needed_order,
@@ -36,9 +37,7 @@ def list_snapshot_ids(nurse_client):
 @pytest.fixture
 def acknowledge(nurse_client):
     async def post(patient, kind, subject):
-        body = {"id": str(uuid4()), "patientId": patient["id"], "kind": kind}
-        body |= {"subjectId": subject["id"], "note": "Discussed with the doctor"}
-        read_json(await nurse_client.post("/acknowledgements", json=body))
+        read_json(await post_acknowledgement(nurse_client, patient["id"], kind, subject))
 
     return post
 
