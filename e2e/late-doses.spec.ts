@@ -1,10 +1,10 @@
 import { expect, test } from './support/fixtures';
 import { createLapsedApproval, createReplacedWeeklyDose } from './support/late-doses';
+import { getDosePath, getPatientPath } from './support/paths';
 
 test('a dose given under an approval that has lapsed is signed with it', async ({ openPhone }) => {
   const { scenario, dose, check } = await createLapsedApproval();
-  const path = `/patient/${dose.patientId}/administration/${dose.id}`;
-  const { page } = await openPhone(scenario.users.nurse, { path });
+  const { page } = await openPhone(scenario.users.nurse, { path: getDosePath(dose) });
 
   await page.getByRole('button', { name: 'Given while approved? Sign it' }).click();
   await page.getByRole('radio', { name: 'Given on time, signed late' }).click();
@@ -17,9 +17,7 @@ test('a dose given under an approval that has lapsed is signed with it', async (
 
 test('a weekly dose under a replacing order warns of the one just given', async ({ openPhone }) => {
   const scenario = await createReplacedWeeklyDose();
-  const { page } = await openPhone(scenario.users.nurse, {
-    path: `/patient/${scenario.patient.id}`,
-  });
+  const { page } = await openPhone(scenario.users.nurse, { path: getPatientPath(scenario) });
 
   await page.getByRole('button', { name: /^Alendronic acid.*Last given/ }).click();
 
