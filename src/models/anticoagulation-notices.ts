@@ -1,10 +1,10 @@
 import {
   findFailedMeasurement,
+  findLatestMeasurement,
   findNewerMeasurement,
   getNextMeasurementDate,
   getPendingAdvice,
   isMeasurementOverdue,
-  type PendingAdvice,
 } from './anticoagulation';
 import type { Badge } from './badge';
 import { formatInr } from './dose-format';
@@ -36,14 +36,18 @@ function getSendNotice(anticoagulation: Anticoagulation): InrNotice | null {
   };
 }
 
-function getPendingNotice(pending: PendingAdvice | null): InrNotice | null {
+function getPendingNotice(anticoagulation: Anticoagulation, clock: ZonedNow): InrNotice | null {
+  const pending = getPendingAdvice(anticoagulation, clock);
   if (!pending) return null;
   const notice = { kind: 'advicePending', icon: 'pending' } as const;
   if (pending.expected === 'late') {
     const detail = 'It should have arrived by now. Call the anticoagulation service.';
     return { ...notice, tone: 'warning', label: 'Advice pending, late', detail, needsCall: true };
   }
-  const detail = `Expected ${pending.expected}.`;
+  const isForLatest = pending.measurement === findLatestMeasurement(anticoagulation);
+  const detail = isForLatest
+    ? `Expected ${pending.expected}.`
+    : `Expected ${pending.expected} for the earlier INR ${formatInr(pending.measurement.value)}, not for the newest.`;
   return { ...notice, tone: 'info', label: 'Advice pending', detail };
 }
 
@@ -75,7 +79,7 @@ function getNewAdviceNotice({ currentAdvice }: Anticoagulation): InrNotice | nul
 export function getInrNotices(anticoagulation: Anticoagulation, clock: ZonedNow): InrNotice[] {
   return [
     getSendNotice(anticoagulation),
-    getPendingNotice(getPendingAdvice(anticoagulation, clock)),
+    getPendingNotice(anticoagulation, clock),
     getMeasurementNotice(anticoagulation, clock),
     getNewAdviceNotice(anticoagulation),
   ].filter((notice) => notice !== null);

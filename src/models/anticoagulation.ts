@@ -10,7 +10,7 @@ import { getLocalDate, toMilliseconds, type LocalDate, type ZonedNow } from './t
 export type TargetRange = Schemas['TargetRange'];
 export type RangePosition = 'below' | 'within' | 'above';
 
-export type PendingAdvice = {
+type PendingAdvice = {
   measurement: MeasurementView;
   expected: 'today' | 'tomorrow' | 'late';
 };

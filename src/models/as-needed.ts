@@ -102,7 +102,7 @@ export function summarizeAsNeededOrder(
 ) {
   const title = formatDrugName(order);
   const dose = formatAllowedDose(order);
-  const detail = order.indication ? `${order.route} · for ${order.indication}` : order.route;
+  const detail = order.indication ? `${order.route} · ${order.indication}` : order.route;
   const note = describeLastGiven(patient, order, clock);
   const availability = getAvailabilityBadge(patient, order, clock);
   const badges = order.highRisk ? [highRiskBadge, availability] : [availability];

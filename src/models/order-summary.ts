@@ -31,7 +31,7 @@ function describeDays({ weekdays, intervalDays }: Order): string {
 function describeAsNeeded(order: Order): string {
   const { indication, maxDose, minIntervalMinutes, maxAdministrationsPer24Hours } = order;
   return [
-    indication ? `As needed for ${indication}` : 'As needed',
+    indication ? `As needed (${indication})` : 'As needed',
     maxDose && `at most ${formatDose(maxDose, order.unit)} at a time`,
     minIntervalMinutes && `at least ${formatMinutes(minIntervalMinutes)} apart`,
     maxAdministrationsPer24Hours &&

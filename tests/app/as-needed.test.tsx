@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { getRequestBodies } from '../support/administration-screen';
 import { buildAsNeededDose, buildAsNeededOrder } from '../support/as-needed-builders';
@@ -213,6 +214,17 @@ describe('a high-risk dose', () => {
     expect(await screen.findByRole('button', { name: 'Request double check' })).toBeEnabled();
     expect(await getRequestBodies(app, PREPARE)).toMatchObject([{ dose: 2 }]);
     expect(await getSignatures(app)).toEqual([]);
+  });
+
+  test('is prepared once if its button is pressed again while the screen leaves', async () => {
+    const app = await openForm({ order });
+    await fillForm(app);
+    jest.spyOn(router, 'replace').mockImplementationOnce(() => {});
+    await pressButton(app, 'Continue to double check');
+
+    await pressButton(app, 'Continue to double check');
+
+    expect(await getRequestBodies(app, PREPARE)).toHaveLength(1);
   });
 
   test('cannot be checked before the server has it', async () => {

@@ -130,6 +130,18 @@ describe('acknowledging', () => {
     expect(await getRequestBodies(app, ACKNOWLEDGE)).toEqual([]);
   });
 
+  test('keeps the note if the phone cannot store it', async () => {
+    const app = await openAttention();
+    await pressButton(app, /^Acknowledge: Missed dose/);
+    await chooseOption(app, 'Doctor informed');
+    app.services.bulkStorage.setItem.mockRejectedValue(new Error('disk full'));
+
+    await pressButton(app, 'Save');
+    await app.advanceTime(1000);
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Doctor informed');
+  });
+
   test('offline removes the item at once', async () => {
     const app = await openAttention();
     await app.goOffline();

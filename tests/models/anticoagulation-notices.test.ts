@@ -38,6 +38,17 @@ describe('pending advice', () => {
     expect(getLabels({ measurements }, clock)).toEqual(['Advice pending, late']);
   });
 
+  test('names its value when a newer one has not been sent', () => {
+    const measurements = [
+      buildMeasurement({ ...NEWER, sendStatus: 'queued' }),
+      buildMeasurement({ adviceExpectedOn: '2027-01-12' }),
+    ];
+
+    expect(getInrNotices(buildAnticoagulation({ measurements }), CLOCK)).toMatchObject([
+      { detail: 'Expected today for the earlier INR 2.7, not for the newest.' },
+    ]);
+  });
+
   test('does not start while the value is queued', () => {
     expect(getLabels({ measurements: [buildMeasurement({ sendStatus: 'queued' })] })).toEqual([]);
   });
@@ -99,6 +110,15 @@ describe('the newer-INR warning', () => {
 
   test("names a later entry with the same time as the advice's value", () => {
     expect(getWarning({ ...NEWER, measuredAt: toInstant('09:40') })).toContain('4.9');
+  });
+
+  test("ignores a value from before the advice's own", () => {
+    const anticoagulation = buildAnticoagulation({
+      measurements: [buildMeasurement({ ...NEWER, measuredAt: toInstant('08:00') })],
+      currentAdvice: buildAdvice(),
+    });
+
+    expect(getNewerInrWarning(anticoagulation, CLOCK)).toBeNull();
   });
 
   test('ignores a retracted value', () => {

@@ -5,9 +5,11 @@ import {
   buildAdministration,
   buildAdvice,
   buildAnnouncement,
+  buildApprovedCheck,
   buildGivenAdministration,
   buildMeasurement,
   buildProfile,
+  buildReport,
   buildSnapshot,
   toInstant,
 } from '../support/builders';
@@ -41,6 +43,24 @@ test('a queued "Given" shows as given and unsent', () => {
   });
 });
 
+test('a queued "Given" uses up its approval', () => {
+  const dose = buildAdministration({ ...INSULIN, doubleChecks: [buildApprovedCheck()] });
+
+  const patient = applyDrafts(buildSnapshot({ administrations: [dose] }), [buildAction()]);
+
+  expect(patient.administrations[0].doubleCheckId).toBe('check-1');
+});
+
+test('a queued "Given" shows the mg that were named by phone', () => {
+  const dose = buildAdministration({ doseSource: 'advice', dose: null });
+
+  const patient = applyDrafts(buildSnapshot({ administrations: [dose] }), [
+    buildAction({ dose: 1.5 }),
+  ]);
+
+  expect(patient.administrations[0].dose).toBe(1.5);
+});
+
 test('a sent "Given" stays applied without the unsent mark', () => {
   const patient = applyDrafts(buildSnapshot(), [buildAction()], { isSent: true });
 
@@ -56,6 +76,14 @@ test('postponing moves the due time and its deadline', () => {
     dueAt: toInstant('12:30'),
     missedAfter: toInstant('13:30'),
   });
+});
+
+test('a postponed dose cannot be postponed again', () => {
+  const patient = applyDrafts(buildSnapshot(), [
+    buildAction({ action: 'postpone', postponeMinutes: 30 }),
+  ]);
+
+  expect(patient.administrations[0].postponeUntil).toBeNull();
 });
 
 test('"Given" follows a queued "Postpone"', () => {
@@ -94,6 +122,16 @@ test('a report of a dose given without a check leaves the status', () => {
   });
 });
 
+test('a report that the snapshot contains is not listed twice', () => {
+  const dose = buildAdministration({ reports: [buildReport({ id: 'event-1' })] });
+
+  const patient = applyDrafts(buildSnapshot({ administrations: [dose] }), [
+    buildAction({ action: 'report_given' }),
+  ]);
+
+  expect(patient.administrations[0].reports).toHaveLength(1);
+});
+
 test('other doses keep their identity', () => {
   const otherDose = buildAdministration({ id: 'other', dueAt: toInstant('18:00') });
   const snapshot = buildSnapshot({ administrations: [buildAdministration(), otherDose] });
@@ -111,6 +149,25 @@ test('a correction to due reopens the dose', () => {
   ]);
 
   expect(patient.administrations[0]).toMatchObject({ status: 'due', actedBy: null });
+});
+
+test('a correction of an entry that has changed since is not applied', () => {
+  const body = { id: 'event-2', version: 2, status: 'due', actedAt: toInstant('12:05') };
+  const snapshot = buildSnapshot({ administrations: [buildGivenAdministration({ version: 3 })] });
+
+  const patient = applyDrafts(snapshot, [
+    { kind: 'correct', administrationId: 'administration-1', body },
+  ]);
+
+  expect(patient.administrations[0].status).toBe('given');
+});
+
+test('an as-needed dose that the snapshot contains is not listed twice', () => {
+  const body = { id: 'administration-1', orderId: 'order-1', preparedAt: toInstant('12:05') };
+
+  const patient = applyDrafts(buildSnapshot(), [{ kind: 'prepareAsNeeded', body }]);
+
+  expect(patient.administrations).toHaveLength(1);
 });
 
 test('an as-needed dose appears and can be signed', () => {
@@ -165,6 +222,15 @@ test('reading advice keeps its first reader', () => {
     readBy: 'user-noor',
     isNew: false,
   });
+});
+
+test('reading advice does not cover its replacement', () => {
+  const currentAdvice = buildAdvice({ id: 'advice-2' });
+  const snapshot = buildSnapshot({ anticoagulation: { measurements: [], currentAdvice } });
+
+  const patient = applyDrafts(snapshot, [{ kind: 'readAdvice', adviceId: 'advice-1' }]);
+
+  expect(patient.anticoagulation.currentAdvice.isNew).toBe(true);
 });
 
 test('a read mark does not cover a later edit', () => {

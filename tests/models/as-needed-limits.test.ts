@@ -52,3 +52,11 @@ test('a report counts as a dose', () => {
 
   expect(getNextAllowedTime(patient, order, toEpoch('13:00'))).toBe(toEpoch('16:01'));
 });
+
+test('a dose of another order does not count', () => {
+  const patient = buildSnapshot({
+    administrations: [buildGivenAdministration({ orderId: 'order-2' })],
+  });
+
+  expect(getNextAllowedTime(patient, order, toEpoch('13:00'))).toBeNull();
+});

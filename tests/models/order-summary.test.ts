@@ -17,7 +17,7 @@ test.each([
       minIntervalMinutes: 240,
       maxAdministrationsPer24Hours: 4,
     },
-    'As needed for pain, at least 4\u00a0h apart, at most 4 times in 24\u00a0hours',
+    'As needed (pain), at least 4\u00a0h apart, at most 4 times in 24\u00a0hours',
   ],
 ])('the schedule %j reads "%s"', (overrides, expected) => {
   expect(describeSchedule(buildOrder(overrides))).toBe(expected);

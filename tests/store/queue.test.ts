@@ -3,7 +3,13 @@ import { acknowledgeEntry, enqueueWrites } from '@/store/queue-actions';
 import { selectRefusedEntries, selectWaitingEntries } from '@/store/selectors';
 import { synchronize } from '@/store/sync';
 
-import { buildGivenAdministration, buildProfile, toInstant } from '../support/builders';
+import {
+  buildAdministration,
+  buildGivenAdministration,
+  buildProfile,
+  buildSnapshot,
+  toInstant,
+} from '../support/builders';
 import { buildErrorResponse, type FakeResponse } from '../support/fake-api';
 import {
   ACT_ROUTE,
@@ -105,6 +111,17 @@ describe('replay', () => {
       'first',
       'second',
     ]);
+  });
+
+  test('keeps the order through a restart, however storage lists its keys', async () => {
+    const { store, services, phone } = await startOfflineStore();
+    const { items, getAllKeys } = services.bulkStorage;
+    await store.dispatch(enqueueWrites([buildActDraft(POSTPONE), buildActDraft()]));
+    getAllKeys.mockImplementation(async () => [...items.keys()].reverse());
+
+    const { entries } = (await restartStore(phone)).getState().queue;
+
+    expect(entries.map(({ draft }) => draft.body.action)).toEqual(['postpone', 'given']);
   });
 
   test('sends Given after Postpone with the version that Postpone produced', async () => {
@@ -210,6 +227,18 @@ describe('a refusal', () => {
     await settle();
 
     expect(getDose(store)?.actedByName).toBe('Noor Haddad');
+  });
+
+  test('does not replace a newer record with the one that it carries', async () => {
+    const reopenedDose = buildAdministration({ version: 3 });
+    const snapshots = [buildSnapshot({ administrations: [reopenedDose] })];
+    const { store, api } = await startStore({ snapshots });
+    api.setResponse(ACT_ROUTE, CONFLICT);
+
+    await store.dispatch(enqueueWrites([buildActDraft()]));
+    await settle();
+
+    expect(getDose(store)?.version).toBe(3);
   });
 
   test('outlives sign-out with ids and no names', async () => {

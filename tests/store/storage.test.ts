@@ -96,13 +96,16 @@ test('does not accept a record that was copied to another name', async () => {
 });
 
 test('leaves a record in an unknown format on disk and reports it', async () => {
-  const { services, phone } = await startStore();
-  services.bulkStorage.items.set('queue/user-sam/newer', 'v2:AAAA');
+  const { store, services, phone } = await startStoreWithUnsentRecord();
+  const { items } = services.bulkStorage;
+  const { id } = store.getState().queue.entries[0]!;
+  const newerValue = items.get(`queue/user-sam/${id}`)!.replace('v1:', 'v2:');
+  items.set(`queue/user-sam/${id}`, newerValue);
 
-  const store = await restartStore(phone);
+  const restartedStore = await restartStore(phone);
 
-  expect(store.getState().queue.unreadableEntryIds).toEqual(['newer']);
-  expect(services.bulkStorage.items.get('queue/user-sam/newer')).toBe('v2:AAAA');
+  expect(restartedStore.getState().queue.unreadableEntryIds).toEqual([id]);
+  expect(items.get(`queue/user-sam/${id}`)).toBe(newerValue);
 });
 
 test('reports a record whose read fails, without locking its author out', async () => {
@@ -128,6 +131,18 @@ test('does not replace the queue’s key while the keychain is unavailable', asy
   await restartStore(phone);
 
   expect(items.get('queue.key')).toBe(queueKey);
+});
+
+test('stores a record once the keychain is available again', async () => {
+  const { store, services } = await startStore();
+  services.secureStorage.getItem.mockRejectedValueOnce(
+    new Error('User interaction is not allowed'),
+  );
+
+  const firstResult = await store.dispatch(enqueueWrites([buildActDraft()]));
+  const secondResult = await store.dispatch(enqueueWrites([buildActDraft()]));
+
+  expect([firstResult, secondResult]).toEqual([false, true]);
 });
 
 test('restores the other patients when one entry is damaged', async () => {
