@@ -10,6 +10,7 @@ const COMBINED_REPORT = 0x07;
 const LAST_RECORD = 0x06;
 const OPCODE_NOT_SUPPORTED = 0x02;
 const NO_RECORDS = 0x06;
+const BODY_TEMPERATURE_TYPE = 150364;
 
 const { clock, features, serialNumber } = CHARACTERISTICS;
 const { controlPoint, liveObservations } = CHARACTERISTICS;
@@ -25,6 +26,7 @@ type PeripheralOptions = {
 /** One connection to a Generic Health Sensor that holds `observations`. */
 export function createPeripheral(options: PeripheralOptions): GattClient {
   const { situation, observations } = options;
+  const supportedType = situation === 'otherDevice' ? BODY_TEMPERATURE_TYPE : OBSERVATION_TYPES.inr;
   const observers = new Map<string, Observer<Uint8Array>>();
   let isClosed = false;
   let rejectPendingConnect: ((error: BluetoothError) => void) | undefined;
@@ -73,7 +75,7 @@ export function createPeripheral(options: PeripheralOptions): GattClient {
       case clock.uuid:
         return [...encodeTimestamp(Date.now()), 0, 0];
       case features.uuid:
-        return [0, 1, ...encodeUnsigned(OBSERVATION_TYPES.inr, 4)];
+        return [0, 1, ...encodeUnsigned(supportedType, 4)];
       case serialNumber.uuid:
         return Array.from(`${METER_SERIAL_NUMBER}\0`, (character) => character.charCodeAt(0));
       default:
@@ -106,6 +108,9 @@ export function createPeripheral(options: PeripheralOptions): GattClient {
       await options.waitForLatency();
       assertConnected();
       if (!observers.has(uuid)) throw new BluetoothError('operationFailed', 'ATT error 0xFD');
+      if (situation === 'readRefused')
+        throw new BluetoothError('operationFailed', 'ATT error 0xFE');
+      if (situation === 'unresponsive') return;
       if (uuid === controlPoint.uuid) reportLiveObservation();
       else reportRecords(value);
     },

@@ -23,6 +23,10 @@ export const METER_SITUATION_LABELS = {
   connecting: 'Never finishes connecting',
   connectionLost: 'Connection lost',
   pairingRefused: 'Pairing refused',
+  scanFailed: 'Search fails',
+  unresponsive: 'Stops answering',
+  readRefused: 'Refuses to be read',
+  otherDevice: 'Measures something else',
 } as const;
 
 export type MeterSituation = keyof typeof METER_SITUATION_LABELS;

@@ -1,4 +1,4 @@
-import type { Advertisement, Bluetooth } from '@/services/bluetooth';
+import { type Advertisement, type Bluetooth, BluetoothError } from '@/services/bluetooth';
 
 import { buildObservations } from './observations';
 import { createPeripheral } from './peripheral';
@@ -55,7 +55,11 @@ export function createSimulatedMeter({ latencyMs = 0 } = {}): {
     startScan(_serviceUuid, observer) {
       activity.isScanning = true;
       const unsubscribe = observeSettings(() => {
-        if (settings.situation !== 'noMeter') observer.onValue(ADVERTISEMENT);
+        if (settings.situation === 'scanFailed') {
+          observer.onError(new BluetoothError('operationFailed', 'Scan could not be started'));
+        } else if (settings.situation !== 'noMeter') {
+          observer.onValue(ADVERTISEMENT);
+        }
       });
       return () => {
         activity.isScanning = false;

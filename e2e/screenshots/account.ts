@@ -121,3 +121,37 @@ test('error boundary', async ({ openPhone, capture }) => {
   await expect(phone.page.getByText('Something went wrong')).toBeVisible();
   await capture(phone.page, 'error');
 });
+
+test('privacy cover', async ({ openPhone, capture }) => {
+  const scenario = await createScenario('offline-queue');
+  const { page } = await openPhone(scenario.users.nurse);
+  await expect(page.getByText('Maria Visser')).toBeVisible();
+
+  // In a browser, AppState follows the document's visibility.
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await expect(page.getByTestId('privacy-cover')).toBeVisible();
+  await capture(page, 'privacy-cover');
+});
+
+test('damaged record', async ({ openPhone, capture }) => {
+  const scenario = await createScenario('offline-queue');
+  const phone = await openPhone(scenario.users.nurse);
+  const { page } = phone;
+  await signGivenOffline(phone, await scenario.getAdministration());
+
+  await page.evaluate((authorId) => {
+    const keys = Object.keys(sessionStorage).filter((key) => key.includes(`queue/${authorId}/`));
+    keys.forEach((key) => sessionStorage.setItem(key, 'damaged'));
+  }, scenario.users.nurse.id);
+  await page.goto('/patients');
+  const banner = page.getByRole('button', { name: /^1 record was not accepted/ });
+  await expect(banner).toBeVisible();
+  await capture(page, 'record-not-accepted');
+
+  await banner.click();
+  await expect(page.getByText(/is damaged/)).toBeVisible();
+  await capture(page, 'sync-damaged');
+});

@@ -59,3 +59,31 @@ test('nobody on duty', async ({ openPhone, capture }) => {
   await expect(page.getByText('No colleague is on duty')).toBeVisible();
   await capture(page, 'nobody-on-duty');
 });
+
+test('off duty', async ({ openPhone, capture }) => {
+  const scenario = await createScenario('double-check-approval');
+  await scenario.api.checker.patch('/me', { onDuty: false });
+  const { page } = await openPhone(scenario.users.checker, { path: '/checks' });
+
+  await expect(page.getByRole('heading', { name: 'You are off duty' })).toBeVisible();
+  await capture(page, 'inbox-off-duty');
+});
+
+test('inbox with an announcement, offline', async ({ openPhone, capture }) => {
+  const announcement = { title: 'Nothing by mouth', body: 'Until the swallow test tomorrow.' };
+  const scenario = await createScenario({
+    patients: [
+      {
+        orders: [{ drug: 'Oxycodone/naloxone', strength: '10/5 mg', highRisk: true }],
+        announcements: [{ ...announcement, priority: 'important' }],
+      },
+    ],
+  });
+  await scenario.requestCheck(await scenario.getAdministration());
+  const { page, goOffline } = await openPhone(scenario.users.checker, { path: '/checks' });
+  await expect(page.getByText('Nothing by mouth')).toBeVisible();
+
+  await goOffline();
+  await expect(page.getByText('A double check needs a connection.')).toBeVisible();
+  await capture(page, 'inbox-offline', { height: 1000 });
+});

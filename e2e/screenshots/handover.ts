@@ -49,6 +49,10 @@ test('absence', async ({ openPhone, capture }) => {
   await expect(page.getByRole('button', { name: 'Save' })).toBeHidden();
   await capture(page, 'absence-current');
 
+  await page.getByRole('button', { name: /^Withdraw/ }).click();
+  await capture(page, 'absence-withdraw');
+  await page.getByRole('dialog').getByRole('button').last().click();
+
   await page.getByRole('button', { name: 'Record return' }).click();
   await capture(page, 'absence-return');
 });

@@ -27,6 +27,10 @@ test('first download', async ({ openPhone, capture }) => {
   failRequests();
   await expect(page.getByText('Your patients could not be loaded')).toBeVisible();
   await capture(page, 'patients-failed');
+
+  await page.getByRole('tab', { name: 'Checks' }).click();
+  await expect(page.getByText('Your double checks could not be loaded')).toBeVisible();
+  await capture(page, 'checks-failed');
 });
 
 test('older dose and failed sync', async ({ openPhone, capture }) => {

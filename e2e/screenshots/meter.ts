@@ -6,7 +6,7 @@ import { createScenario } from '../support/scenario';
 /** The name of a state, the settings that cause it, and a text that identifies it. */
 type MeterCase = [string, Partial<MeterSettings>, string];
 
-const SCAN_TIMEOUT_MS = 40_000;
+const METER_TIMEOUT_MS = 40_000;
 
 const SEARCH_CASES: MeterCase[] = [
   ['permission', { bluetoothState: 'prompting' }, 'Allow Bluetooth'],
@@ -16,6 +16,7 @@ const SEARCH_CASES: MeterCase[] = [
   ['unsupported', { bluetoothState: 'unsupported' }, 'This phone cannot read meters'],
   ['found', { bluetoothState: 'ready' }, 'Strong signal'],
   ['scanning', { situation: 'noMeter' }, 'Looking for meters'],
+  ['scan-failed', { situation: 'scanFailed' }, 'The search did not start'],
   ['no-meter', { situation: 'noMeter' }, 'No meter found.'],
 ];
 
@@ -29,11 +30,20 @@ const PROBLEM_CASES: MeterCase[] = [
   ['meter-fault', { situation: 'meterFault' }, 'The meter reports a problem'],
   ['corrupt-data', { situation: 'corruptData' }, 'The result did not arrive intact'],
   ['no-records', { situation: 'noRecords' }, 'The meter has no results'],
+  ['timeout', { situation: 'unresponsive' }, 'The meter stopped answering'],
+  ['read-failed', { situation: 'readRefused' }, 'The meter could not be read'],
+  ['no-inr', { situation: 'otherDevice' }, 'This device has no INR result'],
+  ['below-range', { situation: 'result', value: '0.6' }, 'The INR is below 0.8'],
 ];
 
 const RESULT_CASES: MeterCase[] = [
   ['result-old-high', { situation: 'oldResult', value: '4.75' }, 'It is sent as 4.8.'],
   ['result-without-time', { situation: 'missingTime', value: '2.7' }, 'Time unknown'],
+  [
+    'result-before-control',
+    { situation: 'resultBeforeControl' },
+    'The last test was a control test',
+  ],
   ['result', { situation: 'result', value: '2.7' }, 'Serial number RW-4471'],
 ];
 
@@ -57,7 +67,7 @@ test('search', async ({ openPhone, capture }) => {
 
   for (const [state, settings, text] of SEARCH_CASES) {
     await openMeasure(phone, settings);
-    await expect(phone.page.getByText(text)).toBeVisible({ timeout: SCAN_TIMEOUT_MS });
+    await expect(phone.page.getByText(text)).toBeVisible({ timeout: METER_TIMEOUT_MS });
     await capture(phone.page, state);
     await goBack(phone);
   }
@@ -71,7 +81,7 @@ test('readings', async ({ openPhone, capture }) => {
   for (const [state, settings, text] of [...PROBLEM_CASES, ...RESULT_CASES]) {
     await openMeasure(phone, settings);
     await selectMeter(phone);
-    await expect(phone.page.getByText(text)).toBeVisible();
+    await expect(phone.page.getByText(text)).toBeVisible({ timeout: METER_TIMEOUT_MS });
     await capture(phone.page, state);
     await goBack(phone);
   }

@@ -83,6 +83,47 @@ test('thirty orders', async ({ openPhone, capture }) => {
   await capture(page, 'thirty-orders-today', { height: 1600 });
 
   await page.getByRole('tab', { name: 'Medication' }).click();
-  await expect(page.getByText('Only the pharmacy can change medication.')).toBeVisible();
+  await expect(page.getByText(/^Every day at/).first()).toBeVisible();
   await capture(page, 'thirty-orders-medication');
+});
+
+test('no medication', async ({ openPhone, capture }) => {
+  const scenario = await createScenario({ patients: [{ allergies: null, orders: [] }] });
+  const { page, openPath } = await openPhone(scenario.users.nurse, { path: '/round' });
+  await expect(page.getByText('No doses to give today')).toBeVisible();
+  await capture(page, 'round-empty');
+
+  await openPath(`/patient/${scenario.patient.id}`);
+  await expect(page.getByText('No doses scheduled today')).toBeVisible();
+  await capture(page, 'today-empty');
+
+  await page.getByRole('tab', { name: 'Medication' }).click();
+  await expect(page.getByText('No active medication')).toBeVisible();
+  await capture(page, 'medication-empty');
+
+  await openPath(`/patient/${scenario.patient.id}/chart`);
+  await expect(page.getByText('No doses in this week')).toBeVisible();
+  await capture(page, 'chart-empty');
+
+  await openPath('/attention');
+  await expect(page.getByText('Nothing needs attention')).toBeVisible();
+  await capture(page, 'attention-empty');
+});
+
+test('links that are out of date', async ({ openPhone, capture }) => {
+  const scenario = await createScenario('registering-an-administration');
+  const patientPath = `/patient/${scenario.patient.id}`;
+  const { page, openPath } = await openPhone(scenario.users.nurse, {
+    path: `${patientPath}/as-needed/${crypto.randomUUID()}`,
+  });
+  await expect(page.getByText('This order is not active')).toBeVisible();
+  await capture(page, 'order-inactive');
+
+  await openPath(`${patientPath}/announcement`);
+  await expect(page.getByText('You can’t edit this')).toBeVisible();
+  await capture(page, 'announcement-forbidden');
+
+  await openPath(`/patient/${crypto.randomUUID()}`);
+  await expect(page.getByText('This patient is not available').last()).toBeVisible();
+  await capture(page, 'unavailable');
 });

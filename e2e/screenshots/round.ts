@@ -38,11 +38,17 @@ test('round', async ({ openPhone, capture }) => {
   await page.getByRole('button', { name: /^Not given: .* for Maria/ }).click();
   await expect(page.getByRole('radio', { name: 'Patient refused' })).toBeVisible();
   await capture(page, 'remaining-not-given');
+  await page.getByRole('radio', { name: 'Patient refused' }).click();
+  await page.getByRole('textbox', { name: /^Note/ }).fill('Feels sick');
   await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByText('Discard what you entered?')).toBeVisible();
+  await capture(page, 'discard');
+  await page.getByRole('button', { name: 'Discard' }).click();
 
   await goOffline();
   await givenButton.click();
   await expect(page.getByText(/· waiting to send/)).toBeVisible();
+  await page.getByRole('button', { name: /needs attention/ }).scrollIntoViewIfNeeded();
   await capture(page, 'offline');
 });
 

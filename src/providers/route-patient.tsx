@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 
 import { useGoBack } from '@/hooks/use-go-back';
 import { usePatient } from '@/hooks/use-patient';
-import { useSync } from '@/hooks/use-sync';
+import { useTeamStatus } from '@/hooks/use-team-status';
 import type { PatientView } from '@/models/patient-view';
 import { PatientUnavailable } from '@/ui/patient/patient-unavailable';
 
@@ -13,9 +13,9 @@ type Props = { component: ComponentType<{ patient: PatientView }> };
 export function RoutePatient({ component: Component }: Props) {
   const { patientId } = useLocalSearchParams<{ patientId: string }>();
   const patient = usePatient(patientId);
-  const { isLoaded, hasFailed } = useSync();
+  const { noPatients } = useTeamStatus();
   const goBack = useGoBack();
 
-  if (!patient) return <PatientUnavailable onBack={goBack} isLoading={!isLoaded && !hasFailed} />;
+  if (!patient) return <PatientUnavailable download={noPatients} onBack={goBack} />;
   return <Component key={patient.id} patient={patient} />;
 }

@@ -1,17 +1,15 @@
-import { use, useEffect, type PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { toastDismissed } from '@/store/slices/toast';
-import { ScreenOverlayContext } from '@/ui/primitives/input-activity';
-import { Toast } from '@/ui/primitives/toast';
+import { ToastProvider } from '@/ui/primitives/toast';
 
 const DURATIONS_MS = { success: 3_000, error: 8_000 };
 
-/** Shows the current toast. An error shows above an open modal too, since a failed sheet stays open. */
+/** Provides the current toast to screens and modals, and dismisses it after its duration. */
 export function ToastHost({ children }: PropsWithChildren) {
   const dispatch = useAppDispatch();
   const toast = useAppSelector((state) => state.toast);
-  const screenOverlay = use(ScreenOverlayContext);
 
   useEffect(() => {
     if (!toast) return;
@@ -19,21 +17,5 @@ export function ToastHost({ children }: PropsWithChildren) {
     return () => clearTimeout(timer);
   }, [dispatch, toast]);
 
-  const toastView = toast && <Toast {...toast} />;
-  const modalOverlay =
-    toast?.tone === 'error' ? (
-      <>
-        {toastView}
-        {screenOverlay}
-      </>
-    ) : (
-      screenOverlay
-    );
-
-  return (
-    <ScreenOverlayContext value={modalOverlay}>
-      {children}
-      {toastView}
-    </ScreenOverlayContext>
-  );
+  return <ToastProvider toast={toast}>{children}</ToastProvider>;
 }

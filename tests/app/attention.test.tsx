@@ -172,3 +172,12 @@ test('a failed download is not shown as all clear', async () => {
   expect(await screen.findByText('Your patients could not be loaded')).toBeOnTheScreen();
   expect(screen.queryByText('Nothing needs attention')).toBeNull();
 });
+
+test('the Round tab shows the number of open items on the other tabs', async () => {
+  await renderApp({
+    route: '/patients',
+    snapshots: [buildSnapshot({ administrations: [MISSED_DOSE] })],
+  });
+
+  expect(screen.getByLabelText('Round, 1 needs attention')).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import { getRequestBodies } from '../support/administration-screen';
 import {
   INSULIN,
   buildAdministration,
+  buildAnnouncement,
   buildDoubleCheck,
   buildProfile,
   buildSnapshot,
@@ -39,6 +40,29 @@ test.each(['Maria Visser', '14 Mar 1941', 'Allergy: penicillin', '8 units', 'Sam
     expect(screen.getByText(text)).toBeOnTheScreen();
   },
 );
+
+test('a pending check shows the patient’s unread important announcement', async () => {
+  const administration = buildAdministration({ ...INSULIN, doubleChecks: [buildDoubleCheck()] });
+  const announcement = buildAnnouncement({ title: 'Nothing by mouth', priority: 'important' });
+
+  await openChecks({
+    snapshots: [
+      buildSnapshot({ administrations: [administration], announcements: [announcement] }),
+    ],
+  });
+
+  expect(screen.getByText('Nothing by mouth')).toBeOnTheScreen();
+});
+
+test('a failed download is not shown as an empty inbox', async () => {
+  await openChecks({
+    isSynced: false,
+    prepare: ({ api }) => api.setResponse('GET /patients', buildErrorResponse(500, 'internal')),
+  });
+
+  expect(await screen.findByText('Your double checks could not be loaded')).toBeOnTheScreen();
+  expect(screen.queryByText('None waiting for you')).toBeNull();
+});
 
 test('a dose named by phone shows the mg that the requester entered', async () => {
   await openChecks({

@@ -222,3 +222,27 @@ describe('a result', () => {
     expect(screen.getByText(title)).toBeOnTheScreen();
   });
 });
+
+test('a listed meter comes with the prompt to choose it', async () => {
+  await renderMeasure();
+
+  expect(screen.getByText('Choose the meter')).toBeOnTheScreen();
+});
+
+test('a scan that cannot start says so', async () => {
+  await renderMeasure({ situation: 'scanFailed' });
+
+  expect(screen.getByText('The search did not start')).toBeOnTheScreen();
+});
+
+test.each([
+  ['unresponsive', 'The meter stopped answering'],
+  ['readRefused', 'The meter could not be read'],
+  ['otherDevice', 'This device has no INR result'],
+] as const)('a meter in situation %s ends in "%s"', async (situation, title) => {
+  const app = await readMeter({ situation });
+
+  await app.advanceTime(10_000);
+
+  expect(screen.getByText(title)).toBeOnTheScreen();
+});

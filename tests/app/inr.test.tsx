@@ -127,6 +127,12 @@ describe('dosing schedule', () => {
   });
 });
 
+test('a high value is marked before the service has set a target range', async () => {
+  await renderInr({ measurements: [buildMeasurement({ value: 5.2 })], currentAdvice: null });
+
+  expect(screen.getByText('High INR')).toBeOnTheScreen();
+});
+
 describe('a failed send', () => {
   const measurements = [buildMeasurement({ sendStatus: 'failed', sentAt: null })];
 
@@ -142,6 +148,15 @@ describe('a failed send', () => {
     expect(
       await screen.findByRole('button', { name: 'INR 2.7, Today 09:40, Sent' }),
     ).toBeOnTheScreen();
+  });
+
+  test('can be repeated from its notice', async () => {
+    const app = await renderInr({ measurements });
+    app.api.setResponse('POST /inr/measurement-1/resend', { body: buildMeasurement() });
+
+    await app.user.press(screen.getByRole('button', { name: 'INR not sent, send again' }));
+
+    expect(app.api.getRequests('POST /inr/measurement-1/resend')).toHaveLength(1);
   });
 
   test('says why it cannot be repeated offline', async () => {

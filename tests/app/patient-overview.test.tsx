@@ -169,3 +169,14 @@ test('a patient who left the team is no longer shown', async () => {
 
   expect(screen.getByText('This patient is not available')).toBeOnTheScreen();
 });
+
+test('a toast shows only on the screen in front', async () => {
+  const app = await renderApp({ route: '/patients' });
+  await app.navigate(route);
+
+  await app.user.press(screen.getByRole('button', { name: /^Given: Metformin/ }));
+
+  expect(
+    await screen.findAllByText(/signed as given/, { includeHiddenElements: true }),
+  ).toHaveLength(1);
+});

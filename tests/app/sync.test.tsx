@@ -4,7 +4,7 @@ import { DOSE_ROUTE } from '../support/administration-screen';
 import { buildGivenAdministration, buildSnapshot, toEpoch, toInstant } from '../support/builders';
 import { buildErrorResponse } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
-import { pressButton } from '../support/screen';
+import { getOpenModal, pressButton } from '../support/screen';
 import { ACT_ROUTE } from '../support/store';
 
 const SERVER_ERROR = buildErrorResponse(500, 'internal_error');
@@ -31,6 +31,12 @@ async function renderAfterConflict() {
 }
 
 describe('offline', () => {
+  test('the banner offers a retry', async () => {
+    await renderAfterOfflineGiven();
+
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
   test('the banner shows the waiting records and the last update', async () => {
     await renderAfterOfflineGiven();
 
@@ -168,3 +174,25 @@ test('the push token is registered once the phone is online', async () => {
     { token: 'push-token', platform: 'ios' },
   ]);
 });
+
+test('signing out warns first about a record that was not accepted', async () => {
+  const app = await renderAfterConflict();
+  await app.navigate('/settings');
+
+  await pressButton(app, 'Sign out');
+
+  expect(getOpenModal().getByText('1 record was not accepted')).toBeOnTheScreen();
+});
+
+test.each(['/patients', '/round', '/checks', '/attention', '/patient/patient-maria'])(
+  'a failed first download offers one retry on %s',
+  async (route) => {
+    await renderApp({
+      route,
+      isSynced: false,
+      prepare: ({ api }) => api.setResponse('GET /patients', SERVER_ERROR),
+    });
+
+    expect(await screen.findAllByRole('button', { name: /Try again|Retry/ })).toHaveLength(1);
+  },
+);

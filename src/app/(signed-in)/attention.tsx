@@ -47,7 +47,7 @@ export default function AttentionRoute() {
         clock={clock}
         refresh={refresh}
       >
-        <ConnectionBanner {...useConnectionStatus()} />
+        <ConnectionBanner {...useConnectionStatus()} isScreenEmpty={items.length === 0} />
         <OtherTeamBanners teams={otherTeams} onSelect={selectTeam} />
         {renderHeading()}
       </AttentionList>

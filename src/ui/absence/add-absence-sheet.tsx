@@ -76,7 +76,7 @@ export function AddAbsenceSheet({ picker, patientLabel, submission, onSave, ...s
           <AbsenceTimeField
             picker={picker}
             label="Away from"
-            hint="Doses are cancelled from this time until the return."
+            hint="When the patient really left. Doses due before this time stay open."
             minimum={getEarliestAbsenceStart(picker.clock.now)}
             {...getFieldProps(field)}
           />

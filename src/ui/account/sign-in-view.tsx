@@ -42,7 +42,7 @@ export function SignInView(props: Props) {
   return (
     <PlainScreen footer={footer}>
       <Column gap="xxl">
-        <Illustration name="signIn" width={Math.min(280, height * (hasNotice ? 0.2 : 0.36))} />
+        <Illustration name="signIn" scale={Math.min(1, height / (hasNotice ? 1400 : 780))} />
         <Column gap="sm">
           <AppText variant="label" color="accent" align="center">
             Roundwell

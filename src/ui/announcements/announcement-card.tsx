@@ -53,7 +53,7 @@ export function AnnouncementCard({ announcement, isOwn, clock, onRead, onEdit }:
           </Row>
         ))}
       {isOwn && (
-        <Row justify="space-between" isWrapping>
+        <Row justify="space-between">
           <AppText variant="captionStrong">{formatReadCount(announcement)}</AppText>
           <Button
             label="Edit"

@@ -1,7 +1,7 @@
 import { useStore } from '@tanstack/react-form';
 
-import { AppText } from '@/ui/primitives/app-text';
 import { Button } from '@/ui/primitives/button';
+import { InvalidFormNotice } from '@/ui/primitives/invalid-form-notice';
 
 import type { AsNeededForm, SaveAsNeededEntry } from './use-as-needed-form';
 
@@ -12,12 +12,7 @@ export function AsNeededFooter({ form, isHighRisk, onSave }: Props) {
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
   return (
     <>
-      {/* The invalid field can be outside the visible area. */}
-      {!isValid && (
-        <AppText variant="captionStrong" color="danger" align="center">
-          Not saved. Check the marked field.
-        </AppText>
-      )}
+      {!isValid && <InvalidFormNotice outcome="Not saved" />}
       <Button
         label={isHighRisk ? 'Continue to double check' : 'Given'}
         icon={isHighRisk ? 'checks' : 'check'}

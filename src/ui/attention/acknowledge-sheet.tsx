@@ -1,5 +1,9 @@
 import type { AttentionItem } from '@/models/attention';
-import { ACKNOWLEDGEMENT_PRESETS, describeAttentionItem } from '@/models/attention-text';
+import {
+  ACKNOWLEDGEMENT_PRESETS,
+  ATTENTION_APPEARANCE,
+  describeAttentionItem,
+} from '@/models/attention-text';
 import { formatPatientLabel } from '@/models/patient-identity';
 import type { ZonedNow } from '@/models/time';
 import { NoteSheet } from '@/ui/administration/note-sheet';
@@ -29,7 +33,12 @@ export function AcknowledgeSheet({ item, clock, onSave, ...sheet }: Props) {
       requiredText="Say what was done, so that the next shift knows."
       onSave={(note) => onSave(item, note)}
     >
-      <Banner tone="accent" title={title} message={subject} />
+      <Banner
+        tone="neutral"
+        icon={ATTENTION_APPEARANCE[item.kind].icon}
+        title={title}
+        message={subject}
+      />
       <AppText variant="caption" color="textSecondary">
         This takes the item off your whole team’s list. The record itself does not change.
       </AppText>

@@ -10,7 +10,6 @@ import { AppText } from '@/ui/primitives/app-text';
 import { Button } from '@/ui/primitives/button';
 import { CardActions } from '@/ui/primitives/card-actions';
 import { ChipList } from '@/ui/primitives/chip-list';
-import { IconTile } from '@/ui/primitives/icon-tile';
 import { ListRow } from '@/ui/primitives/list-row';
 import { RowGroup } from '@/ui/primitives/row-group';
 
@@ -40,7 +39,8 @@ export function AttentionCard({ item, user, clock, onOpen, onAction, onAcknowled
         <ListRow
           title={title}
           subtitle={subject}
-          leading={<IconTile icon={icon} tone={tone} />}
+          icon={icon}
+          iconTone={tone}
           accessibilityLabel={rowLabel.join(', ')}
           onPress={() => onOpen(item)}
         >

@@ -2,7 +2,6 @@ import type { AttentionItem, HandoverNote } from '@/models/attention';
 import { ATTENTION_APPEARANCE, describeAttentionItem } from '@/models/attention-text';
 import { formatDateAndTime, type ZonedNow } from '@/models/time';
 import { AppText } from '@/ui/primitives/app-text';
-import { IconTile } from '@/ui/primitives/icon-tile';
 import { ListRow } from '@/ui/primitives/list-row';
 import { RowGroup } from '@/ui/primitives/row-group';
 
@@ -23,7 +22,8 @@ export function HandoverNoteCard({
       <ListRow
         title={text?.title ?? title}
         subtitle={text?.subject}
-        leading={<IconTile icon={icon} tone="neutral" />}
+        icon={icon}
+        iconTone="neutral"
         onPress={item && (() => onOpen(item))}
       >
         <AppText>{acknowledgement.note}</AppText>

@@ -5,7 +5,7 @@ import { AppText } from '@/ui/primitives/app-text';
 import { Icon } from '@/ui/primitives/icon';
 import { Touchable } from '@/ui/primitives/touchable';
 import { toneColorNames } from '@/ui/tokens/colors';
-import { controlSize, radius, spacing } from '@/ui/tokens/metrics';
+import { controlSize } from '@/ui/tokens/metrics';
 import { createStyles, useTheme } from '@/ui/tokens/theme';
 
 type Props = { cell: ChartCell | null; onOpen: (administrationId: string) => void };
@@ -40,16 +40,16 @@ export function GridCell({ cell, onOpen }: Props) {
   );
 }
 
-const TILE_SIZE = controlSize.small - 2 * spacing.xs;
+const TILE_SIZE = 32;
 
 const useStyles = createStyles(({ colors }) => ({
-  cell: { flex: 1, alignItems: 'center', paddingVertical: spacing.xs },
+  cell: { flex: 1, alignItems: 'center', paddingVertical: (controlSize.small - TILE_SIZE) / 2 },
   tile: {
     width: TILE_SIZE,
     height: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.tile,
+    borderRadius: 10,
   },
   emptyTile: { borderWidth: 1, borderColor: colors.divider },
 }));

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { ChartBlock } from '@/models/administration-chart';
+import { DrugName } from '@/ui/dose/drug-name';
 import { AppText } from '@/ui/primitives/app-text';
 import { Card } from '@/ui/primitives/card';
 import { ChipList } from '@/ui/primitives/chip-list';
@@ -21,9 +22,7 @@ export function OrderGrid({ block: { title, detail, badges, rows }, onOpen }: Pr
       <View style={styles.heading}>
         <Row justify="space-between" align="flex-start" isWrapping>
           <View style={styles.name}>
-            <AppText role="heading" variant="headline">
-              {title}
-            </AppText>
+            <DrugName role="heading" name={title} />
             <AppText variant="caption" color="textSecondary">
               {detail}
             </AppText>
@@ -31,7 +30,7 @@ export function OrderGrid({ block: { title, detail, badges, rows }, onOpen }: Pr
           <ChipList badges={badges} />
         </Row>
       </View>
-      <Column gap="none">
+      <Column gap={labelWidth > 0 ? 'none' : 'xs'}>
         {rows.map(({ key, label, cells }) => (
           <View key={key} style={labelWidth > 0 && styles.sideBySide}>
             <View aria-hidden style={[styles.label, labelStyle]}>

@@ -19,7 +19,7 @@ export function CheckersPlaceholder({ isLoaded, errorText, onRetry, onCallCoordi
   }
   return (
     <StateMessage
-      illustration={errorText ? 'error' : 'checks'}
+      illustration={errorText ? 'error' : 'offDuty'}
       title={errorText ? 'Colleagues could not be loaded' : 'No colleague is on duty'}
       message={errorText ?? NOBODY_ON_DUTY_TEXT}
       action={

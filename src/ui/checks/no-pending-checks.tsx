@@ -11,7 +11,7 @@ export function NoPendingChecks({ isOnDuty, onOpenSettings }: Props) {
     />
   ) : (
     <StateMessage
-      illustration="checks"
+      illustration="offDuty"
       title="You are off duty"
       message="Colleagues can ask you for a double check only while you are on duty."
       action={{ label: 'Open Settings', onPress: onOpenSettings }}

@@ -1,4 +1,5 @@
 import { formatLastGiven } from '@/models/administration-record';
+import { isUrgentAnnouncement } from '@/models/announcements';
 import type { InboxCheck } from '@/models/check-inbox';
 import { getDoseNotices } from '@/models/dose-notices';
 import { getRemainingMinutes } from '@/models/double-check';
@@ -60,6 +61,9 @@ export function PendingCheckCard({
         notices={getDoseNotices(patient, administration, clock)}
         onCall={actions.onCall}
       />
+      {patient.announcements.filter(isUrgentAnnouncement).map(({ id, title, body }) => (
+        <Banner key={id} tone="warning" icon="announcement" title={title} message={body} />
+      ))}
       <DoseSummaryPanel administration={{ ...administration, dose: check.dose }} clock={clock} />
       <AppText variant="caption" color="textSecondary">
         {administration.dose === null && 'The service advised this dose by phone. '}

@@ -15,6 +15,7 @@ import { useIsTextLarge } from '@/ui/primitives/use-is-text-large';
 import { spacing } from '@/ui/tokens/metrics';
 
 import { DosageFormTile } from './dosage-form-tile';
+import { DrugName } from './drug-name';
 
 type Props = {
   medication: DosageFormSource;
@@ -36,6 +37,9 @@ type Props = {
   accessibilityLabel?: string;
 };
 
+// A longer title needs the width that the status would take.
+const MAXIMUM_TITLE_LENGTH_BESIDE_STATUS = 20;
+
 export function DoseRow({
   medication,
   title,
@@ -53,14 +57,14 @@ export function DoseRow({
 }: Props) {
   const isNarrow = useIsNarrow();
   const isTextLarge = useIsTextLarge();
-  const isStatusInline = isNarrow || !!action;
+  const isStatusInline = isNarrow || !!action || title.length > MAXIMUM_TITLE_LENGTH_BESIDE_STATUS;
   const content = (
     <>
       <Row gap="md">
         {!isTextLarge && <DosageFormTile medication={medication} />}
         <Column gap="xs" isFlexible>
           <View>
-            <AppText variant="headline">{title}</AppText>
+            <DrugName name={title} />
             <AppText variant="caption" color="textSecondary">
               {!!dose && <AppText variant="captionStrong">{dose}</AppText>}
               {dose && detail ? ` · ${detail}` : detail}

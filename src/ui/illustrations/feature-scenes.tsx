@@ -4,12 +4,19 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 import { type ArtworkPalette, useArtworkPalette } from './palette';
 import { AlertDisc, DosageFormDisc, TextLines } from './scene-parts';
 
+function Halo({ fill }: { fill: string }) {
+  return (
+    <G fill={fill} stroke="none">
+      <Circle cx={140} cy={120} r={116} opacity={0.45} />
+      <Circle cx={140} cy={120} r={90} />
+    </G>
+  );
+}
+
 function Meter() {
-  const { backdrop, paper, lilac, peach, cream } = useArtworkPalette();
+  const { paper, lilac, peach, cream } = useArtworkPalette();
   return (
     <>
-      <Circle cx={140} cy={120} r={116} fill={backdrop} stroke="none" opacity={0.45} />
-      <Circle cx={140} cy={120} r={90} fill={backdrop} stroke="none" />
       <Rect x={130} y={160} width={20} height={44} rx={5} fill={cream} />
       <Circle cx={140} cy={191} r={4} fill={peach} stroke="none" />
       <Rect x={100} y={48} width={80} height={122} rx={24} fill={paper} />
@@ -42,8 +49,9 @@ export const featureScenes = {
       <DosageFormDisc x={232} y={188} form="injection" />
     </>
   ),
-  meter: ({ lilac }) => (
+  meter: ({ backdrop, lilac }) => (
     <>
+      <Halo fill={backdrop} />
       <Meter />
       <Path
         d="M194 76a22 22 0 0 1 0 26M205 67a37 37 0 0 1 0 44M86 76a22 22 0 0 0 0 26M75 67a37 37 0 0 0 0 44"
@@ -52,10 +60,30 @@ export const featureScenes = {
       />
     </>
   ),
-  meterProblem: () => (
+  meterProblem: ({ backdrop }) => (
     <>
+      <Halo fill={backdrop} />
       <Meter />
       <AlertDisc x={182} y={158} />
+    </>
+  ),
+  meterAlarm: ({ alarmBackdrop, alarm, onAlarm }) => (
+    <>
+      <Halo fill={alarmBackdrop} />
+      <Meter />
+      <Path d="M184 138l20 36h-40z" fill={alarm} stroke={alarm} strokeWidth={8} />
+      <Path d="M184 150v10M184 168v.1" stroke={onAlarm} strokeWidth={3.5} />
+    </>
+  ),
+  phoneProblem: ({ backdrop, paper, lilac, peach }) => (
+    <>
+      <Halo fill={backdrop} />
+      <Rect x={98} y={46} width={84} height={148} rx={18} fill={paper} />
+      <Path d="M130 58h20" stroke={lilac} strokeWidth={5} />
+      <Circle cx={140} cy={114} r={28} fill={lilac} />
+      <Path d="M131 106l17 16-8 8V98l8 8-17 16" />
+      <Path d="M126 182h28" stroke={peach} strokeWidth={4} />
+      <AlertDisc x={184} y={166} />
     </>
   ),
 } satisfies Record<string, ComponentType<ArtworkPalette>>;

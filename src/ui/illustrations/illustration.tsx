@@ -10,7 +10,9 @@ const scenes = { ...stateScenes, ...featureScenes };
 
 export type IllustrationName = keyof typeof scenes;
 
-export function Illustration({ name, width }: { name: IllustrationName; width?: number }) {
+type Props = { name: IllustrationName; scale?: number };
+
+export function Illustration({ name, scale = 1 }: Props) {
   const palette = useArtworkPalette();
   const Scene = scenes[name];
   const isStateScene = name in stateScenes;
@@ -20,7 +22,7 @@ export function Illustration({ name, width }: { name: IllustrationName; width?: 
       aria-hidden
       style={{
         alignSelf: 'center',
-        width: width ?? grid.width,
+        width: grid.width * scale,
         maxWidth: '100%',
         aspectRatio: grid.width / grid.height,
       }}

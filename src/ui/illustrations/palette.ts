@@ -11,6 +11,9 @@ export function useArtworkPalette() {
     peach: colors.illustrationPeach,
     lilac: colors.illustrationLilac,
     mint: colors.successContainer,
+    alarm: colors.danger,
+    onAlarm: colors.onDanger,
+    alarmBackdrop: colors.dangerContainer,
   };
 }
 

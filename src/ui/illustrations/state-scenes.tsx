@@ -80,6 +80,18 @@ export const stateScenes = {
       <Path d="M81 76l12 12 23-25" strokeWidth={5} />
     </>
   ),
+  offDuty: ({ paper, cream, peach, lilac }) => (
+    <>
+      <Circle cx={134} cy={54} r={15} fill={cream} />
+      <Path d="M106 108a28 30 0 0 1 56 0z" fill={lilac} />
+      <Circle cx={90} cy={54} r={19} fill={peach} />
+      <Path d="M52 120a38 38 0 0 1 76 0z" fill={paper} />
+      <Path d="M84 103h12M90 97v12" stroke={lilac} strokeWidth={4} />
+      <SymbolDisc x={160} y={112}>
+        <Path d="M0-8v8l6 4" />
+      </SymbolDisc>
+    </>
+  ),
   announcements: ({ paper, lilac, peach }) => (
     <G transform="rotate(-12 110 76)">
       <Path d="M74 88l6 28a7 7 0 0 0 14-3l-4-25z" fill={peach} />

@@ -3,11 +3,11 @@ import type { ComponentProps, PropsWithChildren } from 'react';
 import type { InrFormState } from '@/models/inr-entry';
 import type { PatientView } from '@/models/patient-view';
 import { PatientHeader } from '@/ui/patient/patient-header';
-import { AppText } from '@/ui/primitives/app-text';
 import { Button } from '@/ui/primitives/button';
 import { ConfirmationDialog } from '@/ui/primitives/confirmation-dialog';
 import { DiscardDialog } from '@/ui/primitives/discard-dialog';
 import { Column } from '@/ui/primitives/flex';
+import { InvalidFormNotice } from '@/ui/primitives/invalid-form-notice';
 import { StackScreen } from '@/ui/primitives/stack-screen';
 
 import { InrContextFields } from './inr-context-fields';
@@ -37,12 +37,7 @@ export function InrFormScreen({ title, submitLabel, patient, form, onBack, child
       header={<PatientHeader patient={{ name, birthDate }} />}
       footer={
         <>
-          {/* The invalid field can be outside the visible area. */}
-          {hasErrors && (
-            <AppText variant="captionStrong" color="danger" align="center">
-              Not sent. Check the marked field.
-            </AppText>
-          )}
+          {hasErrors && <InvalidFormNotice outcome="Not sent" />}
           <Button
             label={submitLabel}
             icon="send"

@@ -2,9 +2,14 @@ import type { InrNotice } from '@/models/anticoagulation-notices';
 import { Banner } from '@/ui/primitives/banner';
 import type { ButtonAction } from '@/ui/primitives/button';
 
-type Props = { notices: InrNotice[]; callAction?: ButtonAction; onOpenAdvice?: () => void };
+type Props = {
+  notices: InrNotice[];
+  callAction?: ButtonAction;
+  resendAction?: ButtonAction;
+  onOpenAdvice?: () => void;
+};
 
-export function InrNotices({ notices, callAction, onOpenAdvice }: Props) {
+export function InrNotices({ notices, callAction, resendAction, onOpenAdvice }: Props) {
   return notices.map(({ kind, tone, icon, label, detail, needsCall }) => (
     <Banner
       key={kind}
@@ -13,6 +18,7 @@ export function InrNotices({ notices, callAction, onOpenAdvice }: Props) {
       title={label}
       message={detail}
       action={needsCall ? callAction : undefined}
+      secondaryAction={kind === 'sendFailed' ? resendAction : undefined}
       onPress={kind === 'newAdvice' ? onOpenAdvice : undefined}
     />
   ));

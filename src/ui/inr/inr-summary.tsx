@@ -1,13 +1,16 @@
+import { StyleSheet, View } from 'react-native';
+
 import { getTargetRange, getValidMeasurements } from '@/models/anticoagulation';
 import { formatInr } from '@/models/dose-format';
 import { buildInrChart } from '@/models/inr-chart';
 import { formatMeasurementSummary, getRangeBadge } from '@/models/inr-format';
+import { isHighInr } from '@/models/inr-value';
 import type { Anticoagulation } from '@/models/patient-view';
 import type { ZonedNow } from '@/models/time';
 import { AppText } from '@/ui/primitives/app-text';
 import { Card } from '@/ui/primitives/card';
 import { Chip } from '@/ui/primitives/chip';
-import { Column, Row } from '@/ui/primitives/flex';
+import { Column } from '@/ui/primitives/flex';
 import { KeyFigure } from '@/ui/primitives/key-figure';
 import { StateMessage } from '@/ui/primitives/state-message';
 import { useIsTextLarge } from '@/ui/primitives/use-is-text-large';
@@ -40,17 +43,20 @@ export function InrSummary({ anticoagulation, hasOtherMeasurements, clock }: Pro
   return (
     <Card>
       <Column gap="none">
-        <Row justify="space-between" isWrapping>
+        <View style={!isTextLarge && styles.sideBySide}>
           <KeyFigure value={formatInr(latest.value)} />
           <Column gap="xs" align={isTextLarge ? 'flex-start' : 'flex-end'}>
             {range && <Chip {...getRangeBadge(latest.value, range)} />}
+            {!range && isHighInr(latest.value) && (
+              <Chip label="High INR" tone="warning" icon="warning" />
+            )}
             {timeInRangePercent !== null && (
               <AppText variant="caption" color="textSecondary">
                 {timeInRangePercent}% of time in range
               </AppText>
             )}
           </Column>
-        </Row>
+        </View>
         <AppText variant="caption" color="textSecondary">
           {formatMeasurementSummary(latest, range, clock)}
         </AppText>
@@ -59,3 +65,12 @@ export function InrSummary({ anticoagulation, hasOtherMeasurements, clock }: Pro
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  sideBySide: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

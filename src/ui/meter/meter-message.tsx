@@ -1,11 +1,12 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
+import type { IllustrationName } from '@/ui/illustrations/illustration';
 import { StateMessage } from '@/ui/primitives/state-message';
 import { useScreenReaderAnnouncement } from '@/ui/primitives/use-screen-reader-announcement';
 
 type Props = PropsWithChildren<{
-  illustration: 'meter' | 'meterProblem';
+  illustration: IllustrationName;
   title: string;
   message: string;
 }>;

@@ -1,31 +1,37 @@
 import { getOutOfRangeAdvice } from '@/models/inr-entry';
 import type { MeterProblem } from '@/models/meter-state';
+import type { IllustrationName } from '@/ui/illustrations/illustration';
 import { Button, type ButtonAction } from '@/ui/primitives/button';
 
 import { MeterMessage } from './meter-message';
 
-type ProblemText = { title: string; message: string };
+type ProblemText = { title: string; message: string; illustration?: IllustrationName };
 
 const PROBLEM_TEXTS: Record<MeterProblem, ProblemText> = {
   denied: {
+    illustration: 'phoneProblem',
     title: 'Bluetooth is not allowed',
     message:
       'Roundwell needs permission to find the meter. Allow it in the phone’s settings, or enter the value yourself.',
   },
   off: {
+    illustration: 'phoneProblem',
     title: 'Bluetooth is off',
     message: 'Switch Bluetooth on. The search then starts by itself.',
   },
   locationOff: {
+    illustration: 'phoneProblem',
     title: 'Location is off',
     message:
       'This phone finds meters only while Location is on. Roundwell does not use your location.',
   },
   unsupported: {
+    illustration: 'phoneProblem',
     title: 'This phone cannot read meters',
     message: 'It has no Bluetooth Low Energy. Enter the value yourself.',
   },
   scanFailed: {
+    illustration: 'phoneProblem',
     title: 'The search did not start',
     message: 'Wait half a minute and try again, or enter the value yourself.',
   },
@@ -76,10 +82,12 @@ const PROBLEM_TEXTS: Record<MeterProblem, ProblemText> = {
       'Check its display. If it says that the result is too high or too low, call the anticoagulation service now.',
   },
   aboveRange: {
+    illustration: 'meterAlarm',
     title: 'The INR is above 8.0',
     message: 'It cannot be sent.',
   },
   belowRange: {
+    illustration: 'meterAlarm',
     title: 'The INR is below 0.8',
     message: 'It cannot be sent.',
   },
@@ -93,12 +101,12 @@ type Props = {
 };
 
 export function MeterProblemMessage({ problem, servicePhone, callAction, onOpenSettings }: Props) {
-  const { title, message } = PROBLEM_TEXTS[problem];
+  const { title, message, illustration = 'meterProblem' } = PROBLEM_TEXTS[problem];
   const isOutOfRange = problem === 'aboveRange' || problem === 'belowRange';
   const needsCall = isOutOfRange || problem === 'meterFault';
   return (
     <MeterMessage
-      illustration="meterProblem"
+      illustration={illustration}
       title={title}
       message={isOutOfRange ? `${message} ${getOutOfRangeAdvice(servicePhone)}` : message}
     >

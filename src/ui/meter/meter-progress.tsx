@@ -20,8 +20,11 @@ function getProgressText(state: ProgressState): { title: string; message: string
         message: 'Roundwell uses Bluetooth only to read the result from the meter.',
       };
     case 'scanning':
+      if (state.meters.length > 0) {
+        return { title: 'Choose the meter', message: 'Tap it below to read its latest result.' };
+      }
       return {
-        title: state.isFinished ? 'Choose the meter' : 'Looking for meters',
+        title: 'Looking for meters',
         message: 'Finish the test, then keep the meter switched on and close by.',
       };
     case 'connecting':

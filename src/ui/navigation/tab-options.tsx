@@ -7,6 +7,8 @@ import { fontFamily } from '@/ui/tokens/typography';
 
 type TabIconName = 'patients' | 'round' | 'checks' | 'settings';
 
+type TabBadge = { count: number; label: string; isUrgent?: boolean };
+
 const TAB_BAR_HEIGHT = 58;
 
 export function useTabBarOptions(): BottomTabNavigationOptions {
@@ -25,24 +27,29 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
       borderTopColor: colors.divider,
     },
     tabBarLabelStyle: { fontFamily: fontFamily.semibold, fontSize: 12, lineHeight: 16 },
-    tabBarBadgeStyle: {
-      backgroundColor: colors.accent,
-      color: colors.onAccent,
-      fontFamily: fontFamily.semibold,
-      fontSize: 11,
-    },
   };
 }
 
-export function getTabOptions(
+export function useTabOptions(
   title: string,
   icon: TabIconName,
-  waitingCount = 0,
+  badge?: TabBadge,
 ): BottomTabNavigationOptions {
+  const { colors } = useTheme();
+  const hasBadge = !!badge && badge.count > 0;
   return {
     title,
-    tabBarAccessibilityLabel: waitingCount > 0 ? `${title}, ${waitingCount} waiting` : title,
-    tabBarBadge: waitingCount > 0 ? waitingCount : undefined,
+    tabBarAccessibilityLabel: hasBadge ? `${title}, ${badge.label}` : title,
+    tabBarBadge: hasBadge ? badge.count : undefined,
+    tabBarBadgeStyle: {
+      end: -8,
+      backgroundColor: badge?.isUrgent ? colors.danger : colors.accent,
+      color: badge?.isUrgent ? colors.onDanger : colors.onAccent,
+      // The ring separates the badge from a selected icon of the same color.
+      boxShadow: `0 0 0 2px ${colors.surface}`,
+      fontFamily: fontFamily.semibold,
+      fontSize: 11,
+    },
     tabBarIcon: ({ focused }) => (
       <Icon
         name={focused ? `${icon}Selected` : icon}

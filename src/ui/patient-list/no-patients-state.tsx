@@ -3,14 +3,17 @@ import { StateMessage } from '@/ui/primitives/state-message';
 
 type Props = {
   cause: 'loading' | 'offline' | 'failed' | 'empty';
+  /** What the screen would show of the patients' records. */
+  subject?: 'patients' | 'double checks';
   onRetry: () => Promise<void>;
   /** Given only to a user who may link patients. */
   onLinkPatient?: () => void;
 };
 
-export function NoPatientsState({ cause, onRetry, onLinkPatient }: Props) {
-  if (cause === 'loading')
-    return <SkeletonList accessibilityLabel="Loading patients" rowCount={6} />;
+export function NoPatientsState({ cause, subject = 'patients', onRetry, onLinkPatient }: Props) {
+  if (cause === 'loading') {
+    return <SkeletonList accessibilityLabel={`Loading ${subject}`} rowCount={6} />;
+  }
   if (cause === 'empty') {
     return (
       <StateMessage
@@ -28,7 +31,7 @@ export function NoPatientsState({ cause, onRetry, onLinkPatient }: Props) {
   return (
     <StateMessage
       illustration={cause === 'offline' ? 'offline' : 'error'}
-      title="Your patients could not be loaded"
+      title={`Your ${subject} could not be loaded`}
       message={
         cause === 'offline'
           ? 'Check your connection, then try again.'

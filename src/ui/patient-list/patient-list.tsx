@@ -49,7 +49,7 @@ export function PatientList({
         <Column>
           {children}
           <SearchField
-            placeholder="Search name or care number"
+            label="Search name or care number"
             value={query}
             onChangeText={onQueryChange}
           />

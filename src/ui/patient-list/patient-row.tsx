@@ -10,6 +10,7 @@ import { ChipList } from '@/ui/primitives/chip-list';
 import { areListItemPropsEqual } from '@/ui/primitives/list-item-props';
 import { ListRow } from '@/ui/primitives/list-row';
 import { useIsNarrow } from '@/ui/primitives/use-is-narrow';
+import { useIsTextLarge } from '@/ui/primitives/use-is-text-large';
 
 type Props = {
   patient: PatientView;
@@ -19,13 +20,14 @@ type Props = {
 
 export const PatientRow = memo(function PatientRow({ patient, clock, onOpen }: Props) {
   const isNarrow = useIsNarrow();
+  const isTextLarge = useIsTextLarge();
   const { identity, dueLabel, badges, accessibilityLabel } = summarizePatient(patient, clock);
   const dueBadge: Badge | null = dueLabel ? { label: dueLabel, tone: 'accent' } : null;
   return (
     <ListRow
       title={patient.name}
       subtitle={identity}
-      leading={<Avatar name={patient.name} />}
+      leading={!isTextLarge && <Avatar name={patient.name} />}
       trailing={dueBadge && !isNarrow && <Chip {...dueBadge} />}
       accessibilityLabel={accessibilityLabel}
       onPress={() => onOpen(patient)}

@@ -1,15 +1,21 @@
-import { SkeletonList } from '@/ui/primitives/skeleton-list';
+import type { ComponentProps } from 'react';
+
+import { NoPatientsState } from '@/ui/patient-list/no-patients-state';
 import { StackScreen } from '@/ui/primitives/stack-screen';
 import { StateMessage } from '@/ui/primitives/state-message';
 
-type Props = { onBack: () => void; isLoading?: boolean };
+type Props = {
+  onBack: () => void;
+  /** The state of the first download, if it may not have finished. */
+  download?: ComponentProps<typeof NoPatientsState>;
+};
 
 /** Replaces a patient's screen while that patient's record is not on the phone. */
-export function PatientUnavailable({ onBack, isLoading }: Props) {
+export function PatientUnavailable({ onBack, download }: Props) {
   return (
     <StackScreen onBack={onBack}>
-      {isLoading ? (
-        <SkeletonList accessibilityLabel="Loading patient" />
+      {download && download.cause !== 'empty' ? (
+        <NoPatientsState {...download} />
       ) : (
         <StateMessage
           illustration="search"

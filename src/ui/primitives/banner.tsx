@@ -7,7 +7,6 @@ import { useTheme } from '@/ui/tokens/theme';
 
 import { AppText } from './app-text';
 import type { ButtonAction } from './button';
-import { Row } from './flex';
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
 import { useIsNarrow } from './use-is-narrow';
@@ -21,7 +20,8 @@ type Props = {
   message?: string;
   icon?: IconName;
   action?: ButtonAction;
-  /** Makes the whole banner a button. Not combined with `action`. */
+  secondaryAction?: ButtonAction;
+  /** Makes the banner a button. An `action` then goes beside it, so that screen readers reach both. */
   onPress?: () => void;
 };
 
@@ -37,7 +37,7 @@ const defaultIcons: Record<BannerTone, IconName> = {
 // A longer label goes under the text, where it leaves the message its full width.
 const MAXIMUM_INLINE_ACTION_LENGTH = 9;
 
-export function Banner({ tone, title, message, icon, action, onPress }: Props) {
+export function Banner({ tone, title, message, icon, action, secondaryAction, onPress }: Props) {
   const { colors } = useTheme();
   const { foreground, background } = toneColorNames[tone];
   const titleColor = tone === 'neutral' ? 'textPrimary' : foreground;
@@ -45,22 +45,22 @@ export function Banner({ tone, title, message, icon, action, onPress }: Props) {
   useScreenReaderAnnouncement(isAlert ? title : undefined);
 
   const isNarrow = useIsNarrow();
-  const isActionInline =
-    !!action && !isNarrow && action.label.length <= MAXIMUM_INLINE_ACTION_LENGTH;
-  const actionButton = action && (
+  const fitsInline = !isNarrow && !!action && action.label.length <= MAXIMUM_INLINE_ACTION_LENGTH;
+  const isActionInline = !!onPress || (fitsInline && !secondaryAction);
+  const renderAction = ({ label, icon, accessibilityLabel, onPress }: ButtonAction) => (
     <Touchable
-      aria-label={action.accessibilityLabel ?? action.label}
-      onPress={() => action.onPress()}
-      style={[styles.action, isActionInline ? styles.inlineAction : styles.bottomAction]}
+      aria-label={accessibilityLabel ?? label}
+      onPress={() => onPress()}
+      style={[styles.action, isActionInline && styles.inlineAction]}
     >
-      {action.icon && <Icon name={action.icon} size={16} color={titleColor} />}
+      {icon && <Icon name={icon} size={16} color={titleColor} />}
       <AppText variant="label" color={titleColor} style={styles.actionLabel}>
-        {action.label}
+        {label}
       </AppText>
     </Touchable>
   );
   const content = (
-    <Row align="flex-start">
+    <View style={styles.content}>
       <Icon name={icon ?? defaultIcons[tone]} color={titleColor} />
       <View style={styles.body}>
         <View accessible={!onPress} role={isAlert ? 'alert' : undefined} aria-live="polite">
@@ -69,32 +69,48 @@ export function Banner({ tone, title, message, icon, action, onPress }: Props) {
           </AppText>
           {!!message && <AppText variant="caption">{message}</AppText>}
         </View>
-        {!isActionInline && actionButton}
+        {!isActionInline && (action || secondaryAction) && (
+          <View style={styles.bottomActions}>
+            {action && renderAction(action)}
+            {secondaryAction && renderAction(secondaryAction)}
+          </View>
+        )}
       </View>
-      {isActionInline && actionButton}
-      {onPress && (
+      {onPress && !action && (
         <View style={styles.chevron}>
           <Icon name="forward" size={18} color={titleColor} />
         </View>
       )}
-    </Row>
+    </View>
   );
 
-  const style = [styles.banner, { backgroundColor: colors[background] }];
-  if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Touchable
-      aria-label={[title, message].filter(Boolean).join(', ')}
-      onPress={() => onPress()}
-      style={style}
-    >
-      {content}
-    </Touchable>
+    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
+      {onPress ? (
+        <Touchable
+          aria-label={[title, message].filter(Boolean).join(', ')}
+          onPress={() => onPress()}
+          style={styles.body}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.body}>{content}</View>
+      )}
+      {isActionInline && action && renderAction(action)}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: 14, paddingVertical: spacing.md, borderRadius: radius.field },
+  banner: { flexDirection: 'row', alignItems: 'flex-start', borderRadius: radius.field },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
   body: { flex: 1 },
   chevron: { alignSelf: 'center' },
   action: {
@@ -105,6 +121,11 @@ const styles = StyleSheet.create({
     minWidth: controlSize.small,
   },
   actionLabel: { textDecorationLine: 'underline' },
-  inlineAction: { justifyContent: 'flex-end', marginVertical: -spacing.md },
-  bottomAction: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
+  inlineAction: { justifyContent: 'flex-end', paddingRight: 14 },
+  bottomActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.lg,
+    marginBottom: -spacing.sm,
+  },
 });

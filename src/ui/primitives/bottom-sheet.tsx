@@ -3,14 +3,17 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, screenPadding, spacing } from '@/ui/tokens/metrics';
-import { createStyles } from '@/ui/tokens/theme';
+import { createStyles, getScrollEdgeFade } from '@/ui/tokens/theme';
 
 import { AppText } from './app-text';
 import { Button } from './button';
 import { ButtonRow } from './button-row';
+import { DISCARD_QUESTION } from './discard-dialog';
 import { Column } from './flex';
 import { IconButton } from './icon-button';
 import { ModalLayer } from './modal-layer';
+import { TitleBlock } from './title-block';
+import { ModalToast } from './toast';
 
 type Props = PropsWithChildren<{
   isVisible: boolean;
@@ -61,15 +64,8 @@ export function BottomSheet({
         style={[styles.sheet, { marginTop: insets.top + spacing.lg, paddingBottom: insets.bottom }]}
       >
         <View style={styles.header}>
-          <Column gap="none" isFlexible>
-            <AppText role="heading" variant="title">
-              {title}
-            </AppText>
-            {!!subtitle && (
-              <AppText variant="caption" color="textSecondary">
-                {subtitle}
-              </AppText>
-            )}
+          <Column isFlexible>
+            <TitleBlock title={title} subtitle={subtitle} variant="title" />
           </Column>
           <IconButton icon="close" accessibilityLabel="Close" onPress={requestClose} />
         </View>
@@ -83,7 +79,7 @@ export function BottomSheet({
         {isConfirmingDiscard ? (
           <View style={styles.footer}>
             <AppText role="alert" variant="headline" align="center">
-              Discard what you entered?
+              {DISCARD_QUESTION}
             </AppText>
             <ButtonRow>
               <Button label="Discard" variant="danger" onPress={closeSheet} />
@@ -91,7 +87,12 @@ export function BottomSheet({
             </ButtonRow>
           </View>
         ) : (
-          footer && <View style={styles.footer}>{footer}</View>
+          footer && (
+            <View style={styles.footer}>
+              <ModalToast />
+              {footer}
+            </View>
+          )
         )}
       </View>
     </ModalLayer>
@@ -119,5 +120,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: screenPadding,
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
+    ...getScrollEdgeFade(colors.surface),
   },
 }));

@@ -12,6 +12,7 @@ import { Column } from './flex';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
 import { ModalLayer } from './modal-layer';
+import { ModalToast } from './toast';
 
 type Props = PropsWithChildren<{
   isVisible: boolean;
@@ -68,6 +69,7 @@ export function ConfirmationDialog({
             {!!message && <AppText color="textSecondary">{message}</AppText>}
           </Column>
           {children}
+          <ModalToast />
           <Column gap="sm">
             <Button
               label={confirmLabel}

@@ -1,5 +1,7 @@
 import { ConfirmationDialog } from './confirmation-dialog';
 
+export const DISCARD_QUESTION = 'Discard what you entered?';
+
 type Props = {
   isVisible: boolean;
   onConfirm: () => void;
@@ -11,7 +13,7 @@ export function DiscardDialog(props: Props) {
   return (
     <ConfirmationDialog
       {...props}
-      title="Discard what you entered?"
+      title={DISCARD_QUESTION}
       message="It has not been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"

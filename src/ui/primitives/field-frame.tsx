@@ -1,7 +1,10 @@
 import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/ui/tokens/metrics';
 
 import { AppText } from './app-text';
-import { Column, Row } from './flex';
+import { Row } from './flex';
 import { Icon } from './icon';
 import { useScreenReaderAnnouncement } from './use-screen-reader-announcement';
 
@@ -21,7 +24,7 @@ export function FieldFrame({ label, requirement, hint, error, counter, children 
   useScreenReaderAnnouncement(error);
   const annotationColor = error ? 'danger' : 'textSecondary';
   return (
-    <Column gap="sm">
+    <View style={styles.frame}>
       <Row justify="space-between">
         <AppText variant="captionStrong">{label}</AppText>
         {requirement && (
@@ -54,6 +57,9 @@ export function FieldFrame({ label, requirement, hint, error, counter, children 
           )}
         </Row>
       )}
-    </Column>
+    </View>
   );
 }
+
+// The margin keeps a label closer to its own control than to the control above it.
+const styles = StyleSheet.create({ frame: { gap: spacing.sm, marginTop: spacing.xs } });

@@ -6,13 +6,15 @@ import { spacing } from '@/ui/tokens/metrics';
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 import { rowStyle } from './row-style';
+import { useIsNarrow } from './use-is-narrow';
 
 type Props = { label: string; value: ReactNode; detail?: string; icon?: IconName };
 
 export function KeyValueRow({ label, value, detail, icon }: Props) {
+  const isNarrow = useIsNarrow();
   return (
     <View accessible style={[rowStyle, styles.row]}>
-      {icon && <Icon name={icon} color="accent" />}
+      {icon && !isNarrow && <Icon name={icon} color="accent" />}
       <AppText color="textSecondary" style={styles.label}>
         {label}
       </AppText>

@@ -1,5 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '@/models/badge';
 
 import { AppText } from './app-text';
 import { Column } from './flex';
@@ -7,11 +9,13 @@ import { Icon, type IconName } from './icon';
 import { IconTile } from './icon-tile';
 import { rowStyle } from './row-style';
 import { Touchable } from './touchable';
+import { useIsTextLarge } from './use-is-text-large';
 
 type Props = PropsWithChildren<{
   title: string;
   subtitle?: string;
   icon?: IconName;
+  iconTone?: Tone;
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
@@ -23,6 +27,7 @@ export function ListRow({
   title,
   subtitle,
   icon,
+  iconTone = 'accent',
   leading,
   trailing,
   onPress,
@@ -30,9 +35,14 @@ export function ListRow({
   isDestructive,
   children,
 }: Props) {
+  const isTextLarge = useIsTextLarge();
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'accent'} />}
+      {icon && !isTextLarge && (
+        <View style={!!children && styles.topAligned}>
+          <IconTile icon={icon} tone={isDestructive ? 'danger' : iconTone} />
+        </View>
+      )}
       {leading}
       <Column gap="xs" isFlexible>
         <View>
@@ -66,3 +76,5 @@ export function ListRow({
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ topAligned: { alignSelf: 'flex-start' } });

@@ -3,7 +3,9 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { screenPadding, spacing } from '@/ui/tokens/metrics';
-import { createStyles } from '@/ui/tokens/theme';
+import { createStyles, getScrollEdgeFade } from '@/ui/tokens/theme';
+
+import { ScreenToast } from './toast';
 
 type Props = PropsWithChildren<{ footer?: ReactNode; hasTabBar?: boolean }>;
 
@@ -27,7 +29,10 @@ export function ScreenFrame({ footer, hasTabBar, children }: Props) {
       style={styles.screen}
     >
       <View style={[styles.screen, safeArea]}>
-        {children}
+        <View style={styles.body}>
+          {children}
+          <ScreenToast />
+        </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
@@ -36,5 +41,11 @@ export function ScreenFrame({ footer, hasTabBar, children }: Props) {
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  footer: { gap: spacing.sm, paddingHorizontal: screenPadding, paddingVertical: spacing.md },
+  body: { flex: 1 },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: screenPadding,
+    paddingVertical: spacing.md,
+    ...getScrollEdgeFade(colors.background),
+  },
 }));

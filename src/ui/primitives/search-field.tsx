@@ -7,12 +7,14 @@ import { useFieldStyles } from './field-styles';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { InputActivityContext } from './input-activity';
+import { useIsNarrow } from './use-is-narrow';
 
-type Props = { value: string; onChangeText: (text: string) => void; placeholder: string };
+type Props = { value: string; onChangeText: (text: string) => void; label: string };
 
-export function SearchField({ value, onChangeText, placeholder }: Props) {
+export function SearchField({ value, onChangeText, label }: Props) {
   const { colors } = useTheme();
   const fieldStyles = useFieldStyles();
+  const isNarrow = useIsNarrow();
   const reportInput = use(InputActivityContext);
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -20,8 +22,9 @@ export function SearchField({ value, onChangeText, placeholder }: Props) {
       <Icon name="search" size={18} color="textSecondary" />
       <TextInput
         role="searchbox"
-        aria-label={placeholder}
-        placeholder={placeholder}
+        aria-label={label}
+        // A placeholder cannot wrap.
+        placeholder={isNarrow ? 'Search' : label}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         value={value}

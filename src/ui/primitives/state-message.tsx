@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Illustration, type IllustrationName } from '@/ui/illustrations/illustration';
 import { radius, spacing } from '@/ui/tokens/metrics';
@@ -8,6 +8,7 @@ import { AppText } from './app-text';
 import { Button, type ButtonAction } from './button';
 import { Card } from './card';
 import { Column } from './flex';
+import { useIsShort } from './use-is-short';
 
 type Props = PropsWithChildren<{
   illustration: IllustrationName;
@@ -20,9 +21,10 @@ type Props = PropsWithChildren<{
 
 /** An empty, error or completed state, with what to do next. */
 export function StateMessage({ illustration, title, message, action, isPlain, children }: Props) {
+  const isShort = useIsShort();
   const content = (
     <Column gap="lg">
-      <Illustration name={illustration} />
+      <Illustration name={illustration} scale={isShort ? 0.7 : 1} />
       <Column gap="sm">
         <AppText role="heading" variant="title" align="center">
           {title}
@@ -37,7 +39,12 @@ export function StateMessage({ illustration, title, message, action, isPlain, ch
       {children}
     </Column>
   );
-  return isPlain ? content : <Card style={styles.card}>{content}</Card>;
+  if (isPlain) return <View style={isShort ? styles.plainShort : styles.plain}>{content}</View>;
+  return <Card style={styles.card}>{content}</Card>;
 }
 
-const styles = StyleSheet.create({ card: { padding: spacing.xxl, borderRadius: radius.panel } });
+const styles = StyleSheet.create({
+  plain: { paddingVertical: 2 * spacing.xxl },
+  plainShort: { paddingVertical: spacing.md },
+  card: { padding: spacing.xxl, borderRadius: radius.panel },
+});

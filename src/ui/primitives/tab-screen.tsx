@@ -7,6 +7,7 @@ import { AppText } from './app-text';
 import { PinnedContent } from './pinned-content';
 import { ScreenContent, type ScreenContentProps } from './screen-content';
 import { ScreenFrame } from './screen-frame';
+import { TitleBlock } from './title-block';
 
 type Props = ScreenContentProps & {
   title: string;
@@ -29,14 +30,7 @@ export function TabScreen({ title, overline, subtitle, action, notice, ...conten
           ) : (
             overline
           )}
-          <AppText role="heading" variant="display">
-            {title}
-          </AppText>
-          {!!subtitle && (
-            <AppText variant="caption" color="textSecondary">
-              {subtitle}
-            </AppText>
-          )}
+          <TitleBlock title={title} subtitle={subtitle} variant="display" />
         </View>
         {action}
       </View>

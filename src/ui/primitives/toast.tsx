@@ -1,6 +1,7 @@
+import { useIsFocused } from 'expo-router';
+import { createContext, type PropsWithChildren, use } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 
 import { controlSize, durationMs, radius, screenPadding, spacing } from '@/ui/tokens/metrics';
 import { createStyles } from '@/ui/tokens/theme';
@@ -9,55 +10,73 @@ import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 import { useScreenReaderAnnouncement } from './use-screen-reader-announcement';
 
-type ToastTone = 'success' | 'error';
+type ToastProps = { message: string; tone: 'success' | 'error' };
 
-type Props = { message: string; tone: ToastTone };
+const icons: Record<ToastProps['tone'], IconName> = { success: 'given', error: 'alert' };
 
-const icons: Record<ToastTone, IconName> = { success: 'given', error: 'alert' };
+const ToastContext = createContext<ToastProps | null>(null);
 
-/** Covers only the screen's title. Further down it would hide the next dose's "Given" button. */
-export function Toast({ message, tone }: Props) {
+export function ToastProvider({
+  toast,
+  children,
+}: PropsWithChildren<{ toast: ToastProps | null }>) {
+  useScreenReaderAnnouncement(toast?.message);
+  return <ToastContext value={toast}>{children}</ToastContext>;
+}
+
+/** Floats over the bottom of its parent, so that no button moves when it appears or disappears. */
+export function ScreenToast() {
+  const toast = use(ToastContext);
+  return toast && <FocusedScreenToast {...toast} />;
+}
+
+// Screens under the focused one stay mounted.
+function FocusedScreenToast(toast: ToastProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  useScreenReaderAnnouncement(message);
+  if (!useIsFocused()) return null;
+  return (
+    <View style={styles.floating}>
+      <Toast {...toast} />
+    </View>
+  );
+}
+
+/** Shows only errors, because a sheet or dialog stays open only when its action fails. */
+export function ModalToast() {
+  const toast = use(ToastContext);
+  return toast?.tone === 'error' && <Toast {...toast} />;
+}
+
+function Toast({ message, tone }: ToastProps) {
+  const styles = useStyles();
   return (
     <Animated.View
-      entering={FadeInUp.duration(durationMs.entrance)}
+      accessible
+      role="alert"
+      aria-live="polite"
+      entering={FadeInDown.duration(durationMs.entrance)}
       exiting={FadeOut.duration(durationMs.exit)}
-      style={[styles.container, { top: insets.top + spacing.xs }]}
+      style={[styles.toast, tone === 'error' && styles.error]}
     >
-      <View
-        accessible
-        role="alert"
-        aria-live="polite"
-        style={[styles.toast, tone === 'error' && styles.error]}
-      >
-        <Icon name={icons[tone]} color="background" />
-        <AppText variant="label" color="background">
-          {message}
-        </AppText>
-      </View>
+      <Icon name={icons[tone]} color="background" />
+      <AppText variant="label" color="background">
+        {message}
+      </AppText>
     </Animated.View>
   );
 }
 
 const useStyles = createStyles(({ colors, shadow }) => ({
-  container: {
-    position: 'absolute',
-    left: screenPadding,
-    right: screenPadding,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
+  // It takes the touches, so that a tap cannot reach a "Given" button that it hides.
+  floating: { position: 'absolute', left: screenPadding, right: screenPadding, bottom: spacing.md },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    maxWidth: '100%',
-    minHeight: controlSize.medium,
-    paddingHorizontal: spacing.lg,
+    minHeight: controlSize.small,
+    paddingHorizontal: 14,
     paddingVertical: spacing.md,
-    borderRadius: radius.panel,
+    borderRadius: radius.field,
     backgroundColor: colors.textPrimary,
     ...shadow,
   },

@@ -5,7 +5,6 @@ import { Card } from '@/ui/primitives/card';
 import { Chip } from '@/ui/primitives/chip';
 import { Column, Row } from '@/ui/primitives/flex';
 import { Icon } from '@/ui/primitives/icon';
-import { useIsNarrow } from '@/ui/primitives/use-is-narrow';
 
 type Props = {
   title: string;
@@ -17,7 +16,6 @@ type Props = {
 
 /** One line that stands for a group of doses and shows or hides them. */
 export function RoundSummaryCard({ title, detail, counts, isExpanded, onPress }: Props) {
-  const isNarrow = useIsNarrow();
   const outcome = getOutcomeBadge(counts);
   const hint = isExpanded ? 'Hide doses' : 'Show doses';
   return (
@@ -26,21 +24,20 @@ export function RoundSummaryCard({ title, detail, counts, isExpanded, onPress }:
       accessibilityLabel={[title, detail, outcome.label, hint].filter(Boolean).join(', ')}
       onPress={onPress}
     >
-      <Row>
-        <Column gap="none" isFlexible>
-          <Row justify="space-between" isWrapping>
+      <Column gap="none">
+        <Row>
+          <Row justify="space-between" isFlexible isWrapping>
             <AppText variant="headline">{title}</AppText>
-            {isNarrow && <Chip {...outcome} />}
+            <Chip {...outcome} />
           </Row>
-          {!!detail && (
-            <AppText variant="caption" color="textSecondary">
-              {detail}
-            </AppText>
-          )}
-        </Column>
-        {!isNarrow && <Chip {...outcome} />}
-        <Icon name={isExpanded ? 'collapse' : 'expand'} size={18} color="textSecondary" />
-      </Row>
+          <Icon name={isExpanded ? 'collapse' : 'expand'} size={18} color="textSecondary" />
+        </Row>
+        {!!detail && (
+          <AppText variant="caption" color="textSecondary">
+            {detail}
+          </AppText>
+        )}
+      </Column>
     </Card>
   );
 }

@@ -3,37 +3,44 @@ import {
   hasConnectionNotice,
   type ConnectionSummary,
 } from '@/models/connection-notice';
-import { formatCount } from '@/models/dose-format';
 import { Banner } from '@/ui/primitives/banner';
 import { Column } from '@/ui/primitives/flex';
+
+import { RefusedRecordsBanner } from './refused-records-banner';
 
 type Props = ConnectionSummary & {
   refusedCount: number;
   isRetrying: boolean;
   onRetry: () => unknown;
   onOpen: () => void;
+  /** True if the screen has no records, and so reports a failed first download by itself. */
+  isScreenEmpty?: boolean;
 };
 
 /** Renders nothing while the app is online, up to date and without refused records. */
-export function ConnectionBanner({ refusedCount, isRetrying, onRetry, onOpen, ...summary }: Props) {
-  const { isOnline, hasSyncFailed } = summary;
-  if (!hasConnectionNotice({ ...summary, refusedCount })) return null;
+export function ConnectionBanner({
+  refusedCount,
+  isRetrying,
+  onRetry,
+  onOpen,
+  isScreenEmpty,
+  ...summary
+}: Props) {
+  const { isOnline, lastUpdated } = summary;
+  const screenOffersRetry = isScreenEmpty && lastUpdated === null;
+  const hasSyncFailed = summary.hasSyncFailed && !screenOffersRetry;
+  const retryAction = { label: isRetrying ? 'Retrying…' : 'Retry', onPress: onRetry };
+  if (!hasConnectionNotice({ ...summary, hasSyncFailed, refusedCount })) return null;
   return (
     <Column gap="sm">
-      {refusedCount > 0 && (
-        <Banner
-          tone="danger"
-          title={`${formatCount(refusedCount, 'record was', 'records were')} not accepted`}
-          message="See what happened before you continue."
-          onPress={onOpen}
-        />
-      )}
+      {refusedCount > 0 && <RefusedRecordsBanner refusedCount={refusedCount} onPress={onOpen} />}
       {!isOnline && (
         <Banner
           tone="warning"
           icon="offline"
           title="You are offline"
           message={describeSyncProgress(summary)}
+          action={screenOffersRetry ? undefined : retryAction}
           onPress={onOpen}
         />
       )}
@@ -42,7 +49,7 @@ export function ConnectionBanner({ refusedCount, isRetrying, onRetry, onOpen, ..
           tone="warning"
           title="Sync failed"
           message={describeSyncProgress(summary)}
-          action={{ label: isRetrying ? 'Retrying…' : 'Retry', onPress: onRetry }}
+          action={retryAction}
         />
       )}
     </Column>

@@ -1,4 +1,4 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, type ViewStyle } from 'react-native';
 
 import { type Colors, darkColors, lightColors } from './colors';
 
@@ -15,6 +15,11 @@ const darkTheme: Theme = {
   colors: darkColors,
   shadow: { boxShadow: '0 6px 14px rgba(0, 0, 0, 0.2)' },
 };
+
+/** For a footer: fades the content that scrolls under it into `backgroundColor`. */
+export function getScrollEdgeFade(backgroundColor: string): ViewStyle {
+  return { backgroundColor, boxShadow: `0 -4px 8px ${backgroundColor}` };
+}
 
 export function useTheme(): Theme {
   return useColorScheme() === 'dark' ? darkTheme : lightTheme;

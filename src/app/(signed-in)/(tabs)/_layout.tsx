@@ -1,17 +1,25 @@
 import { Tabs } from 'expo-router/js-tabs';
 
+import { useAttention } from '@/hooks/use-attention';
 import { usePendingCheckCount } from '@/hooks/use-pending-check-count';
-import { getTabOptions, useTabBarOptions } from '@/ui/navigation/tab-options';
+import { formatAttentionCount } from '@/models/attention-text';
+import { useTabBarOptions, useTabOptions } from '@/ui/navigation/tab-options';
 
 export default function TabsLayout() {
-  const tabBarOptions = useTabBarOptions();
-  const pendingCheckCount = usePendingCheckCount();
+  const attentionCount = useAttention().items.length;
+  const checkCount = usePendingCheckCount();
+  const roundBadge = {
+    count: attentionCount,
+    label: formatAttentionCount(attentionCount),
+    isUrgent: true,
+  };
+  const checksBadge = { count: checkCount, label: `${checkCount} waiting` };
   return (
-    <Tabs screenOptions={tabBarOptions}>
-      <Tabs.Screen name="patients" options={getTabOptions('Patients', 'patients')} />
-      <Tabs.Screen name="round" options={getTabOptions('Round', 'round')} />
-      <Tabs.Screen name="checks" options={getTabOptions('Checks', 'checks', pendingCheckCount)} />
-      <Tabs.Screen name="settings" options={getTabOptions('Settings', 'settings')} />
+    <Tabs screenOptions={useTabBarOptions()}>
+      <Tabs.Screen name="patients" options={useTabOptions('Patients', 'patients')} />
+      <Tabs.Screen name="round" options={useTabOptions('Round', 'round', roundBadge)} />
+      <Tabs.Screen name="checks" options={useTabOptions('Checks', 'checks', checksBadge)} />
+      <Tabs.Screen name="settings" options={useTabOptions('Settings', 'settings')} />
     </Tabs>
   );
 }

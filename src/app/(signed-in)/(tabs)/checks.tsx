@@ -7,33 +7,37 @@ import { useCheckPhoto } from '@/hooks/use-check-photo';
 import { useConnectionStatus } from '@/hooks/use-connection-status';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { usePhoneCall } from '@/hooks/use-phone-call';
-import { useSync } from '@/hooks/use-sync';
+import { useTeamStatus } from '@/hooks/use-team-status';
 import { useZonedNow } from '@/hooks/use-zoned-now';
 import { formatRecordSubtitle } from '@/models/administration-record';
 import { EarlierChecks } from '@/ui/checks/earlier-checks';
 import { NoPendingChecks } from '@/ui/checks/no-pending-checks';
 import { PendingCheckCard } from '@/ui/checks/pending-check-card';
 import { RejectSheet } from '@/ui/checks/reject-sheet';
-import { SkeletonList } from '@/ui/primitives/skeleton-list';
+import { NoPatientsState } from '@/ui/patient-list/no-patients-state';
 import { TabScreen } from '@/ui/primitives/tab-screen';
 import { ConnectionBanner } from '@/ui/sync/connection-banner';
 
 export default function ChecksRoute() {
   const clock = useZonedNow();
-  const { isLoaded, hasFailed, isRefreshing, refresh } = useSync();
+  const { refresh, noPatients } = useTeamStatus();
   const { pendingItems, earlierItems, isOnDuty } = useCheckInbox();
   const decision = useCheckDecision();
   const { rejection } = decision;
+  const isLoaded = noPatients.cause === 'empty';
+  const isEmpty = pendingItems.length === 0;
 
   return (
     <TabScreen
       title="Double checks"
-      overline={`${pendingItems.length || 'None'} waiting for you`}
-      refresh={{ isRefreshing, onRefresh: refresh }}
+      overline={
+        isLoaded || !isEmpty ? `${pendingItems.length || 'None'} waiting for you` : 'Not loaded yet'
+      }
+      refresh={refresh}
     >
-      <ConnectionBanner {...useConnectionStatus()} />
-      {!isLoaded && !hasFailed && <SkeletonList accessibilityLabel="Loading double checks" />}
-      {isLoaded && pendingItems.length === 0 && (
+      <ConnectionBanner {...useConnectionStatus()} isScreenEmpty={isEmpty} />
+      {!isLoaded && isEmpty && <NoPatientsState {...noPatients} subject="double checks" />}
+      {isLoaded && isEmpty && (
         <NoPendingChecks isOnDuty={isOnDuty} onOpenSettings={() => router.navigate('/settings')} />
       )}
       {pendingItems.map((item, index) => (

@@ -6,6 +6,7 @@ import { usePatientList } from '@/hooks/use-patient-list';
 import { useSelectedTeam } from '@/hooks/use-selected-team';
 import { useTeamStatus } from '@/hooks/use-team-status';
 import type { Patient } from '@/models/api';
+import { getPatientRoute } from '@/models/routes';
 import { formatInstant } from '@/models/time';
 import { NoPatientsState } from '@/ui/patient-list/no-patients-state';
 import { PatientList } from '@/ui/patient-list/patient-list';
@@ -17,7 +18,7 @@ import { DutyOffer } from '@/ui/settings/duty-offer';
 import { ConnectionBanner } from '@/ui/sync/connection-banner';
 
 function openPatient({ id }: Patient) {
-  router.navigate(`/patient/${id}`);
+  router.navigate(getPatientRoute(id));
 }
 
 export default function PatientsRoute() {
@@ -28,7 +29,7 @@ export default function PatientsRoute() {
 
   const notices = (
     <>
-      <ConnectionBanner {...connection} />
+      <ConnectionBanner {...connection} isScreenEmpty={!hasPatients} />
       {dutyOffer && <DutyOffer {...dutyOffer} />}
     </>
   );

@@ -30,7 +30,11 @@ export default function RoundRoute() {
       title="Round"
       overline={<TeamSwitch {...teamSelection} />}
       subtitle={hasPatients ? `${counts.left} left today · ${counts.signed} signed` : undefined}
-      notice={hasConnectionNotice(connection) && <ConnectionBanner {...connection} />}
+      notice={
+        hasConnectionNotice(connection) && (
+          <ConnectionBanner {...connection} isScreenEmpty={!hasPatients} />
+        )
+      }
       hasList
     >
       <TeamRoundList

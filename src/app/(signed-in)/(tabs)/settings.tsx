@@ -22,7 +22,7 @@ export default function SettingsRoute() {
   const connection = useConnectionStatus();
   const { setOnDuty, ...duty } = useDuty();
   const { askToSignOut, dialog } = useSignOut();
-  const { isOnline, waitingCount } = connection;
+  const { isOnline, waitingCount, refusedCount } = connection;
 
   return (
     <TabScreen title="Settings" overline="Your account">
@@ -55,6 +55,7 @@ export default function SettingsRoute() {
         isOnline={isOnline}
         isOnDuty={duty.isOnDuty}
         unsentCount={waitingCount}
+        refusedCount={refusedCount}
       />
     </TabScreen>
   );

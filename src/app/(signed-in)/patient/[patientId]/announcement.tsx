@@ -45,6 +45,7 @@ function AnnouncementEditor({ patient }: { patient: PatientView }) {
           illustration="announcements"
           title="You can’t edit this"
           message="Coordinators write announcements, and only the author can change one."
+          action={{ label: 'Go back', onPress: goBack }}
         />
       </StackScreen>
     );

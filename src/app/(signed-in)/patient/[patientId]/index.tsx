@@ -9,6 +9,7 @@ import { useSync } from '@/hooks/use-sync';
 import { useUnlinkPatient } from '@/hooks/use-unlink-patient';
 import { overviewTabSchema } from '@/models/overview-tab';
 import type { PatientView } from '@/models/patient-view';
+import { getPatientRoute } from '@/models/routes';
 import { RoutePatient } from '@/providers/route-patient';
 import { AnnouncementList } from '@/ui/announcements/announcement-list';
 import { AsNeededSection } from '@/ui/as-needed/as-needed-section';
@@ -36,7 +37,7 @@ function PatientOverview({ patient }: { patient: PatientView }) {
   const { actions, sheets } = useRoundActions();
   const announcements = useAnnouncements(patient);
   const unlinking = useUnlinkPatient(patient);
-  const openScreen = (path: string) => router.navigate(`/patient/${patient.id}/${path}`);
+  const openScreen = (path: string) => router.navigate(`${getPatientRoute(patient.id)}/${path}`);
 
   const footer =
     tab === 'announcements' ? (

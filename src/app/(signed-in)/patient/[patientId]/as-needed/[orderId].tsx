@@ -12,7 +12,7 @@ import { isUrgentAnnouncement } from '@/models/announcements';
 import { type AsNeededOrder, listAsNeededOrders } from '@/models/as-needed';
 import type { AsNeededEntry } from '@/models/as-needed-form';
 import type { PatientView } from '@/models/patient-view';
-import { getDoseRoute } from '@/models/routes';
+import { getDoseRoute, getPatientRoute } from '@/models/routes';
 import { RoutePatient } from '@/providers/route-patient';
 import { ImportantAnnouncements } from '@/ui/administration/important-announcements';
 import { WarningList } from '@/ui/administration/warning-list';
@@ -80,7 +80,7 @@ function AsNeededScreen({ patient, order }: { patient: PatientView; order: AsNee
         patient={patient}
         clock={useZonedNow()}
         onCall={usePhoneCall()}
-        onOpenAbsence={() => router.push(`/patient/${patient.id}/absence`)}
+        onOpenAbsence={() => router.push(`${getPatientRoute(patient.id)}/absence`)}
       />
       <ImportantAnnouncements
         announcements={patient.announcements.filter(isUrgentAnnouncement)}

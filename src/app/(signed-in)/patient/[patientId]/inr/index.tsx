@@ -8,9 +8,11 @@ import { usePhoneCall } from '@/hooks/use-phone-call';
 import { useResendMeasurement } from '@/hooks/use-resend-measurement';
 import { useSync } from '@/hooks/use-sync';
 import { useZonedNow } from '@/hooks/use-zoned-now';
+import { findFailedMeasurement } from '@/models/anticoagulation';
 import { getInrNotices } from '@/models/anticoagulation-notices';
 import { formatPatientLabel } from '@/models/patient-identity';
 import type { PatientView } from '@/models/patient-view';
+import { getPatientRoute } from '@/models/routes';
 import { RoutePatient } from '@/providers/route-patient';
 import { EarlierAdvice } from '@/ui/advice/earlier-advice';
 import { getServiceCallAction } from '@/ui/inr/call-action';
@@ -20,7 +22,7 @@ import { InrSummary } from '@/ui/inr/inr-summary';
 import { MeasurementList } from '@/ui/inr/measurement-list';
 import { MeasurementSheet } from '@/ui/inr/measurement-sheet';
 import { PatientHeader } from '@/ui/patient/patient-header';
-import { Button } from '@/ui/primitives/button';
+import { Button, type ButtonAction } from '@/ui/primitives/button';
 import { ButtonRow } from '@/ui/primitives/button-row';
 import { StackScreen } from '@/ui/primitives/stack-screen';
 import { ConnectionBanner } from '@/ui/sync/connection-banner';
@@ -39,7 +41,14 @@ function InrOverview({ patient }: { patient: PatientView }) {
   const clock = useZonedNow();
   const callPhone = usePhoneCall();
   const goBack = useGoBack();
-  const openAdvice = () => router.navigate(`/patient/${id}/advice`);
+  const openAdvice = () => router.navigate(`${getPatientRoute(id)}/advice`);
+  const failedMeasurement = findFailedMeasurement(anticoagulation);
+  const resendAction: ButtonAction | undefined = failedMeasurement && {
+    label: resendingId ? 'Sending…' : 'Send again',
+    accessibilityLabel: 'INR not sent, send again',
+    icon: 'retry',
+    onPress: () => resend(failedMeasurement.id),
+  };
 
   return (
     <StackScreen
@@ -52,12 +61,12 @@ function InrOverview({ patient }: { patient: PatientView }) {
           <Button
             label="Manual entry"
             variant="secondary"
-            onPress={() => router.navigate(`/patient/${id}/inr/manual`)}
+            onPress={() => router.navigate(`${getPatientRoute(id)}/inr/manual`)}
           />
           <Button
             label="Measure"
             icon="bluetooth"
-            onPress={() => router.navigate(`/patient/${id}/inr/measure`)}
+            onPress={() => router.navigate(`${getPatientRoute(id)}/inr/measure`)}
           />
         </ButtonRow>
       }
@@ -66,6 +75,7 @@ function InrOverview({ patient }: { patient: PatientView }) {
       <InrNotices
         notices={getInrNotices(anticoagulation, clock)}
         callAction={getServiceCallAction(patient, callPhone)}
+        resendAction={resendAction}
         onOpenAdvice={openAdvice}
       />
       <InrSummary

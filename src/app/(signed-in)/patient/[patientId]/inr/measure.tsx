@@ -11,6 +11,7 @@ import { findAnticoagulationService } from '@/models/anticoagulation';
 import type { MeterResult } from '@/models/meter-reading';
 import { canRestart } from '@/models/meter-state';
 import type { PatientView } from '@/models/patient-view';
+import { getPatientRoute } from '@/models/routes';
 import { RoutePatient } from '@/providers/route-patient';
 import { getServiceCallAction } from '@/ui/inr/call-action';
 import { InrFormScreen } from '@/ui/inr/inr-form-screen';
@@ -49,7 +50,7 @@ function Measure({ patient }: { patient: PatientView }) {
           <Button
             label="Manual entry"
             variant="secondary"
-            onPress={() => router.replace(`/patient/${id}/inr/manual`)}
+            onPress={() => router.replace(`${getPatientRoute(id)}/inr/manual`)}
           />
           {canRestart(state) && <Button label="Try again" icon="retry" onPress={restart} />}
         </ButtonRow>
