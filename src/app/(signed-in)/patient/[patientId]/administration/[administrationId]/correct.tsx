@@ -32,6 +32,7 @@ export default function CorrectEntryRoute() {
 function CorrectEntryScreen({ record }: { record: AdministrationRecord }) {
   const { patient, administration } = record;
   const goBack = useGoBack();
+  const connectionStatus = useConnectionStatus();
   const picker = useActedAtPicker(administration);
   const doubleCheck = useDoubleCheck(record);
   const { isAllowed, needsCheck, isApproved, needsDose, saveCorrection } =
@@ -63,7 +64,7 @@ function CorrectEntryScreen({ record }: { record: AdministrationRecord }) {
         />
       }
     >
-      <ConnectionBanner {...useConnectionStatus()} />
+      <ConnectionBanner {...connectionStatus} />
       <RowGroup>
         <DoseRow
           medication={administration}
