@@ -1,6 +1,9 @@
 """Opens database connections and reports their loss as DatabaseUnavailableError."""
 
+from collections.abc import Callable
 from datetime import date, datetime, time
+from decimal import Decimal
+from functools import lru_cache
 
 import asyncpg
 from sqlalchemy import event
@@ -14,11 +17,13 @@ from roundwell.errors import DatabaseUnavailableError
 CONNECT_TIMEOUT_SECONDS = 5
 # PostgreSQL's classes for a broken connection and for a session that the server ended.
 DISCONNECT_SQLSTATE_PREFIXES = ("08", "57P")
-# asyncpg's own decoders take four times as long, and a team's snapshots hold 9,000 such values.
-ISO_DECODERS = {
-    "timestamptz": datetime.fromisoformat,
-    "date": date.fromisoformat,
-    "time": time.fromisoformat,
+# asyncpg's own decoders take up to four times as long, and a team's snapshots hold 10,000 such
+# values. Most are repeats, since the doses of a round have the same times.
+TEXT_DECODERS: dict[str, Callable[[str], object]] = {
+    "numeric": lru_cache(Decimal),
+    "timestamptz": lru_cache(datetime.fromisoformat),
+    "date": lru_cache(date.fromisoformat),
+    "time": lru_cache(time.fromisoformat),
 }
 ISO_SETTINGS = {"datestyle": "ISO", "timezone": "UTC"}
 
@@ -28,7 +33,7 @@ async def open_connection(database_url: str) -> asyncpg.Connection:
         connection = await asyncpg.connect(
             database_url, timeout=CONNECT_TIMEOUT_SECONDS, server_settings=ISO_SETTINGS
         )
-        for name, decoder in ISO_DECODERS.items():
+        for name, decoder in TEXT_DECODERS.items():
             await connection.set_type_codec(name, schema="pg_catalog", encoder=str, decoder=decoder)
     except (OSError, asyncpg.PostgresError) as error:
         raise DatabaseUnavailableError(error) from error

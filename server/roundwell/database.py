@@ -25,6 +25,8 @@ def create_engine(settings: DatabaseSettings, **options: Any) -> AsyncEngine:
         pool_size=settings.database_pool_size,
         max_overflow=POOL_OVERFLOW,
         pool_timeout=POOL_TIMEOUT_SECONDS,
+        # The connection that was used last is the likeliest to have a statement prepared.
+        pool_use_lifo=True,
         hide_parameters=True,
         **options,
     )
@@ -35,7 +37,8 @@ def create_engine(settings: DatabaseSettings, **options: Any) -> AsyncEngine:
 def create_read_engine(settings: DatabaseSettings) -> AsyncEngine:
     """A pool without the round trips of BEGIN and COMMIT, for the most frequent reads.
 
-    They see the same as in a transaction, where each statement also takes its own snapshot.
+    They see the same as in a transaction, where each statement also takes its own snapshot. A
+    burst of reads cannot take the connections that writes need.
     """
     return create_engine(settings, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True)
 

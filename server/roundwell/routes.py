@@ -53,6 +53,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         # The interactive pages load scripts from a third-party host.
         docs_url=None,
         redoc_url=None,
+        # FastAPI's own telemetry would export exception messages, which can quote patient data.
+        telemetry={"auto_configure": False, "tracing": False, "metrics": False, "logs": False},
     )
     for router in ROUTERS:
         app.include_router(router)

@@ -2,8 +2,11 @@
 
 import pytest
 from pydantic import TypeAdapter
+from sqlalchemy import select
 
 from roundwell.administrations.schemas import AdministrationResponse
+from roundwell.bodies import BodyQuery
+from roundwell.patients.models import Patient
 from roundwell.patients.schemas import PatientResponse
 from roundwell.snapshots.schemas import PatientSnapshot
 from tests.support.announcements import create_announcement
@@ -52,3 +55,23 @@ async def test_body_equals_the_serialization_of_its_schema(patient, nurse_client
 
     models = adapter.validate_json(response.content, strict=True)
     assert read_json(response) == adapter.dump_python(models, mode="json", by_alias=True) != []
+
+
+async def test_doses_are_plain_json_numbers(patient, nurse_client):
+    response = await nurse_client.get(f"/patients/{patient['id']}/administrations")
+
+    assert [row["dose"] for row in response.json(parse_float=str, parse_int=str)] == [
+        "10000",
+        "0.5",
+    ]
+
+
+async def test_instant_keeps_its_fraction_of_a_second(patient, nurse_client):
+    _, metformin = await list_administrations(nurse_client, patient)
+
+    assert metformin["recordedAt"] == "2027-01-13T07:00:00.120000Z"
+
+
+def test_field_without_a_column_is_refused():
+    with pytest.raises(KeyError, match="revision"):
+        BodyQuery(PatientResponse, select(Patient.id))

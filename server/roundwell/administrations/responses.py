@@ -88,20 +88,22 @@ def build_response(row: ColumnValues, now: datetime) -> AdministrationResponse:
 
 
 def build_administration_query(statement: Select[Any]) -> BodyQuery:
-    return BodyQuery(AdministrationResponse, statement, key="has_reports")
+    return BodyQuery(
+        AdministrationResponse,
+        statement,
+        caller_fields=("early_before", "double_checks", "reports"),
+        extra_column="has_reports",
+    )
 
 
 async def fetch_administrations(
     executor: Executor, query: BodyQuery, params: Mapping[str, Any], now: datetime
 ) -> list[Body]:
     """Checks and reports take one further query each, and none if no row can have any."""
-    keyed_bodies = await query.fetch_keyed_bodies(executor, params)
-    bodies = [derive_fields(body, now) for _, body in keyed_bodies]
-    high_risk_ids = [body.id for body in bodies if body.high_risk]
-    reported_ids = [body.id for has_reports, body in keyed_bodies if has_reports]
-    checks = await fetch_checks(executor, high_risk_ids, now)
-    reports = await fetch_reports(executor, reported_ids)
-    for has_reports, body in keyed_bodies:
+    pairs = await query.fetch_pairs(executor, params)
+    checks = await fetch_checks(executor, [body.id for body, _ in pairs if body.high_risk], now)
+    reports = await fetch_reports(executor, [body.id for body, has_reports in pairs if has_reports])
+    for body, has_reports in pairs:
         body.double_checks = checks[body.id] if body.high_risk else ()
         body.reports = reports[body.id] if has_reports else ()
-    return bodies
+    return [derive_fields(body, now) for body, _ in pairs]

@@ -29,7 +29,7 @@ SELECT_ACTIVE_ORDERS = (
     .where(col(MedicationOrder.patient_id) == ANY_PATIENT_ID, IS_ACTIVE)
     .order_by(col(MedicationOrder.drug), col(MedicationOrder.start_date), col(MedicationOrder.id))
 )
-ACTIVE_ORDERS_QUERY = BodyQuery(OrderResponse, SELECT_ACTIVE_ORDERS, key="patient_id")
+ACTIVE_ORDERS_QUERY = BodyQuery(OrderResponse, SELECT_ACTIVE_ORDERS, extra_column="patient_id")
 
 
 async def list_active_orders_by_patient(

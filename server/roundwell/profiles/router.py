@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from roundwell.auth.dependencies import CurrentUser
+from roundwell.auth.dependencies import CurrentReader, CurrentUser
 from roundwell.clock import Now
 from roundwell.database import Database
 from roundwell.profiles import service
@@ -10,8 +10,8 @@ router = APIRouter(tags=["profiles"])
 
 
 @router.get("/me")
-async def get_profile(actor: CurrentUser, session: Database, now: Now) -> ProfileResponse:
-    return await service.get_profile(session, actor=actor, now=now)
+async def get_profile(reader: CurrentReader) -> ProfileResponse:
+    return await service.get_profile(reader.connection, actor=reader.actor, now=reader.now)
 
 
 @router.patch("/me")

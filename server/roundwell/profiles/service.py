@@ -1,7 +1,8 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlmodel import col, select, update
+from sqlalchemy import bindparam, select
+from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from roundwell.audit.models import AuditAction
@@ -10,21 +11,30 @@ from roundwell.auth.dependencies import Actor
 from roundwell.auth.sessions import revoke_sign_in_session, revoke_user_sessions
 from roundwell.double_checks.service import expire_checks_for_checker
 from roundwell.locks import acquire_advisory_lock
-from roundwell.organisations.lookup import list_user_teams
-from roundwell.organisations.models import Organisation, User
+from roundwell.organisations.models import Organisation, Team, User
+from roundwell.patients.service import ANY_TEAM_ID
 from roundwell.profiles.schemas import ProfileResponse, PushRegistration, TeamResponse
+from roundwell.rows import Executor, execute_statement, fetch_rows, list_columns
 
 DUTY_DURATION = timedelta(hours=12)
 CLEAR_PUSH_TOKEN = update(User).values(push_token=None, push_platform=None)
+SELECT_PROFILE = (
+    select(col(User.on_duty_until), col(Organisation.name))
+    .join_from(User, Organisation)
+    .where(col(User.id) == bindparam("user_id"))
+)
+SELECT_TEAMS = (
+    select(*list_columns(Team, TeamResponse))
+    .where(col(Team.id) == ANY_TEAM_ID)
+    .order_by(col(Team.name))
+)
 
 
-async def get_profile(session: AsyncSession, *, actor: Actor, now: datetime) -> ProfileResponse:
-    statement = select(User.on_duty_until, Organisation.name).join(Organisation)
-    on_duty_until, organisation_name = (
-        await session.exec(statement.where(User.id == actor.id))
-    ).one()
+async def get_profile(executor: Executor, *, actor: Actor, now: datetime) -> ProfileResponse:
+    result = await execute_statement(executor, SELECT_PROFILE, {"user_id": actor.id})
+    on_duty_until, organisation_name = result.one()
     is_on_duty = on_duty_until is not None and now < on_duty_until
-    teams = await list_user_teams(session, user_id=actor.id)
+    teams = await fetch_rows(executor, SELECT_TEAMS, {"team_ids": actor.team_ids})
     return ProfileResponse(
         id=actor.id,
         name=actor.name,

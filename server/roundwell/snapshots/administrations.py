@@ -1,7 +1,7 @@
 """The administrations of a snapshot: a recent window, and older ones that still need someone."""
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -24,12 +24,11 @@ from roundwell.administrations.responses import (
     fetch_administrations,
 )
 from roundwell.attention.models import Acknowledgement, AttentionKind
+from roundwell.attention.queries import RECENT_PERIOD
 from roundwell.auth.dependencies import Actor
 from roundwell.bodies import Body
 from roundwell.orders.schedule import ONE_DAY
 from roundwell.patients.service import ANY_PATIENT_ID
-
-RECENT_PERIOD = timedelta(hours=24)
 
 
 def is_unacknowledged(kind: AttentionKind, subject_id: Mapped[UUID]) -> ColumnElement[bool]:
@@ -42,8 +41,9 @@ def is_unacknowledged(kind: AttentionKind, subject_id: Mapped[UUID]) -> ColumnEl
 ROW_ID = col(Administration.id)
 PATIENT_ROW_IDS = select(ROW_ID).where(col(Administration.patient_id) == ANY_PATIENT_ID)
 
-# Each select below is served by one index, so that none of them reads the signed history.
-RECENT_IDS = PATIENT_ROW_IDS.where(
+# This condition and each select below are served by one index, so none reads the signed history.
+IS_RECENT = and_(
+    col(Administration.patient_id) == ANY_PATIENT_ID,
     col(Administration.scheduled_date) >= bindparam("first_date"),
     col(Administration.due_at) >= bindparam("window_start"),
 )
@@ -79,11 +79,10 @@ CHECKED_IDS = PATIENT_ROW_IDS.join(DoubleCheck).where(
     ),
     col(DoubleCheck.created_at) >= bindparam("window_start"),
 )
-SNAPSHOT_IDS = union_all(RECENT_IDS, MISSED_IDS, FLAGGED_IDS, REPORTED_IDS, CHECKED_IDS).cte()
+OLDER_IDS = union_all(MISSED_IDS, FLAGGED_IDS, REPORTED_IDS, CHECKED_IDS).cte()
 # An array instead of a join, for which the planner can choose to scan the whole table.
-SELECT_SNAPSHOT_ROWS = ADMINISTRATIONS.where(
-    col(Administration.id) == any_(func.array(select(SNAPSHOT_IDS.c.id).scalar_subquery()))
-)
+ANY_OLDER_ID = any_(func.array(select(OLDER_IDS.c.id).scalar_subquery()))
+SELECT_SNAPSHOT_ROWS = ADMINISTRATIONS.where(or_(IS_RECENT, ROW_ID == ANY_OLDER_ID))
 SNAPSHOT_ROWS_QUERY = build_administration_query(SELECT_SNAPSHOT_ROWS)
 
 

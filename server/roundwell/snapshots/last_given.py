@@ -11,11 +11,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from roundwell.administrations.events import IS_REPORT
 from roundwell.administrations.models import IS_GIVEN, Administration, AdministrationEvent
 from roundwell.administrations.schemas import LastGiven
+from roundwell.attention.queries import RECENT_PERIOD
 from roundwell.bodies import Body, BodyQuery
 from roundwell.orders.models import MedicationOrder
 from roundwell.organisations.models import User
 from roundwell.patients.service import ANY_PATIENT_ID
-from roundwell.snapshots.administrations import RECENT_PERIOD
 
 ROW_COLUMNS = (
     col(Administration.patient_id),
@@ -55,7 +55,7 @@ SELECT_LAST_GIVEN = (
     .distinct(DOSES.c.order_id)
     .order_by(DOSES.c.order_id, DOSES.c.acted_at.desc())
 )
-LAST_GIVEN_QUERY = BodyQuery(LastGiven, SELECT_LAST_GIVEN, key="patient_id")
+LAST_GIVEN_QUERY = BodyQuery(LastGiven, SELECT_LAST_GIVEN, extra_column="patient_id")
 
 
 async def list_last_given_by_patient(

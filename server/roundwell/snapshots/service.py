@@ -25,7 +25,21 @@ from roundwell.snapshots.schemas import PatientSnapshot
 SELECT_PATIENTS = SELECT_TEAM_PATIENTS.add_columns(col(Patient.allergies)).where(
     col(Patient.id) == ANY_PATIENT_ID
 )
-SNAPSHOTS_QUERY = BodyQuery(PatientSnapshot, SELECT_PATIENTS)
+SNAPSHOTS_QUERY = BodyQuery(
+    PatientSnapshot,
+    SELECT_PATIENTS,
+    caller_fields=(
+        "providers",
+        "orders",
+        "administrations",
+        "last_given",
+        "announcements",
+        "anticoagulation",
+        "absences",
+        "feed_refusals",
+        "acknowledgements",
+    ),
+)
 
 
 def list_subject_ids(snapshot: Body) -> Iterator[UUID]:

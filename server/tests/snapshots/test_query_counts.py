@@ -32,6 +32,10 @@ async def test_patient_list_takes_two_statements(nurse_client, count_statements)
     assert await count_statements(nurse_client.get("/patients")) == 2
 
 
+async def test_profile_takes_three_statements(nurse_client, count_statements):
+    assert await count_statements(nurse_client.get("/me")) == 3
+
+
 async def test_day_of_a_patient_takes_two_statements(
     due_administration, nurse_client, count_statements
 ):
