@@ -46,6 +46,9 @@ function createPhoneProject(platform) {
 module.exports = {
   // With a cold cache, the first screen test waits for Babel to compile most of React Native.
   testTimeout: 240_000,
+  // Each test file loads React Native again, and V8 collects the old copies late. A worker that has
+  // grown to gigabytes needs longer to exit than Jest allows, which Jest reports as a leak.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     createProject('ios', {
       displayName: 'unit',

@@ -12,8 +12,8 @@ export function selectSession({ session }: RootState): Session | null {
 }
 
 /** False once the session with `sessionId` has ended, also if another has started since. */
-export function isCurrentSession(state: RootState, sessionId: string | undefined): boolean {
-  return sessionId !== undefined && selectSession(state)?.id === sessionId;
+export function isCurrentSession(state: RootState, sessionId: string): boolean {
+  return selectSession(state)?.id === sessionId;
 }
 
 export function selectProfile({ session }: RootState): Profile {

@@ -1,8 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { signOut } from '@/store/authentication';
+
 import { buildProfile, toInstant } from '../support/builders';
 import { buildErrorResponse } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
+import { createDeferred } from '../support/store';
 
 const OFF_DUTY_PROFILE = buildProfile({ onDuty: false, onDutyUntil: null });
 
@@ -93,6 +96,19 @@ describe('sign-out', () => {
 
     expect(app.api.getRequests('POST /auth/sign-out')[0]?.token).toBe('token-1');
     expect(app.getPathname()).toBe('/sign-in');
+  });
+
+  test('shows no message about a request that it interrupts', async () => {
+    const app = await renderApp({ profile: OFF_DUTY_PROFILE });
+    const response = createDeferred();
+    app.api.setResponse('PATCH /me', () => response.promise);
+    await app.user.press(screen.getByRole('button', { name: 'Go on duty' }));
+    await app.dispatch(signOut());
+
+    response.resolve({ body: buildProfile() });
+    await app.advanceTime(100);
+
+    expect(app.getState().toast).toBeNull();
   });
 
   test('warns first about unsent records', async () => {

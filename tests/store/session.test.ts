@@ -7,7 +7,7 @@ import { toastShown } from '@/store/slices/toast';
 
 import { buildProfile } from '../support/builders';
 import { buildErrorResponse } from '../support/fake-api';
-import { createDeferred, settle, startStore } from '../support/store';
+import { createDeferred, startStore } from '../support/store';
 
 test('a 401 for a token that was renewed since does not end the session', async () => {
   const { store, api } = await startStore();
@@ -35,9 +35,10 @@ test('a recreated root view does not replace the running session with the stored
 test('signing in deletes the patients that a failed wipe left behind', async () => {
   const { store, services } = await startStore();
   const { items, removeItem } = services.bulkStorage;
-  removeItem.mockRejectedValueOnce(new Error('I/O error'));
-  await store.dispatch(signOut());
-  await settle();
+  await removeItem.withImplementation(
+    () => Promise.reject(new Error('I/O error')),
+    () => store.dispatch(signOut()),
+  );
 
   await store.dispatch(signIn());
 
