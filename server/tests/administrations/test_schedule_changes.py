@@ -1,6 +1,12 @@
 import pytest
 
-from tests.support.rounds import build_order, list_administrations, list_statuses, read_json
+from tests.support.rounds import (
+    build_order,
+    get_snapshot,
+    list_administrations,
+    list_statuses,
+    read_json,
+)
 
 
 @pytest.fixture
@@ -166,6 +172,17 @@ async def test_move_across_midnight_does_not_offer_two_doses_at_once(
     assert await list_statuses(nurse_client, patient, "2027-01-12") == [("00:30", "due")]
 
 
+async def test_dose_moved_into_the_past_is_not_offered_an_hour_before_the_next(
+    create_linked_patient, send_schedules, nurse_client, clock
+):
+    patient = await create_linked_patient(build_order(schedule=["14:00", "20:00"]))
+    clock.set_local_time("2027-01-11 11:00")
+
+    await send_schedules(["08:00", "12:00"])
+
+    assert await list_statuses(nurse_client, patient) == [("12:00", "due"), ("14:00", "cancelled")]
+
+
 async def test_only_the_last_of_two_doses_moved_into_the_past_is_offered(
     create_linked_patient, send_schedules, nurse_client, clock
 ):
@@ -186,3 +203,28 @@ async def test_hourly_dose_that_moves_a_little_stays_due(
     await send_schedules(["08:10", "09:10"])
 
     assert await list_statuses(nurse_client, patient) == [("08:10", "due"), ("09:10", "due")]
+
+
+async def test_dose_reported_after_its_time_was_removed_is_not_offered_again(
+    create_linked_patient, send_schedules, post_action, nurse_client
+):
+    patient = await create_linked_patient(build_order(schedule=["08:00", "20:00"]))
+    morning_dose, _ = await list_administrations(nurse_client, patient)
+    await send_schedules(["20:00"])
+    await post_action(morning_dose)
+
+    await send_schedules(["09:00", "20:00"])
+
+    assert await list_statuses(nurse_client, patient) == [("08:00", "cancelled"), ("20:00", "due")]
+
+
+async def test_as_needed_dose_does_not_replace_a_time_that_is_scheduled_later(
+    create_linked_patient, post_as_needed_dose, record_action, send_schedules, nurse_client
+):
+    patient = await create_linked_patient(build_order(schedule=[], asNeeded={}))
+    [order] = (await get_snapshot(nurse_client, patient))["orders"]
+    await record_action(read_json(await post_as_needed_dose(order["id"])))
+
+    await send_schedules(["20:00"])
+
+    assert await list_statuses(nurse_client, patient) == [("08:00", "given"), ("20:00", "due")]

@@ -251,3 +251,14 @@ async def test_deactivated_user_is_no_teammate(
     [listed] = await list_announcements(coordinator_client, linked_patient)
 
     assert listed["teammateCount"] == 1
+
+
+async def test_token_registered_during_a_deactivation_gets_no_push(
+    coordinator_client, linked_patient, nurse, run_service, enable_push, list_pushes, clock
+):
+    await run_service(deactivate_user, user_id=nurse.id, now=clock.now)
+    await enable_push(nurse)
+
+    await create_announcement(coordinator_client, linked_patient, priority="important")
+
+    assert await list_pushes() == []

@@ -5,7 +5,7 @@ import pytest
 from roundwell.audit.models import AuditEntry
 from tests.support.anticoagulation import feed_advice
 from tests.support.attention import post_acknowledgement
-from tests.support.rounds import get_snapshot, read_error
+from tests.support.rounds import get_snapshot, list_events, read_error
 
 
 async def acknowledge_missed_dose(client, dose, **fields):
@@ -141,3 +141,13 @@ async def test_acknowledgement_is_audited(nurse_client, nurse, normal_dose, list
 
 async def test_outsider_cannot_acknowledge(outsider_client, normal_dose):
     assert (await acknowledge_missed_dose(outsider_client, normal_dose)).status_code == 404
+
+
+async def test_signature_cannot_be_acknowledged_as_a_report(
+    nurse_client, normal_dose, record_action
+):
+    [event] = await list_events(nurse_client, await record_action(normal_dose))
+
+    response = await post_acknowledgement(nurse_client, normal_dose["patientId"], "report", event)
+
+    assert read_error(response) == (404, "not_found")

@@ -200,6 +200,13 @@ async def test_inbox_shows_check_as_expired_after_31_minutes(checker_client, clo
 
 
 @pytest.mark.usefixtures("pending_check")
+async def test_inbox_keeps_a_check_for_24_hours(checker_client, clock):
+    clock.advance(hours=24)
+
+    assert len((await checker_client.get("/double-checks")).json()) == 1
+
+
+@pytest.mark.usefixtures("pending_check")
 async def test_inbox_omits_checks_older_than_24_hours(checker_client, clock):
     clock.advance(hours=24, seconds=1)
 

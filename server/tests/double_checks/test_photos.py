@@ -171,3 +171,12 @@ async def test_photo_whose_file_is_missing_is_not_found(checker_client, photo_id
     shutil.rmtree(settings.photo_directory)
 
     assert read_error(await checker_client.get(f"/photos/{photo_id}")) == (404, "not_found")
+
+
+@pytest.mark.usefixtures("photo_id")
+async def test_second_photo_is_not_confused_with_the_first(nurse_client, high_risk_dose):
+    second_id = await upload_photo(nurse_client, high_risk_dose, encode_image(size=(10, 30)))
+
+    content = await download_photo(nurse_client, second_id)
+
+    assert Image.open(BytesIO(content)).size == (10, 30)

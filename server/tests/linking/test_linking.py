@@ -83,6 +83,13 @@ async def test_past_dose_stays_due_for_an_hour_from_linking(link_patient, nurse_
     assert row["missedAfter"] == "2027-01-11T15:00:00Z"
 
 
+@pytest.mark.usefixtures("unlinked_patient")
+async def test_dose_due_at_the_instant_of_linking_is_not_from_before_it(link_patient, nurse_client):
+    [row] = await list_administrations(nurse_client, await link_patient())
+
+    assert row["isScheduledBeforeLink"] is False
+
+
 async def test_repeated_order_keeps_the_deadline_of_a_dose_from_before_linking(
     create_linked_patient, send_orders, nurse_client, clock
 ):

@@ -192,3 +192,27 @@ def test_duration_whose_unit_contradicts_its_code_is_refused():
     request = build_request(build_dosage(MORNING | duration), authoredOn="2027-01-11")
 
     assert get_refused_element(request) == f"{REPEAT_PATH}.boundsDuration.unit"
+
+
+def test_duration_without_a_unit_is_refused():
+    dosage = build_dosage(MORNING | {"boundsDuration": {"value": 5}})
+    request = build_request(dosage, authoredOn="2027-01-11")
+
+    assert get_refused_element(request) == f"{REPEAT_PATH}.boundsDuration.code"
+
+
+def test_step_with_a_duration_follows_a_step_with_dates():
+    request = build_request(
+        build_dosage(MORNING | build_bounds(start="2027-01-11", end="2027-01-13"), sequence=1),
+        build_dosage(MORNING | build_duration(2), dose=250, sequence=2),
+    )
+
+    _, second_order = map_orders(request)
+
+    assert get_bounds(second_order) == ("2027-01-14", None, "2027-01-15", None)
+
+
+def test_interval_may_start_at_the_minute_of_its_first_dose():
+    repeat = MORNING | build_frequency(1, 3, "d") | build_bounds(start="2027-01-11T08:00:00+01:00")
+
+    assert get_bounds(map_dosage(build_dosage(repeat))) == ("2027-01-11", "08:00:00", None, None)

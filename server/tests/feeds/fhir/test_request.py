@@ -213,3 +213,32 @@ def test_repeated_high_risk_extension_is_refused():
         get_refused_element(build_request(extension=extensions))
         == "MedicationRequest.extension[1].url"
     )
+
+
+def test_identifier_of_190_characters_is_accepted():
+    request = build_request(id=None, identifier=[{"system": "urn:rx", "value": "1" * 183}])
+
+    (order,) = map_orders(request)
+
+    assert order["pharmacyRef"] == f"urn:rx|{'1' * 183}#1"
+
+
+def test_identifier_of_191_characters_is_refused():
+    request = build_request(id=None, identifier=[{"system": "urn:rx", "value": "1" * 184}])
+
+    assert get_refused_element(request) == "MedicationRequest.identifier"
+
+
+def test_duration_with_only_a_maximum_is_described_by_that_maximum():
+    dosage = build_dosage({"timeOfDay": ["08:00"], "durationMax": 20, "durationUnit": "min"})
+
+    assert map_dosage(dosage)["instructions"] == "Each administration lasts 20 minutes"
+
+
+def test_medication_without_a_name_is_refused_when_one_ingredient_has_none():
+    ingredients = [{"itemCodeableConcept": {"text": "Paracetamol"}}, *MEDICATION["ingredient"]]
+    medication = MEDICATION | {"code": None, "ingredient": ingredients}
+
+    request = build_referring_request("#m1", contained=[medication])
+
+    assert get_refused_element(request) == "MedicationRequest.contained[0].code"

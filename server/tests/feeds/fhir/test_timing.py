@@ -93,6 +93,7 @@ def test_fortnightly_dose_starts_on_its_weekday():
         (build_frequency(1, 3, "d") | FROM_MONDAY | {"dayOfWeek": ["mon"]}, ".dayOfWeek"),
         ({"periodUnit": "wk", "when": ["MORN"]}, ".period"),
         (build_frequency(1, 5, "h"), ".period"),
+        (build_frequency(1, 90, "min"), ".period"),
         (build_frequency(1, 36, "h") | FROM_MONDAY, ".period"),
         (build_frequency(2, 12, "h"), ".frequency"),
         (build_frequency(5, 1, "d"), ".frequency"),
