@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.rounds import list_events, read_error
+from tests.support.rounds import list_events, read_error, read_json
 
 NOT_FOUND = (404, "not_found")
 
@@ -30,6 +30,18 @@ async def test_outsider_can_neither_sign_nor_leave_a_report(
 
     assert read_error(response) == NOT_FOUND
     assert await list_events(nurse_client, due_administration) == []
+
+
+async def test_team_with_a_patient_of_its_own_cannot_leave_a_report_on_another(
+    due_administration, send_orders, post_action, other_team_client, other_team
+):
+    await send_orders(careNumber="C2002")
+    link = {"careNumber": "C2002", "teamId": str(other_team.id)}
+    read_json(await other_team_client.post("/patients/link", json=link))
+
+    response = await post_action(due_administration, client=other_team_client)
+
+    assert read_error(response) == NOT_FOUND
 
 
 async def test_outsider_cannot_correct(

@@ -175,6 +175,22 @@ async def test_report_counts_for_the_limits(post_dose_at):
     assert read_error(await post_dose_at("2027-01-11 09:00")) == OVER_LIMIT
 
 
+async def test_dose_that_was_not_given_does_not_count_for_the_limits(post_dose_at):
+    read_json(await post_dose_at("2027-01-11 08:00", action="not_given", reason="refused"))
+
+    assert (await post_dose_at("2027-01-11 09:00")).status_code == 200
+
+
+async def test_other_entry_on_a_reported_dose_does_not_count_for_the_limits(
+    post_dose_at, record_action, clock
+):
+    reported = read_json(await post_dose_at("2027-01-11 08:00", action="report_given"))
+    clock.set_local_time("2027-01-11 09:00")
+    await record_action(reported, "not_given", reason="refused")
+
+    assert (await post_dose_at("2027-01-11 12:00")).status_code == 200
+
+
 async def test_offline_dose_is_judged_against_a_later_one(prepare_dose, post_dose_at, post_action):
     offline_dose = await prepare_dose()
     await post_dose_at("2027-01-11 10:00")

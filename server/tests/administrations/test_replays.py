@@ -69,6 +69,20 @@ async def test_replay_succeeds_after_the_patient_was_unlinked(
     assert response.status_code == 200
 
 
+async def test_replay_of_a_former_team_succeeds_after_an_entry_on_another_dose(
+    create_linked_patient, record_action, post_action, nurse_client, coordinator_client
+):
+    patient = await create_linked_patient(build_order(schedule=["08:00", "08:30"]))
+    first, second = await list_administrations(nurse_client, patient)
+    await record_action(first, id=REQUEST_ID)
+    await record_action(second, "not_given", reason="refused")
+    await coordinator_client.post(f"/patients/{patient['id']}/unlink")
+
+    response = await post_action(first, id=REQUEST_ID)
+
+    assert response.status_code == 200
+
+
 async def test_id_of_another_user_is_refused(
     due_administration, record_action, post_action, checker_client
 ):

@@ -59,6 +59,20 @@ async def test_pharmacy_gets_the_retraction_of_a_shared_value(
     assert [body["status"] for body in bodies] == ["final", "entered-in-error"]
 
 
+async def test_pharmacy_gets_no_retraction_of_a_value_that_was_not_shared(
+    nurse_client, anticoagulated_patient, measurement, provider_endpoints, send_deliveries
+):
+    shared = await record_measurement(
+        nurse_client, anticoagulated_patient, isSharedWithPharmacy=True
+    )
+
+    await post_retraction(nurse_client, measurement)
+    await send_deliveries()
+
+    bodies = list_received_bodies(provider_endpoints["pharmacy"])
+    assert [body["id"] for body in bodies] == [shared["id"]]
+
+
 async def test_undelivered_retraction_shows_as_failed(
     nurse_client, anticoagulated_patient, measurement, provider_endpoints, send_deliveries
 ):

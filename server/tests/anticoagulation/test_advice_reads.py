@@ -50,3 +50,14 @@ async def test_repeated_reading_is_audited_once(nurse_client, advice, list_rows)
 
 async def test_outsider_cannot_read(outsider_client, advice):
     assert (await post_read_mark(outsider_client, advice)).status_code == 404
+
+
+async def test_receipt_holds_the_advice_that_was_read(
+    nurse_client, anticoagulation_client, measurement
+):
+    first = await feed_advice(anticoagulation_client, measurement)
+    second = await feed_advice(anticoagulation_client, measurement, issuedAt="2027-01-11T07:00:00Z")
+
+    receipts = [await post_read_mark(nurse_client, advice) for advice in (first, second)]
+
+    assert [receipt.json()["id"] for receipt in receipts] == [first["id"], second["id"]]

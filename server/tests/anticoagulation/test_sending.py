@@ -16,6 +16,7 @@ from tests.support.anticoagulation import (
     record_measurement,
 )
 from tests.support.deliveries import list_received_bodies
+from tests.support.rounds import get_snapshot
 
 
 @pytest.fixture
@@ -319,3 +320,16 @@ async def test_value_that_is_newer_than_the_advice_awaits_advice(
 
     measurements = await list_measurements(nurse_client, anticoagulated_patient)
     assert [item["adviceExpectedOn"] for item in measurements] == ["2027-01-11", None]
+
+
+async def test_retracted_value_without_a_service_does_not_change_its_patient_on_each_run(
+    nurse_client, anticoagulated_patient, create_service, session_factory, clock
+):
+    measurement = await record_measurement(nurse_client, anticoagulated_patient)
+    await post_retraction(nurse_client, measurement)
+    await create_service()
+    expected = (await get_snapshot(nurse_client, anticoagulated_patient))["revision"]
+
+    await send_unaddressed_measurements(session_factory, now=clock.now)
+
+    assert (await get_snapshot(nurse_client, anticoagulated_patient))["revision"] == expected

@@ -115,6 +115,14 @@ async def test_subject_of_another_patient_is_refused(nurse_client, linked_patien
     assert response.status_code == 404
 
 
+async def test_dose_of_another_patient_is_refused(nurse_client, normal_dose, high_risk_dose):
+    response = await post_acknowledgement(
+        nurse_client, normal_dose["patientId"], "missed_dose", high_risk_dose
+    )
+
+    assert response.status_code == 404
+
+
 @pytest.mark.parametrize("kind", ["report", "advice_late", "measurement_overdue", "feed_refused"])
 async def test_subject_of_another_kind_is_refused(nurse_client, normal_dose, kind):
     response = await post_acknowledgement(nurse_client, normal_dose["patientId"], kind, normal_dose)

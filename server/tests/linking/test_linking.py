@@ -3,6 +3,8 @@ import asyncio
 import pytest
 
 from roundwell.audit.models import AuditAction, AuditEntry
+from roundwell.patients.models import PatientLink
+from tests.support.clock import parse_local_time
 from tests.support.rounds import (
     CARE_NUMBER,
     build_order,
@@ -211,3 +213,18 @@ async def test_linking_again_leaves_the_doses_of_yesterday_cancelled(
 
     statuses = await list_statuses(coordinator_client, patient, "2027-01-11")
     assert statuses == [("08:00", "cancelled"), ("18:00", "cancelled")]
+
+
+async def test_second_unlinking_keeps_the_end_of_the_first_link(
+    patient, link_patient, coordinator_client, list_rows, clock
+):
+    await post_unlink(coordinator_client, patient)
+    clock.set_local_time("2027-01-11 10:00")
+    await link_patient()
+
+    await post_unlink(coordinator_client, patient)
+
+    assert sorted(link.unlinked_at for link in await list_rows(PatientLink)) == [
+        parse_local_time("2027-01-11 08:00"),
+        parse_local_time("2027-01-11 10:00"),
+    ]
