@@ -37,7 +37,7 @@ test('announcements', async ({ openPhone, capture }) => {
   await expect(page.getByText('Give the announcement a title.')).toBeVisible();
   await capture(page, 'editor-errors');
 
-  await page.getByLabel('Title').fill('Hearing aid');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Hearing aid');
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByText('Discard what you entered?')).toBeVisible();
   await capture(page, 'discard');

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { OXYCODONE, PARACETAMOL } from '../support/as-needed-orders';
 import { expect, test } from '../support/fixtures';
+import { getPatientPath } from '../support/paths';
 import { createScenario } from '../support/scenario';
 
 test('as-needed doses', async ({ openPhone, capture }) => {
@@ -25,10 +26,30 @@ test('as-needed doses', async ({ openPhone, capture }) => {
   await expect(page.getByText('Effect not noted yet')).toBeVisible();
   await capture(page, 'as-needed-today', { height: 1200 });
 
+  await page.getByRole('button', { name: /Effect not noted yet/ }).click();
+  await page.getByRole('button', { name: 'Note the effect' }).click();
+  await capture(page, 'as-needed-effect');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
   await recordButton.click();
   await giveDose();
   await expect(page.getByRole('button', { name: 'Yes, sign as given' })).toBeVisible();
   await capture(page, 'as-needed-limit');
+});
+
+test('prepared as-needed dose', async ({ openPhone, capture }) => {
+  const scenario = await createScenario({ patients: [{ orders: [OXYCODONE] }] });
+  const { page } = await openPhone(scenario.users.nurse, { path: getPatientPath(scenario) });
+  const recordButton = page.getByRole('button', { name: /^Record a dose: Oxycodone/ });
+  await recordButton.click();
+  await page.getByRole('radio', { name: 'Severe pain' }).click();
+  await page.getByRole('button', { name: 'Continue to double check' }).click();
+  await expect(page.getByRole('button', { name: 'Request double check' })).toBeEnabled();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await recordButton.click();
+  await expect(page.getByText('A dose is already prepared')).toBeVisible();
+  await capture(page, 'as-needed-prepared');
 });
 
 test('absence', async ({ openPhone, capture }) => {

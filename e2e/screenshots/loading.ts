@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '../support/fixtures';
+import { getDosePath, getPatientPath } from '../support/paths';
 import { createScenario } from '../support/scenario';
 
 /** Keeps the API's headers, without which the app considers itself offline. */
@@ -54,4 +55,49 @@ test('older dose and failed sync', async ({ openPhone, capture }) => {
   await scenario.console.sendOrder(scenario.patient.id, { drug: 'Omeprazole' });
   await expect(page.getByText('Sync failed').last()).toBeVisible();
   await capture(page, 'sync-failed');
+});
+
+test('requests that fail', async ({ openPhone, capture }) => {
+  const scenario = await createScenario({
+    patients: [{ anticoagulant: true, inrHistory: [2.4, 2.7], orders: [{ highRisk: true }] }],
+  });
+  const dose = await scenario.getAdministration();
+  const { page, openPath } = await openPhone(scenario.users.nurse);
+  await expect(page.getByText('Maria Visser')).toBeVisible();
+  await page.route(
+    /\/(checkers$|advice\?|administrations\?|administration-chart\?)/,
+    respondWithError,
+  );
+
+  await openPath(`${getDosePath(dose)}/request-check`);
+  await expect(page.getByText('Colleagues could not be loaded')).toBeVisible();
+  await capture(page, 'checkers-failed');
+
+  await openPath(getPatientPath(scenario, '/inr'));
+  await expect(page.getByText('Earlier advice could not be loaded.')).toBeVisible();
+  await capture(page, 'earlier-advice-failed', { height: 1200 });
+
+  await openPath(getPatientPath(scenario, '/chart'));
+  await expect(page.getByText('This week is incomplete')).toBeVisible();
+  await capture(page, 'chart-incomplete');
+
+  await page.getByRole('button', { name: 'Export month as PDF' }).click();
+  await page.getByRole('button', { name: 'Share PDF' }).click();
+  await expect(page.getByText('The PDF was not shared')).toBeVisible();
+  await capture(page, 'export-failed');
+});
+
+test('photo that fails to load', async ({ openPhone, capture }) => {
+  const scenario = await createScenario('double-check-approval');
+  const path = `${getDosePath(await scenario.getAdministration())}/request-check`;
+  const { page } = await openPhone(scenario.users.nurse, { path });
+  const { page: inbox } = await openPhone(scenario.users.checker, { path: '/checks' });
+  await inbox.route('**/photos/*', respondWithError);
+
+  await page.getByRole('radio', { name: 'Noor Haddad' }).click();
+  await page.getByRole('button', { name: 'Take photo' }).click();
+  await expect(page.getByText('Retake')).toBeVisible();
+  await page.getByRole('button', { name: 'Send request' }).click();
+  await expect(inbox.getByText('The photo could not be loaded')).toBeVisible();
+  await capture(inbox, 'photo-failed');
 });

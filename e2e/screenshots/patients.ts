@@ -31,6 +31,13 @@ test('linking', async ({ openPhone, capture }) => {
   await capture(page, 'link-confirm');
 
   await page.getByRole('button', { name: /^Link to/ }).click();
+  await page.getByRole('button', { name: 'Link patient' }).click();
+  await page.getByLabel('Care number').last().fill(scenario.patient.careNumber);
+  await page.getByRole('button', { name: 'Find patient' }).click();
+  await expect(page.getByText('Already linked to your team')).toBeVisible();
+  await capture(page, 'link-already-linked');
+
+  await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: /^Maria Visser/ }).click();
   await page.getByRole('button', { name: 'Unlink patient' }).click();
   await expect(page.getByText('Unlink Maria Visser?')).toBeVisible();

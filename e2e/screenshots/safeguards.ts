@@ -1,7 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '../support/fixtures';
+import { getDosePath } from '../support/paths';
 import { createScenario } from '../support/scenario';
+
+function failStorageWrites(page) {
+  return page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('quota exceeded');
+    };
+  });
+}
 
 test('a dose that a colleague gave', async ({ openPhone, capture }) => {
   const scenario = await createScenario('registering-an-administration');
@@ -28,13 +37,21 @@ test('a phone without free space', async ({ openPhone, capture }) => {
   const { page } = await openPhone(scenario.users.nurse, { path });
   await page.getByRole('button', { name: 'Not given' }).click();
   await page.getByRole('radio', { name: 'Patient refused' }).click();
-  await page.evaluate(() => {
-    Storage.prototype.setItem = () => {
-      throw new Error('quota exceeded');
-    };
-  });
+  await failStorageWrites(page);
 
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText(/^Not saved/).last()).toBeVisible();
   await capture(page, 'storage-failed');
+});
+
+test('a confirmation on a phone without free space', async ({ openPhone, capture }) => {
+  const scenario = await createScenario({ patients: [{ orders: [{ dueInMinutes: [240] }] }] });
+  const path = getDosePath(await scenario.getAdministration());
+  const { page } = await openPhone(scenario.users.nurse, { path });
+  await page.getByRole('button', { name: /^Given/ }).click();
+  await failStorageWrites(page);
+
+  await page.getByRole('button', { name: 'Yes, sign as given' }).click();
+  await expect(page.getByRole('dialog').getByText(/^Not saved/)).toBeVisible();
+  await capture(page, 'storage-failed-in-dialog');
 });

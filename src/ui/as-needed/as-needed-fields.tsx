@@ -3,7 +3,7 @@ import { capitalize, formatDose, formatUnit } from '@/models/dose-format';
 import { parseQuantity } from '@/models/quantity';
 import { NoteField } from '@/ui/administration/note-field';
 import { Card } from '@/ui/primitives/card';
-import { ChoiceChips } from '@/ui/primitives/choice-chips';
+import { ChipGroup } from '@/ui/primitives/chip-group';
 import { getFieldProps, getTextFieldProps } from '@/ui/primitives/field-props';
 import { TextField } from '@/ui/primitives/text-field';
 
@@ -23,15 +23,17 @@ export function AsNeededFields({ form, order }: { form: AsNeededForm; order: AsN
                 keyboardType="decimal-pad"
                 suffix={formatUnit(parseQuantity(field.state.value) ?? range.max, order.unit)}
                 {...getTextFieldProps(field)}
-              />
-              <ChoiceChips
-                label="Or tap to fill in"
-                options={[range.min, range.max].map((dose) => ({
-                  value: String(dose),
-                  label: formatDose(dose, order.unit),
-                }))}
-                selectedValues={[field.state.value]}
-                onToggle={field.handleChange}
+                suggestions={
+                  <ChipGroup
+                    label="Tap to fill in"
+                    options={[range.min, range.max].map((dose) => ({
+                      value: String(dose),
+                      label: formatDose(dose, order.unit),
+                    }))}
+                    selectedValues={[field.state.value]}
+                    onToggle={field.handleChange}
+                  />
+                }
               />
             </Card>
           )}

@@ -69,7 +69,6 @@ export function ConfirmationDialog({
             {!!message && <AppText color="textSecondary">{message}</AppText>}
           </Column>
           {children}
-          <ModalToast />
           <Column gap="sm">
             <Button
               label={confirmLabel}
@@ -83,6 +82,9 @@ export function ConfirmationDialog({
           </Column>
         </ScrollView>
       </View>
+      <View style={[styles.toast, { top: insets.top + spacing.sm }]}>
+        <ModalToast />
+      </View>
     </ModalLayer>
   );
 }
@@ -94,5 +96,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
+  // Outside the centered card, whose buttons would move when a toast appears or disappears.
+  toast: { position: 'absolute', left: screenPadding, right: screenPadding, pointerEvents: 'none' },
   content: { gap: spacing.lg, padding: spacing.xxl },
 }));

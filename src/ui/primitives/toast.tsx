@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, type PropsWithChildren, use } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { controlSize, durationMs, radius, screenPadding, spacing } from '@/ui/tokens/metrics';
 import { createStyles } from '@/ui/tokens/theme';
@@ -55,7 +55,6 @@ function Toast({ message, tone }: ToastProps) {
       role="alert"
       aria-live="polite"
       entering={FadeInDown.duration(durationMs.entrance)}
-      exiting={FadeOut.duration(durationMs.exit)}
       style={[styles.toast, tone === 'error' && styles.error]}
     >
       <Icon name={icons[tone]} color="background" />
