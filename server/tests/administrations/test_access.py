@@ -1,10 +1,10 @@
-"""Another team or organisation gets nothing from any route about administrations."""
+"""Routes about administrations keep doses, patients, teams and organisations apart."""
 
 from uuid import uuid4
 
 import pytest
 
-from tests.support.rounds import list_events, read_error, read_json
+from tests.support.rounds import list_administrations, list_events, read_error, read_json
 
 NOT_FOUND = (404, "not_found")
 
@@ -77,3 +77,18 @@ async def test_earlier_team_cannot_read(due_administration, coordinator_client):
     response = await coordinator_client.get(f"/administrations/{due_administration['id']}")
 
     assert read_error(response) == NOT_FOUND
+
+
+async def test_events_of_another_dose_are_not_listed(
+    normal_dose, high_risk_dose, record_action, nurse_client
+):
+    await record_action(normal_dose)
+
+    assert await list_events(nurse_client, high_risk_dose) == []
+
+
+@pytest.mark.usefixtures("high_risk_dose")
+async def test_dose_of_another_patient_is_not_listed(linked_patient, nurse_client):
+    doses = await list_administrations(nurse_client, linked_patient)
+
+    assert [dose["drug"] for dose in doses] == ["Metformin"]

@@ -3,6 +3,7 @@ import asyncio
 import pytest
 
 from roundwell.administrations.models import Administration
+from roundwell.organisations.service import create_organisation
 from roundwell.patients.service import lock_patient
 from tests.support.rounds import build_order, list_administrations, list_statuses, read_json
 
@@ -193,3 +194,15 @@ async def test_request_from_before_midnight_does_not_undo_the_new_day(
 
     expected = [("08:00", "due"), ("20:00", "due")]
     assert await list_statuses(nurse_client, patient, "2027-01-13") == expected
+
+
+async def test_midnight_at_another_organisation_generates_no_day(
+    create_linked_patient, run_service, run_generation, nurse_client, clock
+):
+    await run_service(create_organisation, name="Sakura Care", time_zone="Asia/Tokyo")
+    patient = await create_linked_patient(build_order())
+    clock.set_local_time("2027-01-11 20:00")
+
+    await run_generation()
+
+    assert await list_administrations(nurse_client, patient, "2027-01-13") == []

@@ -174,3 +174,14 @@ async def test_correction_to_another_dose_does_not_keep_the_check(
     response = await post_correction(given, "given", dose=6)
 
     assert read_error(response) == CHECK_REQUIRED
+
+
+async def test_signing_another_dose_keeps_the_approval(
+    administration, high_risk_dose, obtain_approval, record_action, post_action
+):
+    await obtain_approval(administration)
+    await obtain_approval(high_risk_dose)
+
+    await record_action(high_risk_dose)
+
+    assert (await post_action(administration)).status_code == 200

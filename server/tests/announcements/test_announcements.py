@@ -262,3 +262,14 @@ async def test_token_registered_during_a_deactivation_gets_no_push(
     await create_announcement(coordinator_client, linked_patient, priority="important")
 
     assert await list_pushes() == []
+
+
+async def test_read_mark_is_per_announcement(
+    nurse_client, coordinator_client, linked_patient, announcement
+):
+    await create_announcement(coordinator_client, linked_patient, title="Second")
+
+    await post_read_mark(nurse_client, announcement)
+
+    announcements = await list_announcements(nurse_client, linked_patient)
+    assert [item["title"] for item in announcements if not item["isRead"]] == ["Second"]

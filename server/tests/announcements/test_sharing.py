@@ -171,3 +171,14 @@ async def test_edit_stays_queued_when_only_the_original_has_arrived(
     await send_deliveries()
 
     assert statuses == [{"Canal Pharmacy": "queued"}, {"Canal Pharmacy": "queued"}]
+
+
+async def test_recipient_of_another_announcement_is_no_earlier_recipient(
+    coordinator_client, anticoagulated_patient, send_deliveries, provider_endpoints, linked_patient
+):
+    await create_announcement(coordinator_client, anticoagulated_patient, shared=True)
+    await create_announcement(coordinator_client, linked_patient, shared=True)
+
+    await send_deliveries()
+
+    assert provider_endpoints["anticoagulation"].call_count == 1

@@ -61,3 +61,19 @@ async def test_receipt_holds_the_advice_that_was_read(
     receipts = [await post_read_mark(nurse_client, advice) for advice in (first, second)]
 
     assert [receipt.json()["id"] for receipt in receipts] == [first["id"], second["id"]]
+
+
+@pytest.mark.usefixtures("advice")
+async def test_list_holds_no_advice_of_another_patient(nurse_client, linked_patient):
+    assert await list_advice(nurse_client, linked_patient) == []
+
+
+async def test_later_advice_is_new_for_the_reader_of_the_earlier_one(
+    nurse_client, anticoagulation_client, anticoagulated_patient, measurement, advice
+):
+    await post_read_mark(nurse_client, advice)
+
+    later = await feed_advice(anticoagulation_client, measurement, issuedAt="2027-01-11T07:00:00Z")
+
+    listed = await list_advice(nurse_client, anticoagulated_patient)
+    assert [item["id"] for item in listed if item["isNew"]] == [later["id"]]

@@ -209,3 +209,8 @@ async def test_id_of_a_colleague_is_refused(checker_client, anticoagulated_patie
     response = await post_measurement(checker_client, anticoagulated_patient, id=measurement["id"])
 
     assert read_error(response) == (409, "id_already_used")
+
+
+@pytest.mark.usefixtures("measurement")
+async def test_list_holds_no_value_of_another_patient(nurse_client, linked_patient):
+    assert await list_measurements(nurse_client, linked_patient) == []

@@ -333,3 +333,22 @@ async def test_retracted_value_without_a_service_does_not_change_its_patient_on_
     await send_unaddressed_measurements(session_factory, now=clock.now)
 
     assert (await get_snapshot(nurse_client, anticoagulated_patient))["revision"] == expected
+
+
+async def test_earlier_value_reaches_a_new_service_that_already_has_a_later_one(
+    nurse_client,
+    anticoagulated_patient,
+    create_service,
+    session_factory,
+    clock,
+    provider_endpoints,
+    send_deliveries,
+):
+    await record_measurement(nurse_client, anticoagulated_patient)
+    await create_service()
+    await record_measurement(nurse_client, anticoagulated_patient, value=3.1)
+
+    await send_unaddressed_measurements(session_factory, now=clock.now)
+    await send_deliveries()
+
+    assert provider_endpoints["anticoagulation"].call_count == 2

@@ -5,7 +5,7 @@ import pytest
 from roundwell.audit.models import AuditEntry
 from tests.support.anticoagulation import feed_advice
 from tests.support.attention import post_acknowledgement
-from tests.support.rounds import get_snapshot, list_events, read_error
+from tests.support.rounds import build_message, get_snapshot, list_events, read_error
 
 
 async def acknowledge_missed_dose(client, dose, **fields):
@@ -159,3 +159,18 @@ async def test_signature_cannot_be_acknowledged_as_a_report(
     response = await post_acknowledgement(nurse_client, normal_dose["patientId"], "report", event)
 
     assert read_error(response) == (404, "not_found")
+
+
+@pytest.mark.parametrize("kind", ["report", "advice_late", "measurement_overdue", "feed_refused"])
+async def test_unknown_subject_is_refused_beside_a_known_one_of_its_kind(
+    nurse_client, pharmacy_client, linked_patient, normal_dose, record_action, advise_doses, kind
+):
+    await record_action(normal_dose, "report_given")
+    await advise_doses(linked_patient, {"2027-01-11": 3})
+    await pharmacy_client.post("/feed/orders", json=build_message({}))
+
+    response = await post_acknowledgement(
+        nurse_client, linked_patient["id"], kind, {"id": str(uuid4())}
+    )
+
+    assert response.status_code == 404

@@ -119,3 +119,14 @@ async def test_coordinator_of_a_team_with_other_patients_gets_no_push(
     await run_job("2027-01-11 09:01")
 
     assert [name for name, _ in await list_pushes()] == ["Carla Smit"]
+
+
+@pytest.mark.usefixtures("high_risk_dose")
+async def test_acknowledgement_of_another_dose_does_not_prevent_the_push(
+    nurse_client, normal_dose, run_job, list_pushes
+):
+    await post_acknowledgement(nurse_client, normal_dose["patientId"], "missed_dose", normal_dose)
+
+    await run_job("2027-01-11 09:01")
+
+    assert len(await list_pushes()) == 1

@@ -80,3 +80,8 @@ async def test_provider_of_another_organisation_gets_no_key(run_command):
     result = await run_command("feed-key create 'Canal Pharmacy' -o 'Harbour Care'")
 
     assert result.stderr == "Error: the organisation has no provider named 'Canal Pharmacy'\n"
+
+
+@pytest.mark.usefixtures("other_organisation_pharmacy_client")
+async def test_provider_of_another_organisation_is_not_listed(read_table):
+    assert await read_table("provider list") == []

@@ -82,3 +82,31 @@ async def test_session_that_started_during_the_deactivation_is_refused(
     client = await create_user_client(nurse)
 
     assert (await client.get("/me")).status_code == 401
+
+
+async def test_reactivation_leaves_a_colleague_deactivated(
+    run_command, nurse, checker, create_user_client
+):
+    await run_command(f"user deactivate {checker.external_subject}")
+    await run_command(f"user deactivate {nurse.external_subject}")
+
+    await run_command(f"user reactivate {nurse.external_subject}")
+
+    client = await create_user_client(checker)
+    assert (await client.get("/me")).status_code == 401
+
+
+@pytest.mark.usefixtures("other_team")
+async def test_change_of_teams_keeps_those_of_a_colleague(run_command, nurse, checker_client):
+    await run_command(f"user update {nurse.external_subject} --team South")
+
+    profile = (await checker_client.get("/me")).json()
+    assert [team["name"] for team in profile["teams"]] == ["North"]
+
+
+@pytest.mark.usefixtures("other_team_user")
+async def test_audit_entry_names_no_team_of_another_user(run_command, nurse, list_rows):
+    await run_command(f"user update {nurse.external_subject} --coordinator")
+
+    [entry] = await list_rows(AuditEntry)
+    assert entry.detail == "coordinator: True; teams: North"

@@ -225,3 +225,31 @@ async def test_message_is_not_sent_again_after_a_lost_database_connection(
     await send_messages()
 
     assert provider_endpoints["pharmacy"].call_count == 1
+
+
+async def test_retry_keeps_the_backoff_of_another_subject(
+    enqueue_message, send_messages, provider_endpoints, run_service, clock
+):
+    provider_endpoints["pharmacy"].respond(503)
+    await enqueue_message()
+    await send_messages()
+
+    await run_service(retry_deliveries_now, subject_id=uuid4(), now=clock.now)
+    await send_messages()
+
+    assert provider_endpoints["pharmacy"].call_count == 1
+
+
+async def test_failed_message_does_not_delay_one_about_another_subject(
+    enqueue_message, send_messages, provider_endpoints, list_rows
+):
+    provider_endpoints["pharmacy"].respond(503)
+    await enqueue_message()
+    await send_messages()
+    provider_endpoints["pharmacy"].respond(200)
+    other_id = await enqueue_message(subject_id=uuid4())
+
+    await send_messages()
+
+    sent = await list_rows(Delivery, Delivery.status == "sent")
+    assert [delivery.id for delivery in sent] == [other_id]

@@ -244,3 +244,15 @@ async def test_outsider_cannot_request(outsider_client, high_risk_dose, checker)
     response = await post_check_request(outsider_client, high_risk_dose, checker)
 
     assert response.status_code == 404
+
+
+async def test_checkers_exclude_the_team_of_another_patient(
+    nurse_client, high_risk_dose, send_orders, other_team_client, other_team
+):
+    await send_orders(careNumber="C4004")
+    link = {"careNumber": "C4004", "teamId": str(other_team.id)}
+    (await other_team_client.post("/patients/link", json=link)).raise_for_status()
+
+    response = await nurse_client.get(f"/administrations/{high_risk_dose['id']}/checkers")
+
+    assert [user["name"] for user in response.json()] == ["Carla Smit"]

@@ -240,3 +240,13 @@ async def test_only_the_current_care_number_identifies_the_patient(
     response = await pharmacy_client.post("/feed/fhir", json=build_bundle(patient, build_request()))
 
     assert response.json() == {"careNumber": "C1001", "pharmacyRefs": ["rx-1#1"]}
+
+
+async def test_equal_request_id_at_another_pharmacy_has_its_own_references(
+    pharmacy_client, second_pharmacy_client
+):
+    await post_bundle(pharmacy_client, build_request(MORNING, EVENING))
+
+    response = await post_bundle(second_pharmacy_client, build_request(EVENING))
+
+    assert response.json()["pharmacyRefs"] == ["rx-1#1"]

@@ -228,3 +228,14 @@ async def test_second_unlinking_keeps_the_end_of_the_first_link(
         parse_local_time("2027-01-11 08:00"),
         parse_local_time("2027-01-11 10:00"),
     ]
+
+
+async def test_unlinking_keeps_the_link_of_another_patient_open(
+    patient, create_linked_patient, coordinator_client, list_rows
+):
+    other_patient = await create_linked_patient(care_number="C2002")
+
+    await post_unlink(coordinator_client, patient)
+
+    [link] = await list_rows(PatientLink, PatientLink.patient_id == other_patient["id"])
+    assert link.unlinked_at is None

@@ -84,3 +84,11 @@ async def test_delivery_is_deleted_after_thirty_days_unless_unsent_or_inr(
     await send_deliveries(listeners={})
 
     assert await count_rows_after(Delivery, days=days) == expected_count
+
+
+@pytest.mark.usefixtures("checker_client")
+async def test_renewal_does_not_extend_another_session(count_rows_after, nurse_client, clock):
+    clock.advance(days=7)
+    await nurse_client.post("/auth/renew")
+
+    assert await count_rows_after(SignInSession, days=1) == 1

@@ -164,3 +164,13 @@ async def test_equal_reference_at_another_pharmacy_is_not_shown_to_the_team(
     await second_pharmacy_client.post("/feed/orders", json=message)
 
     assert await list_refusals() == []
+
+
+async def test_order_for_another_patient_resolves_no_refusal(
+    send_invalid_orders, send_orders, list_refusals
+):
+    await send_invalid_orders("RX-3")
+
+    await send_orders(build_order(pharmacyRef="RX-3"), careNumber="C2002")
+
+    assert len(await list_refusals()) == 1

@@ -169,3 +169,15 @@ async def test_generated_dose_of_zero_has_no_box(create_linked_patient, advise_d
     _, signing_row = (await load_block(patient["id"])).rows
 
     assert list_open_days(signing_row) == [12]
+
+
+async def test_inr_of_another_patient_is_not_flagged_as_newer(
+    create_linked_patient, anticoagulated_patient, advise_doses, nurse_client, clock, load_block
+):
+    patient = await create_linked_patient(build_advice_order())
+    await advise_doses(patient, {"2027-01-11": 3})
+    clock.advance(minutes=5)
+
+    await record_measurement(nurse_client, anticoagulated_patient, measuredAt=clock.now.isoformat())
+
+    assert (await load_block(patient["id"])).heading.tags == []

@@ -255,3 +255,29 @@ async def test_old_missed_dose_stays_after_an_acknowledgement_of_another_kind(
     clock.advance(days=5)
 
     assert first_dose["id"] in await list_snapshot_ids(patient)
+
+
+async def test_old_missed_dose_stays_after_an_acknowledgement_of_another_dose(
+    patient, first_dose, list_snapshot_ids, acknowledge, nurse_client, clock
+):
+    [second_dose] = await list_administrations(nurse_client, patient, "2027-01-12")
+    clock.advance(days=5)
+
+    await acknowledge(patient, "missed_dose", second_dose)
+
+    assert first_dose["id"] in await list_snapshot_ids(patient)
+
+
+async def test_each_order_has_its_own_last_given(
+    create_linked_patient, record_action, nurse_client, clock
+):
+    patient = await create_linked_patient(
+        build_order(), build_order(pharmacyRef="RX-2", drug="Digoxin")
+    )
+    for dose in await list_administrations(nurse_client, patient):
+        await record_action(dose)
+    clock.advance(days=5)
+
+    last_given = (await get_snapshot(nurse_client, patient))["lastGiven"]
+
+    assert sorted(dose["drug"] for dose in last_given) == ["Digoxin", "Metformin"]
