@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 
 import { isOffline, meter } from './simulation';
+import { isCameraAllowed } from './stand-ins/canvas-camera';
 
-/** The dev panel's controls for Playwright, which also needs them while a sheet covers the panel. */
+/** Controls for Playwright, which also needs them while a sheet covers the dev panel. */
 export const deviceControls = {
   setOffline: isOffline.set,
+  setCameraAllowed: isCameraAllowed.set,
   setMeter: meter.control.updateSettings,
   openPath: (path: string) => router.navigate(path),
 };

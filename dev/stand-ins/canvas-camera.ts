@@ -1,5 +1,7 @@
 import type { Camera } from '@/services/services';
 
+import { createObservable } from './observable';
+
 const WIDTH = 1200;
 const HEIGHT = 900;
 
@@ -30,9 +32,12 @@ async function drawPreparedDose(): Promise<string> {
   return canvas.toDataURL('image/jpeg');
 }
 
+export const isCameraAllowed = createObservable(true);
+
 /** Yields a real JPEG of a drawn insulin pen. */
 export const canvasCamera: Camera = {
   async capturePhoto() {
+    if (!isCameraAllowed.get()) return { kind: 'denied' };
     const dataUri = await drawPreparedDose();
     const formPart = await (await fetch(dataUri)).blob();
     return { kind: 'captured', photo: { dataUri, formPart, discard() {} } };

@@ -64,6 +64,7 @@ export async function startPhone(
     openPath: (path: string) => callControl('openPath', path),
     goOffline: () => callControl('setOffline', true),
     goOnline: () => callControl('setOffline', false),
+    denyCamera: () => callControl('setCameraAllowed', false),
     setMeter: (meter: Parameters<DeviceControls['setMeter']>[0]) => callControl('setMeter', meter),
     /** Waits for a push, taps it in the dev panel and returns its text. */
     async tapNotification() {

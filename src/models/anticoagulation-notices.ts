@@ -93,5 +93,5 @@ export function getNewerInrWarning(
   const measurement = findNewerMeasurement(anticoagulation);
   if (!measurement) return null;
   const time = formatInlineDateAndTime(measurement.measuredAt, clock);
-  return `This dose was advised before the newest INR: ${formatInr(measurement.value)} (${time}).`;
+  return `The dosing advice is older than the newest INR: ${formatInr(measurement.value)} (${time}).`;
 }

@@ -103,7 +103,7 @@ describe('the newer-INR warning', () => {
     'names a newer value that is %s',
     (sendStatus) => {
       expect(getWarning({ ...NEWER, sendStatus })).toBe(
-        'This dose was advised before the newest INR: 4.9 (today 11:50).',
+        'The dosing advice is older than the newest INR: 4.9 (today 11:50).',
       );
     },
   );
