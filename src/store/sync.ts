@@ -3,7 +3,7 @@ import type { PatientChange } from '@/services/live-connection';
 
 import { replayQueue } from './queue-replay';
 import { sendRequest } from './request';
-import { getServerTime, selectSession } from './selectors';
+import { getServerTime, isCurrentSession, selectSession } from './selectors';
 import { saveSession } from './session-persistence';
 import { clockTicked } from './slices/clock';
 import { downloadCompleted, syncFinished } from './slices/connection';
@@ -69,19 +69,18 @@ export function synchronize(scope: SyncScope = 'full'): AppThunk<Promise<void>> 
     coalesceSync(scope, async (scopes) => {
       const session = selectSession(getState());
       if (!session) return;
-      const isSameSession = () => selectSession(getState())?.id === session.id;
       // A failed run can have lost any change, and only a full one makes up for that.
       const downloads = listDownloads(getState().connection.hasSyncFailed ? ['full'] : scopes);
 
       const queueFailure = await dispatch(replayQueue());
-      if (!isSameSession()) return;
+      if (!isCurrentSession(getState(), session.id)) return;
 
       // Without a response to the write, a download would only wait for a second timeout.
       const results =
         queueFailure?.status === null
           ? []
           : await Promise.allSettled(downloads.map((download) => dispatch(download)));
-      if (!isSameSession()) return;
+      if (!isCurrentSession(getState(), session.id)) return;
 
       const hasDownloadFailed = results.some(({ status }) => status === 'rejected');
       dispatch(syncFinished({ hasFailed: queueFailure !== null || hasDownloadFailed }));
