@@ -92,3 +92,12 @@ async def test_dose_of_another_patient_is_not_listed(linked_patient, nurse_clien
     doses = await list_administrations(nurse_client, linked_patient)
 
     assert [dose["drug"] for dose in doses] == ["Metformin"]
+
+
+@pytest.mark.usefixtures("other_team_patient")
+async def test_team_with_a_dose_of_its_own_cannot_read_that_of_another(
+    normal_dose, other_team_client
+):
+    response = await other_team_client.get(f"/administrations/{normal_dose['id']}")
+
+    assert response.status_code == 404

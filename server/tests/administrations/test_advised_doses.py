@@ -217,3 +217,15 @@ async def test_postponed_zero_dose_is_never_missed(patient, advise_doses, get_do
     postponed = await record_action(await get_dose(), "postpone", postponeMinutes=30)
 
     assert postponed["missedAfter"] is None
+
+
+async def test_new_advice_does_not_flag_a_dose_given_before_yesterday(
+    patient, advise_doses, get_dose, record_action, clock
+):
+    await advise_doses(patient, {MONDAY: 3})
+    await record_action(await get_dose())
+    clock.advance(days=2)
+
+    await advise_doses(patient, {MONDAY: 1.5, TUESDAY: 3, "2027-01-13": 3})
+
+    assert (await get_dose())["laterAdvisedDose"] is None

@@ -273,3 +273,8 @@ async def test_read_mark_is_per_announcement(
 
     announcements = await list_announcements(nurse_client, linked_patient)
     assert [item["title"] for item in announcements if not item["isRead"]] == ["Second"]
+
+
+@pytest.mark.usefixtures("announcement")
+async def test_list_holds_no_announcement_of_another_patient(nurse_client, anticoagulated_patient):
+    assert await list_announcements(nurse_client, anticoagulated_patient) == []

@@ -214,3 +214,46 @@ async def test_id_of_a_colleague_is_refused(checker_client, anticoagulated_patie
 @pytest.mark.usefixtures("measurement")
 async def test_list_holds_no_value_of_another_patient(nurse_client, linked_patient):
     assert await list_measurements(nurse_client, linked_patient) == []
+
+
+@pytest.mark.usefixtures("other_team_patient")
+async def test_team_with_a_patient_of_its_own_cannot_list_the_values_of_another(
+    other_team_client, measurement
+):
+    response = await other_team_client.get("/inr", params={"patientId": measurement["patientId"]})
+
+    assert response.status_code == 404
+
+
+async def test_team_with_a_value_of_its_own_cannot_resend_that_of_another(
+    other_team_client, other_team_patient, measurement
+):
+    await record_measurement(other_team_client, other_team_patient)
+
+    response = await post_resend(other_team_client, measurement)
+
+    assert response.status_code == 404
+
+
+async def test_duplicate_meter_result_is_not_confused_with_that_of_another_patient(
+    nurse_client, anticoagulated_patient, linked_patient
+):
+    other_result = METER_RESULT | {"meterSerial": "SN-0001"}
+    await record_measurement(nurse_client, linked_patient, **other_result)
+    await record_measurement(nurse_client, anticoagulated_patient, **METER_RESULT)
+
+    response = await post_measurement(nurse_client, anticoagulated_patient, **METER_RESULT)
+
+    assert response.json()["code"] == "meter_result_duplicate"
+
+
+async def test_duplicate_meter_result_is_not_confused_with_a_retracted_one(
+    nurse_client, anticoagulated_patient, linked_patient
+):
+    mistake = await record_measurement(nurse_client, linked_patient, **METER_RESULT)
+    await post_retraction(nurse_client, mistake)
+    await record_measurement(nurse_client, anticoagulated_patient, **METER_RESULT)
+
+    response = await post_measurement(nurse_client, anticoagulated_patient, **METER_RESULT)
+
+    assert response.json()["code"] == "meter_result_duplicate"

@@ -352,3 +352,42 @@ async def test_earlier_value_reaches_a_new_service_that_already_has_a_later_one(
     await send_deliveries()
 
     assert provider_endpoints["anticoagulation"].call_count == 2
+
+
+async def test_value_without_a_service_does_not_change_its_patient_on_each_run(
+    nurse_client, anticoagulated_patient, session_factory, clock
+):
+    await record_measurement(nurse_client, anticoagulated_patient)
+    expected = (await get_snapshot(nurse_client, anticoagulated_patient))["revision"]
+
+    await send_unaddressed_measurements(session_factory, now=clock.now)
+
+    assert (await get_snapshot(nurse_client, anticoagulated_patient))["revision"] == expected
+
+
+@pytest.mark.usefixtures("failed_measurement")
+async def test_worker_keeps_the_backoff_of_a_failed_value(
+    session_factory, clock, provider_endpoints, send_deliveries
+):
+    await send_unaddressed_measurements(session_factory, now=clock.now)
+    await send_deliveries()
+
+    assert provider_endpoints["anticoagulation"].call_count == 1
+
+
+async def test_value_shared_with_the_pharmacy_reaches_a_service_that_is_added_later(
+    nurse_client,
+    anticoagulated_patient,
+    create_service,
+    session_factory,
+    clock,
+    provider_endpoints,
+    send_deliveries,
+):
+    await record_measurement(nurse_client, anticoagulated_patient, isSharedWithPharmacy=True)
+    await create_service()
+
+    await send_unaddressed_measurements(session_factory, now=clock.now)
+    await send_deliveries()
+
+    assert provider_endpoints["anticoagulation"].call_count == 1

@@ -68,3 +68,17 @@ async def test_time_in_range_ignores_retracted_value(
     await feed_advice(anticoagulation_client, latest, targetRange=TARGET_RANGE)
 
     assert (await get_summary())["timeInRangePercent"] == 100
+
+
+async def test_current_advice_is_the_one_for_the_latest_value(
+    anticoagulation_client, record_value, get_summary
+):
+    await feed_advice(
+        anticoagulation_client,
+        await record_value("2026-12-01", 2.5),
+        issuedAt="2026-12-01T12:00:00Z",
+    )
+
+    latest = await feed_advice(anticoagulation_client, await record_value("2027-01-11", 3.5))
+
+    assert (await get_summary())["currentAdvice"]["id"] == latest["id"]

@@ -174,3 +174,13 @@ async def test_unknown_subject_is_refused_beside_a_known_one_of_its_kind(
     )
 
     assert response.status_code == 404
+
+
+async def test_snapshot_holds_no_acknowledgement_of_another_patient(
+    nurse_client, linked_patient, high_risk_dose, clock
+):
+    clock.advance(hours=2)
+
+    (await acknowledge_missed_dose(nurse_client, high_risk_dose)).raise_for_status()
+
+    assert (await get_snapshot(nurse_client, linked_patient))["acknowledgements"] == []

@@ -85,3 +85,8 @@ async def test_provider_of_another_organisation_gets_no_key(run_command):
 @pytest.mark.usefixtures("other_organisation_pharmacy_client")
 async def test_provider_of_another_organisation_is_not_listed(read_table):
     assert await read_table("provider list") == []
+
+
+@pytest.mark.usefixtures("key")
+async def test_unknown_key_is_refused_while_another_is_valid(anonymous_client):
+    assert (await post_empty_advice(anonymous_client, "unknown-key")).status_code == 401

@@ -1,6 +1,7 @@
 import pytest
 
 from roundwell.audit.models import AuditEntry
+from roundwell.auth.models import SignInSession
 
 
 @pytest.mark.usefixtures("team", "other_team", "other_organisation_user")
@@ -110,3 +111,14 @@ async def test_audit_entry_names_no_team_of_another_user(run_command, nurse, lis
 
     [entry] = await list_rows(AuditEntry)
     assert entry.detail == "coordinator: True; teams: North"
+
+
+async def test_deactivation_keeps_the_time_of_an_earlier_sign_out(
+    run_command, nurse, nurse_client, list_rows, clock
+):
+    await nurse_client.post("/auth/sign-out")
+
+    await run_command(f"user deactivate {nurse.external_subject}")
+
+    [sign_in_session] = await list_rows(SignInSession)
+    assert sign_in_session.revoked_at == clock.now

@@ -253,3 +253,14 @@ async def test_failed_message_does_not_delay_one_about_another_subject(
 
     sent = await list_rows(Delivery, Delivery.status == "sent")
     assert [delivery.id for delivery in sent] == [other_id]
+
+
+async def test_claim_holds_no_message_for_another_recipient(
+    enqueue_message, run_service, pharmacy, anticoagulation_service, clock
+):
+    pharmacy_message_id = await enqueue_message()
+    await enqueue_message(provider_id=anticoagulation_service.id)
+
+    claimed = await run_service(claim_deliveries, recipient_id=pharmacy.id, now=clock.now)
+
+    assert [delivery.id for delivery in claimed] == [pharmacy_message_id]

@@ -11,7 +11,10 @@ from tests.support.double_checks import (
 )
 from tests.support.rounds import (
     build_as_needed_order,
+    build_order,
+    get_administration,
     get_snapshot,
+    list_administrations,
     read_error,
     read_invalid_fields,
     read_json,
@@ -262,3 +265,39 @@ async def test_decision_is_refused_once_the_prepared_dose_has_lapsed(
     clock.advance(minutes=10)
 
     assert read_error(await post_decision(checker_client, check)) == (409, "cancelled")
+
+
+async def test_team_with_a_check_of_its_own_cannot_decide_that_of_another(
+    other_team_client, other_team_patient, other_team, send_orders, create_user, pending_check
+):
+    await send_orders(
+        build_order(pharmacyRef="RX-4", highRisk=True), careNumber=other_team_patient["careNumber"]
+    )
+    [own_dose] = await list_administrations(other_team_client, other_team_patient)
+    await request_check(other_team_client, own_dose, await create_user("Anna Dekker", other_team))
+
+    response = await post_decision(other_team_client, pending_check)
+
+    assert response.status_code == 404
+
+
+async def test_rejection_is_kept_when_the_dose_is_signed(
+    checker_client, high_risk_dose, pending_check, record_action
+):
+    await post_decision(checker_client, pending_check, "rejected", note="Wrong strength")
+
+    await record_action(high_risk_dose, "not_given", reason="refused")
+
+    assert await list_check_statuses(checker_client, high_risk_dose) == ["rejected"]
+
+
+@pytest.mark.usefixtures("pending_check")
+async def test_going_off_duty_keeps_the_expiry_time_of_an_expired_check(
+    checker_client, high_risk_dose, clock
+):
+    clock.advance(hours=1)
+
+    await checker_client.patch("/me", json={"onDuty": False})
+
+    [check] = (await get_administration(checker_client, high_risk_dose))["doubleChecks"]
+    assert check["expiresAt"] == "2027-01-11T07:30:00Z"

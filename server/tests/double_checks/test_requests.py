@@ -256,3 +256,49 @@ async def test_checkers_exclude_the_team_of_another_patient(
     response = await nurse_client.get(f"/administrations/{high_risk_dose['id']}/checkers")
 
     assert [user["name"] for user in response.json()] == ["Carla Smit"]
+
+
+@pytest.mark.usefixtures("other_team_patient")
+async def test_team_with_a_dose_of_its_own_cannot_list_the_checkers_of_another(
+    other_team_client, high_risk_dose
+):
+    response = await other_team_client.get(f"/administrations/{high_risk_dose['id']}/checkers")
+
+    assert response.status_code == 404
+
+
+async def test_going_off_duty_does_not_block_a_colleague(
+    nurse_client, checker, session_factory, clock
+):
+    async with session_factory.begin() as session:
+        await expire_checks_for_checker(session, checker_id=checker.id, now=clock.now)
+
+        request = asyncio.create_task(nurse_client.patch("/me", json={"onDuty": True}))
+        await wait_until_blocked_or_done(session, request)
+        was_blocked = not request.done()
+    await request
+
+    assert was_blocked is False
+
+
+async def test_pending_check_that_follows_a_withdrawn_one_refuses_a_new_request(
+    nurse_client, high_risk_dose, checker, pending_check
+):
+    await post_withdrawal(nurse_client, pending_check)
+    await request_check(nurse_client, high_risk_dose, checker)
+
+    response = await post_check_request(nurse_client, high_risk_dose, checker)
+
+    assert read_error(response) == (409, "check_already_pending")
+
+
+async def test_checkers_exclude_a_deactivated_user_who_is_still_on_duty(
+    nurse_client, high_risk_dose, checker, session_factory, clock
+):
+    async with session_factory.begin() as session:
+        stored_checker = await session.get_one(User, checker.id)
+        stored_checker.deactivated_at = clock.now
+
+    response = await nurse_client.get(f"/administrations/{high_risk_dose['id']}/checkers")
+
+    assert [user["name"] for user in response.json()] == ["Carla Smit"]

@@ -3,6 +3,7 @@ from datetime import timedelta
 
 import pytest
 
+from roundwell.orders.models import FeedRefusal
 from tests.support.rounds import build_message, build_order, get_snapshot
 
 
@@ -174,3 +175,25 @@ async def test_order_for_another_patient_resolves_no_refusal(
     await send_orders(build_order(pharmacyRef="RX-3"), careNumber="C2002")
 
     assert len(await list_refusals()) == 1
+
+
+async def test_refusal_for_another_patient_of_the_pharmacy_is_not_shown(
+    send_orders, send_invalid_orders, list_refusals
+):
+    await send_orders(careNumber="C3003")
+
+    await send_invalid_orders("RX-3", careNumber="C3003")
+
+    assert await list_refusals() == []
+
+
+@pytest.mark.usefixtures("patient")
+async def test_replaced_refusal_keeps_its_resolution_time(send_invalid_orders, list_rows, clock):
+    await send_invalid_orders("RX-1")
+    await send_invalid_orders("RX-1")
+    replaced_at = clock.now
+    clock.advance(minutes=5)
+
+    await send_invalid_orders("RX-1")
+
+    assert len(await list_rows(FeedRefusal, FeedRefusal.resolved_at == replaced_at)) == 1

@@ -87,3 +87,17 @@ async def test_sign_out_keeps_the_push_token_of_a_colleague(
 
     tokens = {user.name: user.push_token for user in await list_rows(User)}
     assert tokens == {"Nora Visser": None, "Bram de Wit": "phone-token"}
+
+
+async def test_registration_keeps_the_push_token_of_a_colleague(
+    nurse_client, checker, enable_push, list_rows
+):
+    await enable_push(checker)
+
+    response = await nurse_client.put(
+        "/me/push-token", json={"token": "other-token", "platform": "android"}
+    )
+
+    response.raise_for_status()
+    [stored_checker] = await list_rows(User, User.id == checker.id)
+    assert stored_checker.push_token == f"token-{checker.id}"

@@ -251,3 +251,7 @@ async def test_rejected_check_is_noted(
 
 async def test_footer_names_the_organisation_and_the_team(linked_patient, read_text):
     assert "Linden Care · North · Exported by Nora Visser" in await read_text(linked_patient["id"])
+
+
+async def test_inr_of_another_month_is_not_listed(measurement, read_text):
+    assert "INR results" not in await read_text(measurement["patientId"], month="2027-02")

@@ -42,6 +42,16 @@ def acknowledge(nurse_client):
     return post
 
 
+@pytest.fixture
+async def old_checked_dose(create_administration, record_action, request_nurse_check, clock):
+    """A dose from five days ago, for which the nurse has just asked the checker."""
+    dose = await create_administration(highRisk=True)
+    await record_action(dose, "not_given", reason="refused")
+    clock.advance(days=5)
+    await request_nurse_check(dose)
+    return dose
+
+
 async def test_snapshot_holds_active_orders_that_have_not_ended(
     create_linked_patient, nurse_client
 ):
@@ -154,20 +164,11 @@ async def test_old_dose_that_differs_from_advice_stays_until_it_is_acknowledged(
 
 
 async def test_checker_receives_an_old_dose_that_awaits_a_check(
-    create_administration,
-    record_action,
-    request_nurse_check,
-    list_snapshot_ids,
-    checker_client,
-    clock,
+    old_checked_dose, list_snapshot_ids, checker_client
 ):
-    dose = await create_administration(highRisk=True)
-    await record_action(dose, "not_given", reason="refused")
-    clock.advance(days=5)
+    ids = await list_snapshot_ids({"id": old_checked_dose["patientId"]}, checker_client)
 
-    await request_nurse_check(dose)
-
-    assert dose["id"] in await list_snapshot_ids({"id": dose["patientId"]}, checker_client)
+    assert old_checked_dose["id"] in ids
 
 
 async def test_old_acknowledgement_stays_while_its_subject_does(
@@ -281,3 +282,91 @@ async def test_each_order_has_its_own_last_given(
     last_given = (await get_snapshot(nurse_client, patient))["lastGiven"]
 
     assert sorted(dose["drug"] for dose in last_given) == ["Digoxin", "Metformin"]
+
+
+@pytest.mark.usefixtures("second_pharmacy_client")
+async def test_snapshot_names_no_pharmacy_that_sent_no_order(anticoagulated_patient, nurse_client):
+    snapshot = await get_snapshot(nurse_client, anticoagulated_patient)
+
+    assert [provider["name"] for provider in snapshot["providers"]] == ["Canal Pharmacy"]
+
+
+@pytest.mark.usefixtures("high_risk_dose")
+async def test_only_the_requested_patient_gets_a_snapshot(patient, nurse_client):
+    response = await nurse_client.get("/patient-snapshots", params={"id": patient["id"]})
+
+    assert [snapshot["id"] for snapshot in read_json(response)] == [patient["id"]]
+
+
+@pytest.mark.usefixtures("high_risk_dose")
+async def test_snapshot_holds_no_dose_of_another_patient(patient, nurse_client):
+    doses = (await get_snapshot(nurse_client, patient))["administrations"]
+
+    assert {dose["drug"] for dose in doses} == {"Metformin"}
+
+
+async def test_other_teammate_receives_no_old_dose_that_awaits_a_check(
+    old_checked_dose, list_snapshot_ids, coordinator_client
+):
+    ids = await list_snapshot_ids({"id": old_checked_dose["patientId"]}, coordinator_client)
+
+    assert old_checked_dose["id"] not in ids
+
+
+async def test_old_dose_leaves_24_hours_after_its_check_was_requested(
+    old_checked_dose, list_snapshot_ids, clock
+):
+    clock.advance(hours=24, seconds=1)
+
+    ids = await list_snapshot_ids({"id": old_checked_dose["patientId"]})
+
+    assert old_checked_dose["id"] not in ids
+
+
+async def test_old_unsigned_as_needed_dose_leaves_the_snapshot(
+    create_linked_patient, post_as_needed_dose, list_snapshot_ids, nurse_client, clock
+):
+    patient = await create_linked_patient(build_as_needed_order(minIntervalMinutes=60))
+    [order] = (await get_snapshot(nurse_client, patient))["orders"]
+    read_json(await post_as_needed_dose(order["id"]))
+
+    clock.advance(days=5)
+
+    assert await list_snapshot_ids(patient) == []
+
+
+async def test_dose_within_the_window_is_not_last_given(
+    patient, first_dose, record_action, nurse_client
+):
+    await record_action(first_dose)
+
+    assert (await get_snapshot(nurse_client, patient))["lastGiven"] == []
+
+
+async def test_report_within_the_window_is_not_last_given(
+    patient, first_dose, record_action, nurse_client
+):
+    await record_action(first_dose, "report_given")
+
+    assert (await get_snapshot(nurse_client, patient))["lastGiven"] == []
+
+
+async def test_later_entry_on_a_reported_dose_is_not_last_given(
+    patient, first_dose, record_action, nurse_client, clock
+):
+    reported = await record_action(first_dose, "report_given")
+    clock.advance(minutes=10)
+    await record_action(reported, "not_given", reason="refused")
+    clock.advance(days=5)
+
+    [last_given] = (await get_snapshot(nurse_client, patient))["lastGiven"]
+
+    assert last_given["actedAt"] == "2027-01-11T07:00:00Z"
+
+
+async def test_snapshot_holds_no_old_missed_dose_of_another_patient(
+    patient, high_risk_dose, list_snapshot_ids, clock
+):
+    clock.advance(days=5)
+
+    assert high_risk_dose["id"] not in await list_snapshot_ids(patient)

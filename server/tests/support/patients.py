@@ -1,9 +1,9 @@
-"""Fixtures: three patients of the nurse's team, each with one daily order."""
+"""Fixtures: three patients of the nurse's team and one of another, each with one daily order."""
 
 import pytest
 
 from tests.support.anticoagulation import record_measurement
-from tests.support.rounds import build_advice_order, build_order, list_administrations
+from tests.support.rounds import build_advice_order, build_order, list_administrations, read_json
 
 HIGH_RISK_CARE_NUMBER = "C2002"
 HIGH_RISK_ORDER = build_order(pharmacyRef="RX-2", drug="Oxycodone", strength="5 mg", highRisk=True)
@@ -48,3 +48,10 @@ async def anticoagulated_patient(create_linked_patient):
 async def measurement(nurse_client, anticoagulated_patient, anticoagulation_service):  # noqa: ARG001
     """INR 2.7 at 07:45, queued for the service."""
     return await record_measurement(nurse_client, anticoagulated_patient)
+
+
+@pytest.fixture
+async def other_team_patient(send_orders, other_team_client, other_team):
+    await send_orders(build_order(pharmacyRef="RX-4"), careNumber="C4004")
+    link = {"careNumber": "C4004", "teamId": str(other_team.id)}
+    return read_json(await other_team_client.post("/patients/link", json=link))
