@@ -39,14 +39,12 @@ test('an account request reaches the administrator by mail', async ({ openPhone 
   await page.getByRole('button', { name: 'Send request' }).click();
 
   await expect(page.getByRole('heading', { name: 'Request sent' })).toBeVisible();
-  await expect
-    .poll(listMail)
-    .toContainEqual(
-      expect.objectContaining({
-        recipient: 'administrator@example.org',
-        body: expect.stringContaining(email),
-      }),
-    );
+  await expect.poll(listMail).toContainEqual(
+    expect.objectContaining({
+      recipient: 'administrator@example.org',
+      body: expect.stringContaining(email),
+    }),
+  );
 });
 
 async function signOut(page) {
