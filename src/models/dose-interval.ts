@@ -1,5 +1,6 @@
 import type { Administration, Order } from './api';
 import { listGivenDosesOfDrug, type GivenDose } from './last-given';
+import { excludeEndedOrders } from './order-period';
 import type { PatientView } from './patient-view';
 import { DAY_MS, HOUR_MS, addDays, formatLocalDate, getLocalDate, toMilliseconds } from './time';
 
@@ -36,7 +37,9 @@ export function findDoseWithinInterval(
   if (intervalDays === 1 && !isOnceADay) return undefined;
 
   // Another active order for the same drug is given beside this one, on its own schedule.
-  const otherOrderIds = patient.orders.map(({ id }) => id).filter((id) => id !== orderId);
+  const otherOrderIds = excludeEndedOrders(patient.orders, scheduledDate)
+    .map(({ id }) => id)
+    .filter((id) => id !== orderId);
   const lastGiven = listGivenDosesOfDrug(patient, administration).find(
     (dose) => !otherOrderIds.includes(dose.orderId),
   );

@@ -1,6 +1,7 @@
 import type { Order, Schemas } from './api';
 import { type Badge, highRiskBadge } from './badge';
 import { capitalize, formatCount, formatDose, formatDrugName } from './dose-format';
+import { excludeEndedOrders } from './order-period';
 import { formatLocalDate, formatMinutes, getLocalDate, type ZonedNow } from './time';
 
 /** What one order's card on the Medication tab shows. */
@@ -73,8 +74,7 @@ export function summarizeOrders(
   { now, timeZone }: ZonedNow,
 ): OrderSummary[] {
   const today = getLocalDate(now, timeZone);
-  // A snapshot from before midnight still holds an order that ended yesterday.
-  const orders = cachedOrders.filter(({ endDate }) => endDate === null || endDate >= today);
+  const orders = excludeEndedOrders(cachedOrders, today);
   return orders
     .sort((a, b) => a.drug.localeCompare(b.drug) || a.startDate.localeCompare(b.startDate))
     .map((order) => {

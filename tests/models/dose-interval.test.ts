@@ -50,6 +50,15 @@ test('another active order for the same drug does not count', () => {
   );
 });
 
+test('an order that ended yesterday counts, although the cached snapshot still holds it', () => {
+  const order = { weekdays: ['tue'] };
+  const otherOrders = [buildOrder({ id: 'order-2', endDate: '2027-01-11' })];
+
+  expect(
+    isTooSoon({ order, otherOrders, givenAt: '2027-01-11 12:00', givenOrderId: 'order-2' }),
+  ).toBe(true);
+});
+
 test.each([
   ['daily', null],
   ['weekly', ['tue']],
